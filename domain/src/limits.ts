@@ -1,0 +1,20 @@
+/** Input limits that the forms and the API both enforce. docs/api.md lists them. */
+export const limits = {
+  bodyBytes: 4 * 1024 * 1024,
+  salesPerBatch: 500,
+  linesPerSale: 500,
+  nameLength: 200,
+  unitLength: 30,
+  categoryLength: 100,
+  addressLength: 400,
+  reasonLength: 500,
+  barcodeLength: 64,
+  barcodesPerUnit: 20,
+  sellingUnitsPerItem: 10,
+  receiptNumberLength: 25,
+  priceVnd: 100_000_000_000,
+  totalVnd: 1_000_000_000_000,
+  qty: 1_000_000,
+  unitFactor: 10_000,
+  baseQty: 10_000_000,
+} as const;
