@@ -1,0 +1,134 @@
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refresh_token_hash_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "sessions_previous_refresh_token_hash_unique" UNIQUE("previous_refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"sign_in_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"shop_id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"record_id" text NOT NULL,
+	"is_sale" boolean NOT NULL,
+	"cursor" bigint NOT NULL,
+	CONSTRAINT "changes_shop_id_collection_record_id_pk" PRIMARY KEY("shop_id","collection","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"unit" text NOT NULL,
+	"sell_price_vnd" bigint NOT NULL,
+	"vat_rate" smallint NOT NULL,
+	"category" text,
+	"picture" text,
+	"barcodes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"selling_units" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"needs_price" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "items_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"shop_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"sale_count" integer NOT NULL,
+	"sales_vnd" bigint NOT NULL,
+	"vat_vnd" bigint NOT NULL,
+	"cash_vnd" bigint NOT NULL,
+	"transfer_vnd" bigint NOT NULL,
+	"credit_vnd" bigint NOT NULL,
+	"purchases_vnd" bigint NOT NULL,
+	CONSTRAINT "daily_totals_shop_id_date_pk" PRIMARY KEY("shop_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "sales" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"receipt_number" text,
+	"lines" jsonb NOT NULL,
+	"discount_vnd" bigint NOT NULL,
+	"total_vnd" bigint NOT NULL,
+	"vat_vnd" bigint NOT NULL,
+	"credit_vnd" bigint NOT NULL,
+	"customer_id" uuid,
+	"pay_method" text NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"void_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sales_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tax_code" text,
+	"province" text NOT NULL,
+	"address" text NOT NULL,
+	"lifetime_stamps" integer DEFAULT 0 NOT NULL,
+	"change_cursor" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shops_owner_id_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"shop_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"stock_thousandths" bigint NOT NULL,
+	"sale_count" integer NOT NULL,
+	"cost_vnd" bigint,
+	CONSTRAINT "stock_levels_shop_id_item_id_pk" PRIMARY KEY("shop_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"shop_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"stock_thousandths" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_movements_shop_id_item_id_source_id_kind_pk" PRIMARY KEY("shop_id","item_id","source_id","kind")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales" ADD CONSTRAINT "sales_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
+CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");

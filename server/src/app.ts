@@ -1,0 +1,27 @@
+import type { Dependencies } from './dependencies';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerChangeRoutes } from './features/changes/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerItemRoutes } from './features/items/routes';
+import { registerRevenueRoutes } from './features/revenue/routes';
+import { registerSaleRoutes } from './features/sales/routes';
+import { registerShopRoutes } from './features/shops/routes';
+import { registerStockRoutes } from './features/stock/routes';
+import { createHttpApp, type App } from './http/createHttpApp';
+
+export function createApp(dependencies: Dependencies): App {
+  const app = createHttpApp(dependencies);
+  registerRoutes(app);
+  return app;
+}
+
+export function registerRoutes(app: App): void {
+  registerHealthRoutes(app);
+  registerAuthRoutes(app);
+  registerShopRoutes(app);
+  registerItemRoutes(app);
+  registerStockRoutes(app);
+  registerSaleRoutes(app);
+  registerRevenueRoutes(app);
+  registerChangeRoutes(app);
+}

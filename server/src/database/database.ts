@@ -1,0 +1,26 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** Accepted by queries that are correct both inside and outside a transaction. */
+export type Queryable = Database | Transaction;
+
+const MAX_CONNECTIONS = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTIONS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c timezone=UTC',
+  });
+  // Without these listeners, a PostgreSQL restart terminates the process. The pool reconnects by itself.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'Database connection closed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return drizzle(pool);
+}

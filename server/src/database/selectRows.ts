@@ -1,0 +1,13 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+/**
+ * Builds the SELECT for `insert(table).select(...)`. All rows travel in one JSON parameter, which is
+ * faster than `.values(rows)` and is not subject to PostgreSQL's limit of 65,535 parameters.
+ */
+export function selectRows<Table extends PgTable>(table: Table, rows: readonly Table['$inferSelect'][]): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
+  );
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(columnDefinitions.join(', '))})`;
+}

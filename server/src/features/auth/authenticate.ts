@@ -1,0 +1,62 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from 'hono';
+import { createMiddleware } from 'hono/factory';
+import { ApiError } from '../../http/ApiError';
+import type { AppEnv } from '../../http/AppEnv';
+import { shops } from '../shops/tables';
+import { verifyAccessToken } from './accessToken';
+import { sessions, users } from './tables';
+
+interface Identity {
+  sessionId: string;
+  userId: string;
+  shopId: string | null;
+}
+
+/** Reads the session on every request, so that a sign-out or an account lock takes effect at once. */
+async function authenticateRequest<Env extends AppEnv>(context: Context<Env>): Promise<Identity> {
+  const { dependencies } = context.var;
+  const accessToken = context.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
+  const sessionId = await verifyAccessToken(dependencies, accessToken);
+  const [identity] = sessionId
+    ? await dependencies.database
+        .select({ sessionId: sessions.id, userId: users.id, shopId: shops.id })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .leftJoin(shops, eq(shops.ownerId, users.id))
+        .where(and(eq(sessions.id, sessionId), isNull(users.deletionRequestedAt)))
+    : [];
+  if (!identity) {
+    throw new ApiError(401, 'unauthorized', 'The Authorization header must hold a valid bearer access token');
+  }
+  return identity;
+}
+
+const requireUser = createMiddleware<AppEnv & { Variables: { userId: string; sessionId: string } }>(
+  async (context, next) => {
+    const { userId, sessionId } = await authenticateRequest(context);
+    context.set('userId', userId);
+    context.set('sessionId', sessionId);
+    await next();
+  },
+);
+
+const requireShop = createMiddleware<AppEnv & { Variables: { userId: string; shopId: string } }>(
+  async (context, next) => {
+    const { userId, shopId } = await authenticateRequest(context);
+    if (shopId === null) {
+      throw new ApiError(403, 'shop_required', 'The user has no shop; call POST /shop first');
+    }
+    context.set('userId', userId);
+    context.set('shopId', shopId);
+    await next();
+  },
+);
+
+const security = [{ ownerToken: [] }];
+
+/** Spread into a route that any signed-in user may call. */
+export const userAccess = { security, middleware: requireUser };
+
+/** Spread into a route that acts on the token's shop. */
+export const shopAccess = { security, middleware: requireShop };

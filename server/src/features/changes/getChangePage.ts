@@ -1,0 +1,62 @@
+import { getBusinessDate, getOldestDeviceSaleDate } from '@tiemloc/domain';
+import { and, asc, eq, gt } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import type { Dependencies } from '../../dependencies';
+import { recordLoaders } from './recordLoaders';
+import type { ChangedRecords, ChangePage, ChangesQuery, Collection } from './schemas';
+import { changes } from './tables';
+
+export const CHANGE_PAGE_SIZE = 500;
+
+type ChangeRow = typeof changes.$inferSelect;
+
+function listChanges(
+  database: Queryable,
+  shopId: string,
+  range: { isSale: boolean; cursor: number; limit: number },
+): Promise<ChangeRow[]> {
+  return database
+    .select()
+    .from(changes)
+    .where(and(eq(changes.shopId, shopId), eq(changes.isSale, range.isSale), gt(changes.cursor, range.cursor)))
+    .orderBy(asc(changes.cursor))
+    .limit(range.limit);
+}
+
+async function loadRecords(database: Queryable, shopId: string, rows: ChangeRow[]): Promise<ChangedRecords> {
+  const records: ChangedRecords = {};
+  const loadCollection = async <Name extends Collection>(collection: Name): Promise<void> => {
+    const ids = rows.filter(row => row.collection === collection).map(row => row.recordId);
+    records[collection] = await recordLoaders[collection](database, shopId, ids);
+  };
+  for (const collection of new Set(rows.map(row => row.collection))) {
+    await loadCollection(collection);
+  }
+  return records;
+}
+
+/** A record is returned in its current state. One that changes meanwhile gets a later cursor and is returned again. */
+export async function getChangePage(
+  { database, clock }: Dependencies,
+  shopId: string,
+  query: ChangesQuery,
+): Promise<ChangePage> {
+  const recordRows = await listChanges(database, shopId, {
+    isSale: false,
+    cursor: query.cursor,
+    limit: CHANGE_PAGE_SIZE,
+  });
+  const saleRows = await listChanges(database, shopId, {
+    isSale: true,
+    cursor: query.saleCursor,
+    limit: CHANGE_PAGE_SIZE - recordRows.length,
+  });
+  const records = await loadRecords(database, shopId, [...recordRows, ...saleRows]);
+  const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(clock.now()));
+  return {
+    records: { ...records, sales: records.sales?.filter(sale => getBusinessDate(sale.createdAt) >= oldestSaleDate) },
+    cursor: recordRows.at(-1)?.cursor ?? query.cursor,
+    saleCursor: saleRows.at(-1)?.cursor ?? query.saleCursor,
+    hasMore: recordRows.length + saleRows.length === CHANGE_PAGE_SIZE,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Queryable } from '../../database/database';
+import { findItems } from '../items/findItems';
+import { findDailyTotals } from '../revenue/findDailyTotals';
+import { findSales } from '../sales/findSales';
+import { getShop } from '../shops/findShop';
+import { findStockLevels } from '../stock/findStockLevels';
+import type { ChangedRecords, Collection } from './schemas';
+
+type RecordLoader<Name extends Collection> = (
+  database: Queryable,
+  shopId: string,
+  ids: string[],
+) => Promise<ChangedRecords[Name]>;
+
+export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
+  shops: async (database, shopId) => [await getShop(database, shopId)],
+  items: findItems,
+  stockLevels: findStockLevels,
+  sales: findSales,
+  dailyTotals: findDailyTotals,
+};

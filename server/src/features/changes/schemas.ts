@@ -1,0 +1,31 @@
+import { z } from '@hono/zod-openapi';
+import { itemSchema } from '../items/schemas';
+import { dailyTotalsSchema } from '../revenue/schemas';
+import { saleSchema } from '../sales/schemas';
+import { shopSchema } from '../shops/schemas';
+import { stockLevelSchema } from '../stock/schemas';
+
+/** The collections that devices replicate. Every record has an `id`; deletion is a flag on the record. */
+const recordsSchema = z
+  .object({
+    shops: z.array(shopSchema),
+    items: z.array(itemSchema),
+    stockLevels: z.array(stockLevelSchema),
+    sales: z.array(saleSchema),
+    dailyTotals: z.array(dailyTotalsSchema),
+  })
+  .partial()
+  .openapi('ChangedRecords');
+
+const cursorSchema = z.coerce.number().int().min(0).default(0).openapi({ type: 'integer' });
+
+export const changesQuerySchema = z.object({ cursor: cursorSchema, saleCursor: cursorSchema });
+
+export const changePageSchema = z
+  .object({ records: recordsSchema, cursor: z.int(), saleCursor: z.int(), hasMore: z.boolean() })
+  .openapi('ChangePage');
+
+export type ChangedRecords = z.infer<typeof recordsSchema>;
+export type Collection = keyof ChangedRecords;
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
+export type ChangePage = z.infer<typeof changePageSchema>;

@@ -1,0 +1,29 @@
+import { calculateSaleEffects } from '@tiemloc/domain';
+import type { ShopTransaction } from '../changes/runShopTransaction';
+import { addDailyTotals } from '../revenue/addDailyTotals';
+import { applyStockMovements } from '../stock/applyStockMovements';
+import type { Sale } from './schemas';
+
+/** Writes the stock movements and daily totals of new or voided sales, and publishes the sales. */
+export async function applySaleEffects(
+  shopTransaction: ShopTransaction,
+  event: 'sale' | 'void',
+  occurrences: { sale: Sale; occurredAt: Date }[],
+): Promise<void> {
+  const effects = occurrences.map(({ sale, occurredAt }) => ({
+    saleId: sale.id,
+    occurredAt,
+    ...calculateSaleEffects(sale, event),
+  }));
+  await applyStockMovements(
+    shopTransaction,
+    effects.flatMap(({ saleId, occurredAt, stockDeltas }) =>
+      stockDeltas.map(delta => ({ ...delta, sourceId: saleId, kind: event, createdAt: occurredAt })),
+    ),
+  );
+  await addDailyTotals(shopTransaction, effects);
+  shopTransaction.markChanged(
+    'sales',
+    effects.map(effect => effect.saleId),
+  );
+}

@@ -1,0 +1,26 @@
+import { z } from '@hono/zod-openapi';
+import { calculateSaleTotals, findSaleViolation } from '@tiemloc/domain';
+import type { ErrorBody } from '../../http/ApiError';
+import { createValidationError } from '../../http/createValidationError';
+import { saleInputSchema, type Sale } from './schemas';
+
+/** `id` is spelled as the client sent it, or empty when it sent none. */
+export type ParsedSale = { id: string; sale: Sale } | { id: string; error: ErrorBody };
+
+const submittedIdSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
+
+/** Totals come from the submitted lines. The items' current prices are never consulted. */
+export function parseSale(shopId: string, input: unknown): ParsedSale {
+  const { id } = submittedIdSchema.parse(input);
+  const { data, error } = saleInputSchema.safeParse(input);
+  if (error) {
+    return { id, error: createValidationError(error).toBody() };
+  }
+  const violation = findSaleViolation(data);
+  if (violation) {
+    return { id, error: violation };
+  }
+  const { totalVnd, vatVnd } = calculateSaleTotals(data);
+  const createdAt = new Date(data.createdAt).toISOString();
+  return { id, sale: { ...data, shopId, totalVnd, vatVnd, createdAt, status: 'completed', voidReason: null } };
+}

@@ -1,0 +1,39 @@
+import { z } from '@hono/zod-openapi';
+import { findProvince, limits, normalizeTaxCode, tiers } from '@tiemloc/domain';
+import { createNormalizedSchema, createTextSchema } from '../../http/schemas';
+
+export const taxCodeSchema = createNormalizedSchema(
+  normalizeTaxCode,
+  'Expected a 12-digit ID number or a valid 10- or 13-digit tax code',
+);
+
+export const shopInputSchema = z
+  .object({
+    name: createTextSchema(limits.nameLength),
+    ownerName: createTextSchema(limits.nameLength),
+    province: z.string().refine(code => findProvince(code) !== undefined, 'Expected the two-digit code of a province'),
+    address: createTextSchema(limits.addressLength),
+    taxCode: taxCodeSchema.nullish(),
+  })
+  .openapi('ShopInput');
+
+export const shopUpdateSchema = z.object(shopInputSchema.shape).partial().openapi('ShopUpdate');
+
+export const shopSchema = z
+  .object({
+    id: z.string(),
+    ownerId: z.string(),
+    name: z.string(),
+    ownerName: z.string(),
+    taxCode: z.string().nullable(),
+    province: z.string(),
+    address: z.string(),
+    tier: z.enum(tiers),
+    stampCount: z.int(),
+    lifetimeStamps: z.int(),
+  })
+  .openapi('Shop');
+
+export type ShopInput = z.infer<typeof shopInputSchema>;
+export type ShopUpdate = z.infer<typeof shopUpdateSchema>;
+export type Shop = z.infer<typeof shopSchema>;

@@ -1,0 +1,28 @@
+import { createRoute } from '@hono/zod-openapi';
+import type { App } from '../../http/createHttpApp';
+import { describeJsonBody, describeJsonResponses } from '../../http/routeParts';
+import { idParamsSchema } from '../../http/schemas';
+import { shopAccess } from '../auth/authenticate';
+import { shopItemSchema } from '../items/schemas';
+import { countStock } from './countStock';
+import { stockCountSchema } from './schemas';
+
+const countStockRoute = createRoute({
+  ...shopAccess,
+  operationId: 'countStock',
+  summary: 'Records a stock count; idempotent by its id',
+  method: 'post',
+  path: '/items/{id}/stock-counts',
+  request: { params: idParamsSchema, body: describeJsonBody(stockCountSchema) },
+  responses: describeJsonResponses(shopItemSchema),
+});
+
+export function registerStockRoutes(app: App): void {
+  app.openapi(countStockRoute, async context => {
+    const { dependencies, shopId } = context.var;
+    return context.json(
+      await countStock(dependencies, shopId, context.req.valid('param').id, context.req.valid('json')),
+      200,
+    );
+  });
+}

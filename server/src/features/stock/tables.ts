@@ -1,0 +1,35 @@
+import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, safeInteger } from '../../database/columns';
+import { shopIdColumn } from '../shops/tables';
+
+// Neither table references items: a sale is valid even when its item has not been uploaded.
+
+/** Append-only. An item's stock is the sum of its movements. */
+export const stockMovements = pgTable(
+  'stock_movements',
+  {
+    shopId: shopIdColumn(),
+    itemId: uuid('item_id').notNull(),
+    /** The id of the sale or stock count that caused the movement. */
+    sourceId: uuid('source_id').notNull(),
+    kind: text('kind', { enum: ['sale', 'void', 'count'] }).notNull(),
+    stockThousandths: safeInteger('stock_thousandths').notNull(),
+    createdAt: instant('created_at').notNull(),
+  },
+  table => [primaryKey({ columns: [table.shopId, table.itemId, table.sourceId, table.kind] })],
+);
+
+/** The running sum of stock_movements, updated in the same transaction. */
+export const stockLevels = pgTable(
+  'stock_levels',
+  {
+    shopId: shopIdColumn(),
+    itemId: uuid('item_id').notNull(),
+    stockThousandths: safeInteger('stock_thousandths').notNull(),
+    /** Completed sales that contain the item. The counter lists frequent items first. */
+    saleCount: integer('sale_count').notNull(),
+    /** The moving average cost of one base unit, or null while unknown. */
+    costVnd: safeInteger('cost_vnd'),
+  },
+  table => [primaryKey({ columns: [table.shopId, table.itemId] })],
+);
