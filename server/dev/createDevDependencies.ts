@@ -1,0 +1,30 @@
+import { pino } from 'pino';
+import { connectDatabase } from '../src/database/database';
+import { defaultDailyCodeLimits, systemClock, type Dependencies, type Settings } from '../src/dependencies';
+import { FakeSmsSender } from './FakeSmsSender';
+
+export interface DevDependencies extends Dependencies {
+  smsSender: FakeSmsSender;
+}
+
+export const devSettings: Settings = {
+  secret: 'development-only-secret',
+  trustedProxyCount: 0,
+  dailyCodeLimits: defaultDailyCodeLimits,
+};
+
+/** The one place where fakes replace the production adapters. Tests and benchmarks override single dependencies. */
+export function createDevDependencies(
+  databaseUrl: string,
+  overrides: Partial<Omit<DevDependencies, 'database'>> = {},
+): DevDependencies {
+  const logger = overrides.logger ?? pino({ level: process.env.LOG_LEVEL ?? 'warn' });
+  return {
+    database: connectDatabase(databaseUrl, logger),
+    clock: systemClock,
+    logger,
+    settings: devSettings,
+    smsSender: new FakeSmsSender((phone, text) => console.log(`SMS to ${phone}: ${text}`)),
+    ...overrides,
+  };
+}

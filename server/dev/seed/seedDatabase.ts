@@ -1,0 +1,13 @@
+import type { Dependencies } from '../../src/dependencies';
+import { seedItems } from './seedItems';
+import { seedSales } from './seedSales';
+import { seedShop } from './seedShop';
+import { seedStock } from './seedStock';
+
+/** Runs on every start, so each step is idempotent. A feature adds its own file and one line here. */
+export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  const shopId = await seedShop(dependencies);
+  await seedItems(dependencies, shopId);
+  await seedSales(dependencies, shopId);
+  await seedStock(dependencies, shopId);
+}
