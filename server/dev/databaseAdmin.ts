@@ -11,7 +11,7 @@ export function getDevDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -62,8 +62,8 @@ export function createDatabaseIfMissing(databaseUrl: string, templateUrl?: strin
 }
 
 /** Creates a uniquely named database on the dev server and returns its URL. The caller drops it. */
-export async function createTemporaryDatabase(purpose: string, templateUrl?: string): Promise<string> {
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), `tiemloc_${purpose}_${randomBytes(6).toString('hex')}`);
+export async function createTemporaryDatabase(namePrefix: string, templateUrl?: string): Promise<string> {
+  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), `${namePrefix}_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(databaseUrl, templateUrl);
   return databaseUrl;
 }
@@ -72,4 +72,15 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   return runAsAdmin(databaseUrl, client =>
     client.query(`drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`),
   );
+}
+
+/** Drops `databaseUrl` and every database that was created with its name as the prefix. */
+export function dropDatabaseAndCopies(databaseUrl: string): Promise<void> {
+  return runAsAdmin(databaseUrl, async client => {
+    const { rows } = await client.query<{ datname: string }>(
+      'select datname from pg_database where starts_with(datname, $1)',
+      [getDatabaseName(databaseUrl)],
+    );
+    await Promise.all(rows.map(row => dropDatabase(replaceDatabaseName(databaseUrl, row.datname))));
+  });
 }

@@ -1,9 +1,10 @@
 import { migrateDatabase } from '../src/database/migrateDatabase';
-import { startHttpServer } from '../src/http/startHttpServer';
+import { startServer } from '../src/startServer';
 import { createDevApp } from './createDevApp';
 import type { DevDependencies } from './createDevDependencies';
-import { DEMO_PHONE } from './seed/seedShop';
+import { DEV_AGENT_TOKEN } from './seed/seedAgent';
 import { seedDatabase } from './seed/seedDatabase';
+import { DEMO_PHONE } from './seed/seedShop';
 
 const DEFAULT_PORT = 3000;
 
@@ -12,12 +13,13 @@ export async function runDevServer(dependencies: DevDependencies, shutdownSignal
   try {
     await migrateDatabase(dependencies.database);
     await seedDatabase(dependencies);
-    const server = await startHttpServer(createDevApp(dependencies), {
+    const server = await startServer(createDevApp(dependencies), dependencies, {
       host: process.env.HOST || '127.0.0.1',
       port: Number(process.env.PORT || DEFAULT_PORT),
     });
     console.log(`Server: ${server.url}`);
     console.log(`Test login: ${DEMO_PHONE} (the code is printed here, and at /dev/sms-code?phone=${DEMO_PHONE})`);
+    console.log(`Operations CLI: OPERATIONS_URL=${server.url} OPERATIONS_TOKEN=${DEV_AGENT_TOKEN}`);
     await shutdownSignal;
     await server.stop();
   } finally {

@@ -9,7 +9,7 @@ import { runDevServer } from './runDevServer';
 const settings = { ...devSettings, dailyCodeLimits: { phone: 10_000, address: 10_000 } };
 
 const shutdownSignal = waitForShutdownSignal();
-const databaseUrl = await createTemporaryDatabase('temporary').catch(exitOnSetupError);
+const databaseUrl = await createTemporaryDatabase('tiemloc_temporary').catch(exitOnSetupError);
 try {
   await runDevServer(createDevDependencies(databaseUrl, { settings }), shutdownSignal);
 } finally {

@@ -3,6 +3,7 @@ import { registerAuthRoutes } from './features/auth/routes';
 import { registerChangeRoutes } from './features/changes/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerItemRoutes } from './features/items/routes';
+import { registerOperationsRoutes } from './features/operations/routes';
 import { registerRevenueRoutes } from './features/revenue/routes';
 import { registerSaleRoutes } from './features/sales/routes';
 import { registerShopRoutes } from './features/shops/routes';
@@ -24,4 +25,5 @@ export function registerRoutes(app: App): void {
   registerSaleRoutes(app);
   registerRevenueRoutes(app);
   registerChangeRoutes(app);
+  registerOperationsRoutes(app);
 }

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../../src/dependencies';
+import { seedAgent } from './seedAgent';
 import { seedItems } from './seedItems';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
@@ -6,6 +7,7 @@ import { seedStock } from './seedStock';
 
 /** Runs on every start, so each step is idempotent. A feature adds its own file and one line here. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  await seedAgent(dependencies);
   const shopId = await seedShop(dependencies);
   await seedItems(dependencies, shopId);
   await seedSales(dependencies, shopId);

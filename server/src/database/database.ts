@@ -22,5 +22,16 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ reason: error.message }, 'Database connection closed');
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
-  return drizzle(pool);
+
+  const database = drizzle(pool);
+  // Drizzle 0.45 never releases a pooled connection whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
+  database.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client).transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

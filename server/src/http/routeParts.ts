@@ -7,7 +7,7 @@ export const errorSchema = z
   .object({ code: z.string(), message: z.string(), details: errorDetailsSchema.optional() })
   .openapi('ApiError');
 
-const errorResponseSchema = z.object({ error: errorSchema, requestId: z.string() }).openapi('ErrorResponse');
+export const errorResponseSchema = z.object({ error: errorSchema, requestId: z.string() }).openapi('ErrorResponse');
 
 type JsonContent<Schema> = {
   'application/json': { schema: Schema };

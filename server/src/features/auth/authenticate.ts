@@ -1,8 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
+import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { AppEnv } from '../../http/AppEnv';
+import { getBearerToken } from '../../http/getBearerToken';
 import { shops } from '../shops/tables';
 import { verifyAccessToken } from './accessToken';
 import { sessions, users } from './tables';
@@ -14,9 +15,7 @@ interface Identity {
 }
 
 /** Reads the session on every request, so that a sign-out or an account lock takes effect at once. */
-async function authenticateRequest<Env extends AppEnv>(context: Context<Env>): Promise<Identity> {
-  const { dependencies } = context.var;
-  const accessToken = context.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
+async function authenticateToken(dependencies: Dependencies, accessToken: string): Promise<Identity> {
   const sessionId = await verifyAccessToken(dependencies, accessToken);
   const [identity] = sessionId
     ? await dependencies.database
@@ -34,7 +33,7 @@ async function authenticateRequest<Env extends AppEnv>(context: Context<Env>): P
 
 const requireUser = createMiddleware<AppEnv & { Variables: { userId: string; sessionId: string } }>(
   async (context, next) => {
-    const { userId, sessionId } = await authenticateRequest(context);
+    const { userId, sessionId } = await authenticateToken(context.var.dependencies, getBearerToken(context));
     context.set('userId', userId);
     context.set('sessionId', sessionId);
     await next();
@@ -43,7 +42,7 @@ const requireUser = createMiddleware<AppEnv & { Variables: { userId: string; ses
 
 const requireShop = createMiddleware<AppEnv & { Variables: { userId: string; shopId: string } }>(
   async (context, next) => {
-    const { userId, shopId } = await authenticateRequest(context);
+    const { userId, shopId } = await authenticateToken(context.var.dependencies, getBearerToken(context));
     if (shopId === null) {
       throw new ApiError(403, 'shop_required', 'The user has no shop; call POST /shop first');
     }

@@ -9,7 +9,7 @@ import { signAccessToken } from './accessToken';
 import type { Tokens } from './schemas';
 import { sessions } from './tables';
 
-const SESSION_IDLE_TIMEOUT_MS = 180 * 24 * 60 * 60 * 1000;
+export const SESSION_IDLE_TIMEOUT_MS = 180 * 24 * 60 * 60 * 1000;
 
 function hashRefreshToken(settings: Settings, refreshToken: string): string {
   return createKeyedHash(settings, 'refresh-token-hash', refreshToken);

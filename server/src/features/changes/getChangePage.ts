@@ -35,11 +35,11 @@ async function loadRecords(database: Queryable, shopId: string, rows: ChangeRow[
   return records;
 }
 
-/** A record is returned in its current state. One that changes meanwhile gets a later cursor and is returned again. */
-export async function getChangePage(
-  { database, clock }: Dependencies,
+async function readChangePage(
+  database: Queryable,
   shopId: string,
   query: ChangesQuery,
+  now: Date,
 ): Promise<ChangePage> {
   const recordRows = await listChanges(database, shopId, {
     isSale: false,
@@ -52,11 +52,26 @@ export async function getChangePage(
     limit: CHANGE_PAGE_SIZE - recordRows.length,
   });
   const records = await loadRecords(database, shopId, [...recordRows, ...saleRows]);
-  const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(clock.now()));
+  const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(now));
   return {
     records: { ...records, sales: records.sales?.filter(sale => getBusinessDate(sale.createdAt) >= oldestSaleDate) },
     cursor: recordRows.at(-1)?.cursor ?? query.cursor,
     saleCursor: saleRows.at(-1)?.cursor ?? query.saleCursor,
     hasMore: recordRows.length + saleRows.length === CHANGE_PAGE_SIZE,
   };
+}
+
+/**
+ * A page is read from one snapshot. Otherwise a sale that commits between two queries could arrive without its
+ * stock level and daily totals, or they without it, and the device's figures would be wrong until the next pull.
+ */
+export function getChangePage(
+  { database, clock }: Dependencies,
+  shopId: string,
+  query: ChangesQuery,
+): Promise<ChangePage> {
+  return database.transaction(transaction => readChangePage(transaction, shopId, query, clock.now()), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
 }

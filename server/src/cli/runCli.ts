@@ -1,0 +1,47 @@
+import { Command, CommanderError } from 'commander';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { CliContext, CliProcess } from './CliContext';
+import { registerAgentCommands } from './commands/agents';
+import { registerAuditLogCommands } from './commands/auditLog';
+import { OperationsClient } from './OperationsClient';
+
+const ENVIRONMENT_HELP = `
+Environment:
+  OPERATIONS_URL    the server's address
+  OPERATIONS_TOKEN  your agent token
+  DATABASE_URL      only for the "agents" commands`;
+
+function createProgram(cliProcess: CliProcess): Command {
+  const program = new Command('operations')
+    .description('Tiệm Lộc operations. Times are in UTC+7.')
+    .option('--json', 'print JSON instead of text')
+    .addHelpText('after', ENVIRONMENT_HELP)
+    .configureHelp({ showGlobalOptions: true })
+    .configureOutput({ writeOut: cliProcess.writeOutput, writeErr: cliProcess.writeError })
+    .exitOverride();
+  const context: CliContext = {
+    ...cliProcess,
+    client: new OperationsClient(cliProcess.environment),
+    printResult: (result, text) =>
+      cliProcess.writeOutput(`${program.getOptionValue('json') ? JSON.stringify(result, null, 2) : text}\n`),
+  };
+  registerAgentCommands(program, context);
+  registerAuditLogCommands(program, context);
+  return program;
+}
+
+/** Returns the exit code. */
+export async function runCli(commandArguments: string[], cliProcess: CliProcess): Promise<number> {
+  try {
+    await createProgram(cliProcess).parseAsync(commandArguments, { from: 'user' });
+    return 0;
+  } catch (error) {
+    // Commander has already printed its help or usage error.
+    if (error instanceof CommanderError) {
+      return error.exitCode;
+    }
+    const cause = error instanceof DrizzleQueryError ? error.cause : error;
+    cliProcess.writeError(`error: ${cause instanceof Error ? cause.message : String(cause)}\n`);
+    return 1;
+  }
+}

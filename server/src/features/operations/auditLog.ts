@@ -1,0 +1,37 @@
+import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import { getOnlyRow } from '../../database/getOnlyRow';
+import type { AuditLogPage, AuditLogQuery } from './schemas';
+import { agents, auditEntries } from './tables';
+
+const MAX_INPUT_LENGTH = 2000;
+
+/** Returns the entry's id. */
+export async function startAuditEntry(database: Queryable, entry: typeof auditEntries.$inferInsert): Promise<number> {
+  return getOnlyRow(await database.insert(auditEntries).values(entry).returning({ id: auditEntries.id })).id;
+}
+
+export async function finishAuditEntry(database: Queryable, id: number, status: number, input: unknown): Promise<void> {
+  await database
+    .update(auditEntries)
+    .set({ status, input: input === undefined ? null : JSON.stringify(input).slice(0, MAX_INPUT_LENGTH) })
+    .where(eq(auditEntries.id, id));
+}
+
+export async function getAuditLogPage(database: Queryable, query: AuditLogQuery): Promise<AuditLogPage> {
+  const { agentId, ...entryColumns } = getTableColumns(auditEntries);
+  const rows = await database
+    .select({ ...entryColumns, agentName: agents.name })
+    .from(auditEntries)
+    .innerJoin(agents, eq(agents.id, agentId))
+    .where(
+      and(
+        query.cursor === undefined ? undefined : lt(auditEntries.id, query.cursor),
+        query.agentName === undefined ? undefined : eq(agents.name, query.agentName),
+      ),
+    )
+    .orderBy(desc(auditEntries.id))
+    .limit(query.limit + 1);
+  const entries = rows.slice(0, query.limit).map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return { entries, nextCursor: rows.length > query.limit ? (entries.at(-1)?.id ?? null) : null };
+}

@@ -1,0 +1,5 @@
+import type { CronItem } from 'graphile-worker';
+import type { JobName } from './jobHandlers';
+
+/** `match` is a crontab expression in UTC. With several instances, each occurrence still runs once. */
+export const cronItems: (CronItem & { task: JobName })[] = [{ task: 'deleteExpiredAuthRecords', match: '17 * * * *' }];

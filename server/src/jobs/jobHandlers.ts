@@ -1,0 +1,19 @@
+import type { Dependencies } from '../dependencies';
+import { deleteExpiredAuthRecords } from '../features/auth/deleteExpiredAuthRecords';
+
+/** Payloads are stored as JSON. They hold ids, never personal data. */
+export interface JobPayloads {
+  deleteExpiredAuthRecords: Record<string, never>;
+}
+
+export type JobName = keyof JobPayloads;
+
+/** A handler that throws is retried with exponential backoff, so it must be idempotent. */
+export type JobHandler<Name extends JobName> = (
+  dependencies: Dependencies,
+  payload: JobPayloads[Name],
+) => Promise<void>;
+
+export const jobHandlers: { [Name in JobName]: JobHandler<Name> } = {
+  deleteExpiredAuthRecords,
+};

@@ -1,0 +1,26 @@
+import type { Dependencies } from './dependencies';
+import type { App } from './http/createHttpApp';
+import { startHttpServer, type ListenAddress, type RunningServer } from './http/startHttpServer';
+import { startJobWorker } from './jobs/startJobWorker';
+
+/** Starts everything that an instance runs. `stop` waits for the requests and jobs in progress. */
+export async function startServer(
+  app: App,
+  dependencies: Dependencies,
+  address: ListenAddress,
+): Promise<RunningServer> {
+  const jobWorker = await startJobWorker(dependencies);
+  try {
+    const httpServer = await startHttpServer(app, address);
+    return {
+      url: httpServer.url,
+      stop: async () => {
+        await Promise.all([httpServer.stop(), jobWorker.stop()]);
+      },
+    };
+  } catch (error) {
+    // The worker holds a connection, which would keep the process alive.
+    await jobWorker.stop();
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import { pino } from 'pino';
+import type { TestProject } from 'vitest/node';
+import { createTemporaryDatabase, dropDatabaseAndCopies } from '../dev/databaseAdmin';
+import { exitOnSetupError } from '../dev/exitOnSetupError';
+import { connectDatabase } from '../src/database/database';
+import { migrateDatabase } from '../src/database/migrateDatabase';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
+/** Migrates one template database for the run. Its name is unique, so several checkouts can test at once. */
+export default async function createTemplateDatabase(project: TestProject): Promise<() => Promise<void>> {
+  const templateUrl = await createTemporaryDatabase('tiemloc_test').catch(exitOnSetupError);
+  const dropDatabases = (): Promise<void> => dropDatabaseAndCopies(templateUrl);
+  const database = connectDatabase(templateUrl, pino({ enabled: false }));
+  try {
+    await migrateDatabase(database).finally(() => database.$client.end());
+  } catch (error) {
+    await dropDatabases();
+    throw error;
+  }
+  project.provide('templateDatabaseUrl', templateUrl);
+  return dropDatabases;
+}
