@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import smpp, { type Pdu, type Session } from 'smpp';
 import { onTestFinished } from 'vitest';
+import { productionEnvironment } from './productionEnvironment';
 
-export const SMPP_PASSWORD = 'password';
+export const { SMPP_PASSWORD } = productionEnvironment;
 
 export interface SmppGateway {
   url: string;

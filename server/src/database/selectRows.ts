@@ -1,11 +1,17 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
+/** An instant can also be ISO 8601 text, which serializes several times faster than a Date. */
+export type JsonRow<Table extends PgTable> = {
+  [Key in keyof Table['$inferSelect']]: AllowIsoText<Table['$inferSelect'][Key]>;
+};
+type AllowIsoText<Value> = Value extends Date ? Date | string : Value;
+
 /**
  * Builds the SELECT for `insert(table).select(...)`. All rows travel in one JSON parameter, which is
  * faster than `.values(rows)` and is not subject to PostgreSQL's limit of 65,535 parameters.
  */
-export function selectRows<Table extends PgTable>(table: Table, rows: readonly Table['$inferSelect'][]): SQL {
+export function selectRows<Table extends PgTable>(table: Table, rows: readonly JsonRow<Table>[]): SQL {
   const columnDefinitions = Object.entries(getTableColumns(table)).map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`,
   );

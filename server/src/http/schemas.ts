@@ -34,7 +34,11 @@ const YEAR_RANGE_MESSAGE = 'The year must be from 1001 through 9997';
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
-export const instantSchema = z.iso.datetime({ offset: true }).refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+/** Converted to UTC, because PostgreSQL accepts fewer offsets than ISO 8601 does. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
+  .overwrite(text => new Date(text).toISOString());
 export const priceSchema = z.int().min(0).max(limits.priceVnd);
 export const amountSchema = z.int().min(0).max(limits.totalVnd);
 export const decimalSchema = z.number().refine(hasAtMostThreeDecimals, 'Must have at most 3 decimals');

@@ -98,7 +98,7 @@ test('a write that commits during a pull is entirely absent from that page', asy
     const pendingPage = pullChanges(client);
     await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(1);
     await transaction.execute(sql`update ${sales} set status = 'voided' where id = ${sale.id}`);
-    await applySaleEffects(shopTransaction, 'void', [{ sale, occurredAt: server.clock.now() }]);
+    await applySaleEffects(shopTransaction, 'void', [{ sale, occurredAt: sale.createdAt }]);
     return { pendingPage };
   });
 

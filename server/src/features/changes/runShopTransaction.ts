@@ -25,10 +25,11 @@ async function writeChanges(
   lastCursor: number,
   records: ChangedRecord[],
 ): Promise<void> {
-  const rows = records.map((record, index) => ({
-    ...record,
+  const rows = records.map(({ collection, recordId }, index) => ({
     shopId,
-    isSale: record.collection === 'sales',
+    collection,
+    recordId,
+    isSale: collection === 'sales',
     cursor: lastCursor + index + 1,
   }));
   await transaction

@@ -2,13 +2,10 @@ import { z } from '@hono/zod-openapi';
 import { limits, vatRates } from '@tiemloc/domain';
 import { createListSchema, createTextSchema, decimalSchema, priceSchema } from '../../http/schemas';
 
-// z.literal(vatRates) would publish only the first rate in OpenAPI.
+// Without the explicit enum, OpenAPI would list only the first rate. A union of literals parses more slowly.
 export const vatRateSchema = z
-  .union(
-    vatRates.map(rate => z.literal(rate)),
-    `Expected one of ${vatRates.join(', ')}`,
-  )
-  .openapi('VatRate');
+  .literal(vatRates, `Expected one of ${vatRates.join(', ')}`)
+  .openapi('VatRate', { type: 'number', enum: [...vatRates] });
 
 export const factorSchema = decimalSchema.positive().max(limits.unitFactor);
 

@@ -8,7 +8,7 @@ import type { Sale } from './schemas';
 export async function applySaleEffects(
   shopTransaction: ShopTransaction,
   event: 'sale' | 'void',
-  occurrences: { sale: Sale; occurredAt: Date }[],
+  occurrences: { sale: Sale; occurredAt: string }[],
 ): Promise<void> {
   const effects = occurrences.map(({ sale, occurredAt }) => ({
     saleId: sale.id,
@@ -18,7 +18,7 @@ export async function applySaleEffects(
   await applyStockMovements(
     shopTransaction,
     effects.flatMap(({ saleId, occurredAt, stockDeltas }) =>
-      stockDeltas.map(delta => ({ ...delta, sourceId: saleId, kind: event, createdAt: occurredAt })),
+      stockDeltas.map(delta => ({ sourceId: saleId, kind: event, createdAt: occurredAt, ...delta })),
     ),
   );
   await addDailyTotals(shopTransaction, effects);

@@ -14,12 +14,11 @@ function isReplayOf(storedSale: Sale, sale: Sale): boolean {
 }
 
 async function insertSales(shopTransaction: ShopTransaction, newSales: Sale[]): Promise<void> {
-  const rows = newSales.map(sale => ({ ...sale, createdAt: new Date(sale.createdAt) }));
-  await shopTransaction.transaction.insert(sales).select(selectRows(sales, rows));
+  await shopTransaction.transaction.insert(sales).select(selectRows(sales, newSales));
   await applySaleEffects(
     shopTransaction,
     'sale',
-    newSales.map(sale => ({ sale, occurredAt: new Date(sale.createdAt) })),
+    newSales.map(sale => ({ sale, occurredAt: sale.createdAt })),
   );
 }
 

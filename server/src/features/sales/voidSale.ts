@@ -19,7 +19,7 @@ export function voidSale({ database, clock }: Dependencies, shopId: string, id: 
       .update(sales)
       .set(voidedFields)
       .where(and(eq(sales.shopId, shopId), eq(sales.id, id)));
-    await applySaleEffects(shopTransaction, 'void', [{ sale, occurredAt: clock.now() }]);
+    await applySaleEffects(shopTransaction, 'void', [{ sale, occurredAt: clock.now().toISOString() }]);
     return { ...sale, ...voidedFields };
   });
 }

@@ -1,9 +1,9 @@
-import { selectRows } from '../../database/selectRows';
+import { selectRows, type JsonRow } from '../../database/selectRows';
 import { addExcluded } from '../../database/sqlFragments';
 import type { ShopTransaction } from '../changes/runShopTransaction';
 import { stockLevels, stockMovements } from './tables';
 
-export type StockMovement = Omit<typeof stockMovements.$inferSelect, 'shopId'> & { saleCount?: number };
+export type StockMovement = Omit<JsonRow<typeof stockMovements>, 'shopId'> & { saleCount?: number };
 
 /** Appends the movements and adds them to the stock levels, in two statements for any number of movements. */
 export async function applyStockMovements(
@@ -23,7 +23,7 @@ export async function applyStockMovements(
   await transaction.insert(stockMovements).select(
     selectRows(
       stockMovements,
-      movements.map(movement => ({ ...movement, shopId })),
+      movements.map(movement => ({ shopId, ...movement })),
     ),
   );
   await transaction

@@ -33,7 +33,7 @@ export function countStock(
           sourceId: count.id,
           kind: 'count',
           stockThousandths: convertToThousandths(count.differenceQty),
-          createdAt: new Date(count.createdAt),
+          createdAt: count.createdAt,
         },
       ]);
     }
