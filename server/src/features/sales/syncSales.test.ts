@@ -86,6 +86,7 @@ describe('invalid sales', () => {
     ['a discount above the subtotal', buildSale({ discountVnd: 10_001 }), 'sale_discount_too_large'],
     ['credit without a customer', buildSale({ creditVnd: 5000 }), 'sale_credit_invalid'],
     ['30 February', buildSale({ createdAt: '2027-02-30T00:00:00Z' }), 'validation_failed'],
+    ['text as its time', buildSale({ createdAt: '2027 was the year' }), 'validation_failed'],
     ['no content', null, 'validation_failed'],
   ])('a sale with %s fails only itself', async (_description, invalidSale, expectedCode) => {
     const { client } = await createTestShop(server);
@@ -98,6 +99,19 @@ describe('invalid sales', () => {
       { status: 'accepted' },
     ]);
     expect(await getDayTotals(client)).toMatchObject({ saleCount: 2 });
+  });
+
+  test('a deeply nested sale fails only itself', async () => {
+    const { client } = await createTestShop(server);
+    const body = `{"sales":[{"lines":${'['.repeat(50_000)}${']'.repeat(50_000)}},${JSON.stringify(buildSale())}]}`;
+
+    const response = await client.sendRequest('/sales/sync', {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body,
+    });
+
+    expect(response.body).toMatchObject({ results: [{ status: 'rejected' }, { status: 'accepted' }] });
   });
 
   test('a batch of 501 sales is rejected whole', async () => {
