@@ -61,3 +61,15 @@ export function formatDate(date: BusinessDate): string {
 export function formatDayAndMonth(date: BusinessDate): string {
   return formatDate(date).slice(0, 5);
 }
+
+/** Formats as "HH:mm · DD/MM/YYYY" in Vietnam's time zone. */
+export function formatDateTime(instant: Date | string): string {
+  return `${getBusinessTime(instant)} · ${formatDate(getBusinessDate(instant))}`;
+}
+
+/** Returns the first day of the month that is `monthCount` months after the month of `date`. */
+export function addMonths(date: BusinessDate, monthCount: number): BusinessDate {
+  const firstDay = new Date(getIntervalStart(date, 'month'));
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return firstDay.toISOString().slice(0, 10);
+}

@@ -14,5 +14,6 @@ export * from './saleValidation';
 export * from './searchKey';
 export * from './signInRules';
 export * from './taxCode';
+export * from './taxProfile';
 export * from './tiers';
 export * from './typedNumbers';

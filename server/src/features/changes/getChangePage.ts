@@ -53,8 +53,12 @@ async function readChangePage(
   });
   const records = await loadRecords(database, shopId, [...recordRows, ...saleRows]);
   const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(now));
+  // An old sale that was voided is still returned, because the device that voided it may be showing it.
+  const sales = records.sales?.filter(
+    sale => sale.status === 'voided' || getBusinessDate(sale.createdAt) >= oldestSaleDate,
+  );
   return {
-    records: { ...records, sales: records.sales?.filter(sale => getBusinessDate(sale.createdAt) >= oldestSaleDate) },
+    records: { ...records, sales },
     cursor: recordRows.at(-1)?.cursor ?? query.cursor,
     saleCursor: saleRows.at(-1)?.cursor ?? query.saleCursor,
     hasMore: recordRows.length + saleRows.length === CHANGE_PAGE_SIZE,

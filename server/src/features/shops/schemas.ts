@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { findProvince, limits, normalizeTaxCode, tiers } from '@tiemloc/domain';
+import { activityGroups, findProvince, limits, normalizeTaxCode, taxRegimes, tiers } from '@tiemloc/domain';
 import { createNormalizedSchema, createTextSchema } from '../../http/schemas';
 
 export const taxCodeSchema = createNormalizedSchema(
@@ -17,7 +17,23 @@ export const shopInputSchema = z
   })
   .openapi('ShopInput');
 
-export const shopUpdateSchema = z.object(shopInputSchema.shape).partial().openapi('ShopUpdate');
+const bankAccountSchema = z.object({
+  bankBin: z.string().regex(/^\d{6}$/),
+  accountNumber: z.string().regex(/^[A-Za-z0-9]{1,19}$/),
+  holderName: createTextSchema(limits.nameLength),
+});
+
+const shopSettingsShape = {
+  bankAccount: bankAccountSchema.nullable(),
+  taxRegime: z.enum(taxRegimes),
+  activityGroup: z.enum(activityGroups),
+  autoIssuesInvoices: z.boolean(),
+};
+
+export const shopUpdateSchema = z
+  .object({ ...shopInputSchema.shape, ...shopSettingsShape })
+  .partial()
+  .openapi('ShopUpdate');
 
 export const shopSchema = z
   .object({
@@ -28,12 +44,14 @@ export const shopSchema = z
     taxCode: z.string().nullable(),
     province: z.string(),
     address: z.string(),
+    ...shopSettingsShape,
     tier: z.enum(tiers),
     stampCount: z.int(),
     lifetimeStamps: z.int(),
   })
   .openapi('Shop');
 
+export type BankAccount = z.infer<typeof bankAccountSchema>;
 export type ShopInput = z.infer<typeof shopInputSchema>;
 export type ShopUpdate = z.infer<typeof shopUpdateSchema>;
 export type Shop = z.infer<typeof shopSchema>;
