@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View, type DimensionValue, type ImageSourcePropType } from 'react-native';
+import { useTheme } from '../theme/ThemeContext';
+import { lightTints, radius, type TintName } from '../tokens';
+import { Text } from './Text';
+
+export interface ThumbnailProps {
+  /** Supplies the initials and the tint when there is no picture. */
+  name: string;
+  source?: ImageSourcePropType;
+  tint?: TintName;
+  size?: number;
+  /** Defaults to `size`. */
+  width?: DimensionValue;
+}
+
+const tintNames = Object.keys(lightTints) as TintName[];
+
+function getInitials(name: string): string {
+  const words = name.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+function deriveTintName(name: string): TintName {
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return tintNames[checksum % tintNames.length] ?? 'blue';
+}
+
+export function Thumbnail({ name, source, tint, size = 52, width = size }: ThumbnailProps): ReactElement {
+  const { fill, text } = useTheme().tints[tint ?? deriveTintName(name)];
+  const pictureSize = size * 0.72;
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: fill, height: size, width }]}>
+      {source ? (
+        <Image source={source} resizeMode="contain" style={{ height: pictureSize, width: pictureSize }} />
+      ) : (
+        <Text variant={size > 60 ? 'amount' : 'title'} allowFontScaling={false} style={{ color: text }}>
+          {getInitials(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', borderRadius: radius.control, justifyContent: 'center' },
+});

@@ -1,0 +1,68 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
+import { BackHandler, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { createThemedStyles } from '../theme/createThemedStyles';
+
+const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Hosts sheets and dialogs, and hides the screens from screen readers while one is open. */
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const [overlayCount, setOverlayCount] = useState(0);
+  return (
+    <OverlayCountContext value={setOverlayCount}>
+      <PortalProvider>
+        <View style={styles.fill} aria-hidden={overlayCount > 0}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OverlayCountContext>
+  );
+}
+
+/** Covers the app, above the tab bar and the keyboard. The backdrop and Android's back button call `onClose`. */
+export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+  const styles = useStyles();
+  const setOverlayCount = useContext(OverlayCountContext);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    setOverlayCount?.(count => count + 1);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      setOverlayCount?.(count => count - 1);
+      subscription.remove();
+    };
+  }, [setOverlayCount]);
+
+  return (
+    <Portal>
+      <View style={styles.cover} aria-modal>
+        <Pressable style={[styles.cover, styles.backdrop]} onPress={onClose} aria-hidden />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill} pointerEvents="box-none">
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  backdrop: { backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,103 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/IconButton';
+import { Row } from '../components/Row';
+import { Text } from '../components/Text';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { motion, radius, sizes, spacing } from '../tokens';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+const HANDLE_HEIGHT = 24;
+const ANIMATION_CONFIG = { duration: motion.sheetDurationMs };
+
+/**
+ * Open while it is mounted. Its content renders in a portal, one commit after the parent, so a text
+ * input must keep its state inside the content (as form fields do), or typing would lose accents.
+ */
+export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState<number>();
+  const maxHeight = containerHeight && containerHeight - HANDLE_HEIGHT;
+
+  return (
+    <Overlay onClose={onClose}>
+      <View
+        style={[styles.container, { marginTop: insets.top + spacing.xl }]}
+        pointerEvents="box-none"
+        onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom: insets.bottom + spacing.sm }}>
+              <Row style={styles.header}>
+                <Text variant="heading" role="heading" fill>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('common.close')} isRound onPress={onClose} />
+              </Row>
+              <ScrollView contentContainerStyle={styles.section} keyboardShouldPersistTaps="handled">
+                {children}
+              </ScrollView>
+              {footer ? <View style={styles.section}>{footer}</View> : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+// The library's own background and handle announce English labels to screen readers.
+function SheetBackground(): ReactElement {
+  return <View style={useStyles().background} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { alignSelf: 'center', flex: 1, maxWidth: sizes.maxContentWidth, width: '100%' },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+  },
+  handle: { alignItems: 'center', height: HANDLE_HEIGHT, justifyContent: 'center' },
+  handleBar: { backgroundColor: colors.track, borderRadius: radius.pill, height: 4, width: 40 },
+  header: { paddingHorizontal: spacing.lg },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));

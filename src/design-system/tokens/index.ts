@@ -1,0 +1,7 @@
+export * from './colors';
+export * from './elevation';
+export * from './motion';
+export * from './radius';
+export * from './spacing';
+export * from './tints';
+export * from './typography';
