@@ -1,0 +1,30 @@
+import type { Dependencies } from '../../src/dependencies';
+import { createFakeTokenStorage } from './createFakeTokenStorage';
+import { FakeClock } from './FakeClock';
+import { FakeFileSharing } from './FakeFileSharing';
+import { FakeGradientView } from './FakeGradientView';
+import { FakeNetwork } from './FakeNetwork';
+
+type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' | 'crashReporter'>;
+
+/** The fakes that the dev panel and the tests control. */
+export interface FakeDependencies extends Dependencies {
+  clock: FakeClock;
+  fileSharing: FakeFileSharing;
+  networkMonitor: FakeNetwork;
+}
+
+/** A fake for every device capability, shared by the browser preview and Jest. */
+export function createFakeDependencies(environment: Environment): FakeDependencies {
+  const networkMonitor = new FakeNetwork();
+  return {
+    ...environment,
+    httpAdapter: networkMonitor.wrapAdapter(environment.httpAdapter),
+    clock: new FakeClock(),
+    fileSharing: new FakeFileSharing(),
+    GradientView: FakeGradientView,
+    haptics: { trigger: () => undefined },
+    networkMonitor,
+    tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),
+  };
+}

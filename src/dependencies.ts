@@ -1,0 +1,23 @@
+import type { AxiosAdapter } from 'axios';
+import type { GradientView } from './design-system';
+import type { Clock } from './services/clock/Clock';
+import type { CrashReporter } from './services/crashReporter/CrashReporter';
+import type { FileSharing } from './services/fileSharing/FileSharing';
+import type { Haptics } from './services/haptics/Haptics';
+import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage';
+import type { NetworkMonitor } from './services/network/NetworkMonitor';
+import type { TokenStorage } from './services/tokenStorage/TokenStorage';
+
+/** Everything that touches the device or the network. An entry point creates these and passes them to App. */
+export interface Dependencies {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  fileSharing: FileSharing;
+  GradientView: GradientView;
+  haptics: Haptics;
+  networkMonitor: NetworkMonitor;
+  openStorage: (databaseName: string) => KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

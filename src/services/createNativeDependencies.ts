@@ -1,0 +1,28 @@
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type { BuildConfig } from '../config/readBuildConfig';
+import type { Dependencies } from '../dependencies';
+import { systemClock } from './clock/Clock';
+import { createSentryCrashReporter } from './crashReporter/createSentryCrashReporter';
+import { nativeFileSharing } from './fileSharing/nativeFileSharing';
+import { NativeGradientView } from './gradient/NativeGradientView';
+import { nativeHaptics } from './haptics/nativeHaptics';
+import { createNetInfoMonitor } from './network/createNetInfoMonitor';
+import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
+
+/** Only the phone's entry points import this module. */
+export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): Dependencies {
+  return {
+    apiUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    clock: systemClock,
+    crashReporter: createSentryCrashReporter(sentryDsn),
+    fileSharing: nativeFileSharing,
+    GradientView: NativeGradientView,
+    haptics: nativeHaptics,
+    networkMonitor: createNetInfoMonitor(apiUrl),
+    openStorage: createAsyncStorage,
+    tokenStorage: keychainTokenStorage,
+  };
+}

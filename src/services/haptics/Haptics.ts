@@ -1,0 +1,5 @@
+export type HapticEffect = 'tap' | 'success' | 'error';
+
+export interface Haptics {
+  trigger(effect: HapticEffect): void;
+}

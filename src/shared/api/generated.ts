@@ -1,0 +1,438 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/request-code`,
+        method: 'POST',
+        body: queryArg.codeRequest,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.codeVerification,
+      }),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: queryArg => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+    }),
+    createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
+      query: queryArg => ({
+        url: `/shop`,
+        method: 'POST',
+        body: queryArg.shopInput,
+      }),
+    }),
+    getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+      query: () => ({ url: `/shop` }),
+    }),
+    updateShop: build.mutation<UpdateShopApiResponse, UpdateShopApiArg>({
+      query: queryArg => ({
+        url: `/shop`,
+        method: 'PATCH',
+        body: queryArg.shopUpdate,
+      }),
+    }),
+    saveItem: build.mutation<SaveItemApiResponse, SaveItemApiArg>({
+      query: queryArg => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.itemInput,
+      }),
+    }),
+    getItem: build.query<GetItemApiResponse, GetItemApiArg>({
+      query: queryArg => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    deleteItem: build.mutation<DeleteItemApiResponse, DeleteItemApiArg>({
+      query: queryArg => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    countStock: build.mutation<CountStockApiResponse, CountStockApiArg>({
+      query: queryArg => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/stock-counts`,
+        method: 'POST',
+        body: queryArg.stockCount,
+      }),
+    }),
+    syncSales: build.mutation<SyncSalesApiResponse, SyncSalesApiArg>({
+      query: queryArg => ({
+        url: `/sales/sync`,
+        method: 'POST',
+        body: queryArg.saleBatch,
+      }),
+    }),
+    listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
+      query: queryArg => ({
+        url: `/sales`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+      query: queryArg => ({
+        url: `/sales/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    voidSale: build.mutation<VoidSaleApiResponse, VoidSaleApiArg>({
+      query: queryArg => ({
+        url: `/sales/${encodeURIComponent(String(queryArg.id))}/void`,
+        method: 'POST',
+        body: queryArg.voidRequest,
+      }),
+    }),
+    getRevenue: build.query<GetRevenueApiResponse, GetRevenueApiArg>({
+      query: queryArg => ({
+        url: `/revenue`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+          interval: queryArg.interval,
+        },
+      }),
+    }),
+    getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
+      query: queryArg => ({
+        url: `/changes`,
+        params: {
+          cursor: queryArg.cursor,
+          saleCursor: queryArg.saleCursor,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Success */ EmptyResponse;
+export type GetHealthApiArg = void;
+export type RequestCodeApiResponse = /** status 200 Success */ EmptyResponse;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ SignIn;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type RefreshTokensApiResponse = /** status 200 Success */ Tokens;
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type SignOutApiResponse = /** status 200 Success */ EmptyResponse;
+export type SignOutApiArg = void;
+export type CreateShopApiResponse = /** status 200 Success */ Shop;
+export type CreateShopApiArg = {
+  shopInput: ShopInput;
+};
+export type GetShopApiResponse = /** status 200 Success */ Shop;
+export type GetShopApiArg = void;
+export type UpdateShopApiResponse = /** status 200 Success */ Shop;
+export type UpdateShopApiArg = {
+  shopUpdate: ShopUpdate;
+};
+export type SaveItemApiResponse = /** status 200 Success */ ShopItem;
+export type SaveItemApiArg = {
+  id: string;
+  itemInput: ItemInput;
+};
+export type GetItemApiResponse = /** status 200 Success */ ShopItem;
+export type GetItemApiArg = {
+  id: string;
+};
+export type DeleteItemApiResponse = /** status 200 Success */ ShopItem;
+export type DeleteItemApiArg = {
+  id: string;
+};
+export type CountStockApiResponse = /** status 200 Success */ ShopItem;
+export type CountStockApiArg = {
+  id: string;
+  stockCount: StockCount;
+};
+export type SyncSalesApiResponse = /** status 200 Success */ SaleResults;
+export type SyncSalesApiArg = {
+  saleBatch: SaleBatch;
+};
+export type ListSalesApiResponse = /** status 200 Success */ SaleList;
+export type ListSalesApiArg = {
+  date: string;
+};
+export type GetSaleApiResponse = /** status 200 Success */ Sale;
+export type GetSaleApiArg = {
+  id: string;
+};
+export type VoidSaleApiResponse = /** status 200 Success */ Sale;
+export type VoidSaleApiArg = {
+  id: string;
+  voidRequest: VoidRequest;
+};
+export type GetRevenueApiResponse = /** status 200 Success */ Revenue;
+export type GetRevenueApiArg = {
+  from: string;
+  to: string;
+  interval?: 'day' | 'week' | 'month';
+};
+export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
+export type GetChangesApiArg = {
+  cursor?: number;
+  saleCursor?: number;
+};
+export type EmptyResponse = {};
+export type ApiError = {
+  code: string;
+  message: string;
+  details?: object;
+};
+export type ErrorResponse = {
+  error: ApiError;
+  requestId: string;
+};
+export type CodeRequest = {
+  phone: string;
+};
+export type Shop = {
+  id: string;
+  ownerId: string;
+  name: string;
+  ownerName: string;
+  taxCode: string | null;
+  province: string;
+  address: string;
+  bankAccount: {
+    bankBin: string;
+    accountNumber: string;
+    holderName: string;
+  } | null;
+  taxRegime: 'household' | 'company';
+  activityGroup: 'goods' | 'production' | 'services' | 'other';
+  autoIssuesInvoices: boolean;
+  tier: 'Member' | 'Silver' | 'Gold' | 'Platinum';
+  stampCount: number;
+  lifetimeStamps: number;
+};
+export type SignIn = {
+  accessToken: string;
+  refreshToken: string;
+  user: {
+    id: string;
+    phone: string;
+  };
+  receiptPrefix: string;
+  shop?: Shop;
+};
+export type CodeVerification = {
+  phone: string;
+  code: string;
+};
+export type Tokens = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type ShopInput = {
+  name: string;
+  ownerName: string;
+  province: string;
+  address: string;
+  taxCode?: string | null;
+};
+export type ShopUpdate = {
+  name?: string;
+  ownerName?: string;
+  province?: string;
+  address?: string;
+  taxCode?: string | null;
+  bankAccount?: {
+    bankBin: string;
+    accountNumber: string;
+    holderName: string;
+  } | null;
+  taxRegime?: 'household' | 'company';
+  activityGroup?: 'goods' | 'production' | 'services' | 'other';
+  autoIssuesInvoices?: boolean;
+};
+export type VatRate = 0 | 5 | 8 | 10;
+export type SellingUnit = {
+  unit: string;
+  factor: number;
+  sellPriceVnd: number;
+  barcodes: string[];
+};
+export type Item = {
+  id: string;
+  name: string;
+  unit: string;
+  sellPriceVnd: number;
+  vatRate: VatRate;
+  category: string | null;
+  picture: string | null;
+  barcodes: string[];
+  sellingUnits: SellingUnit[];
+  needsPrice: boolean;
+  deleted: boolean;
+};
+export type ShopItem = Item & {
+  shopId: string;
+  stock: number;
+};
+export type ItemInput = {
+  name: string;
+  unit: string;
+  sellPriceVnd: number;
+  vatRate: VatRate;
+  category?: string | null;
+  picture?: string | null;
+  barcodes?: string[];
+  sellingUnits?: SellingUnit[];
+};
+export type StockCount = {
+  id: string;
+  differenceQty: number;
+  createdAt: string;
+};
+export type SaleResult = {
+  id: string;
+  status: 'accepted' | 'rejected';
+  error?: ApiError;
+};
+export type SaleResults = {
+  results: SaleResult[];
+};
+export type SaleLineInput = {
+  itemId?: string | null;
+  name: string;
+  unit?: string | null;
+  factor?: number;
+  qty: number;
+  unitPriceVnd: number;
+  vatRate: VatRate;
+  discountVnd?: number;
+  costVnd?: number | null;
+};
+export type SaleInput = {
+  id: string;
+  receiptNumber?: string | null;
+  lines: SaleLineInput[];
+  discountVnd?: number;
+  creditVnd?: number;
+  customerId?: string | null;
+  payMethod: 'cash' | 'transfer';
+  source: 'manual' | 'voice';
+  createdAt: string;
+};
+export type SaleBatch = {
+  sales: SaleInput[];
+};
+export type SaleLine = {
+  itemId: string | null;
+  name: string;
+  unit: string | null;
+  /** Base units in one sold unit */
+  factor: number;
+  qty: number;
+  unitPriceVnd: number;
+  vatRate: VatRate;
+  discountVnd: number;
+  /** The cost of one base unit, or null when unknown */
+  costVnd: number | null;
+};
+export type Sale = {
+  id: string;
+  shopId: string;
+  receiptNumber: string | null;
+  lines: SaleLine[];
+  discountVnd: number;
+  totalVnd: number;
+  vatVnd: number;
+  creditVnd: number;
+  customerId: string | null;
+  payMethod: 'cash' | 'transfer';
+  source: 'manual' | 'voice';
+  status: 'completed' | 'voided';
+  voidReason: string | null;
+  createdAt: string;
+};
+export type SaleList = {
+  sales: Sale[];
+};
+export type VoidRequest = {
+  reason: string;
+};
+export type Revenue = {
+  buckets: {
+    startDate: string;
+    saleCount: number;
+    salesVnd: number;
+    vatVnd: number;
+    cashVnd: number;
+    transferVnd: number;
+    creditVnd: number;
+    purchasesVnd: number;
+  }[];
+};
+export type StockLevel = {
+  id: string;
+  stockThousandths: number;
+  saleCount: number;
+  costVnd: number | null;
+};
+export type DailyTotals = {
+  id: string;
+  saleCount: number;
+  salesVnd: number;
+  vatVnd: number;
+  cashVnd: number;
+  transferVnd: number;
+  creditVnd: number;
+  purchasesVnd: number;
+};
+export type ChangedRecords = {
+  shops?: Shop[];
+  items?: Item[];
+  stockLevels?: StockLevel[];
+  sales?: Sale[];
+  dailyTotals?: DailyTotals[];
+};
+export type ChangePage = {
+  records: ChangedRecords;
+  cursor: number;
+  saleCursor: number;
+  hasMore: boolean;
+};
+export const {
+  useGetHealthQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useCreateShopMutation,
+  useGetShopQuery,
+  useUpdateShopMutation,
+  useSaveItemMutation,
+  useGetItemQuery,
+  useDeleteItemMutation,
+  useCountStockMutation,
+  useSyncSalesMutation,
+  useListSalesQuery,
+  useGetSaleQuery,
+  useVoidSaleMutation,
+  useGetRevenueQuery,
+  useGetChangesQuery,
+} = injectedRtkApi;

@@ -1,0 +1,11 @@
+export { default as common } from './common.json';
+export { default as home } from './home.json';
+export { default as more } from './more.json';
+export { default as outbox } from './outbox.json';
+export { default as products } from './products.json';
+export { default as sales } from './sales.json';
+export { default as sell } from './sell.json';
+export { default as settings } from './settings.json';
+export { default as shop } from './shop.json';
+export { default as signIn } from './signIn.json';
+export { default as startup } from './startup.json';

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { convertFromThousandths } from '@tiemloc/domain';
+import type { Item } from '../../api/generated';
+import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
+import type { RootState } from '../rootReducer';
+
+/** The items that are not deleted. Stock is a separate collection, so a sale does not change this array. */
+export const selectItems = createSelector([createCollectionSelector('items')], items =>
+  items.filter(item => !item.deleted),
+);
+
+/** The largest category comes first. */
+export const selectItemCategories = createSelector([selectItems], items => {
+  const itemCounts = new Map<string, number>();
+  for (const { category } of items) {
+    if (category !== null) {
+      itemCounts.set(category, (itemCounts.get(category) ?? 0) + 1);
+    }
+  }
+  return [...itemCounts]
+    .sort(([nameA, countA], [nameB, countB]) => countB - countA || nameA.localeCompare(nameB))
+    .map(([name]) => name);
+});
+
+export function selectItem(state: RootState, id: string): Item | undefined {
+  return selectRecord(state, 'items', id);
+}
+
+export function selectStockThousandths(state: RootState, itemId: string): number {
+  return selectRecord(state, 'stockLevels', itemId)?.stockThousandths ?? 0;
+}
+
+/** In the item's base unit. */
+export function selectStock(state: RootState, itemId: string): number {
+  return convertFromThousandths(selectStockThousandths(state, itemId));
+}

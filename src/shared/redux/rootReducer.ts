@@ -1,0 +1,23 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { syncSlice } from '../sync/syncSlice';
+import { saleCompletionSlice } from './counter/saleCompletionSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { localReducer } from './localReducer';
+import { signedOut } from './session/sessionActions';
+import { sessionSlice } from './session/sessionSlice';
+import { settingsSlice } from './settings/settingsSlice';
+
+const reduceSlices = combineSlices(baseApi, deviceSlice, saleCompletionSlice, sessionSlice, settingsSlice, syncSlice, {
+  local: localReducer,
+});
+
+export type RootState = ReturnType<typeof reduceSlices>;
+
+/** Signing out resets every slice but the two that describe the device. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return reduceSlices(
+    state && signedOut.match(action) ? { device: state.device, settings: state.settings } : state,
+    action,
+  );
+}

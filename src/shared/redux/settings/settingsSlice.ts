@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const SETTINGS_KEY = 'settings';
+
+/** Preferences of this device. They outlast a sign-out. */
+export interface Settings {
+  language: 'vi' | 'en';
+  theme: 'system' | 'light' | 'dark';
+}
+
+const initialState: Settings = { language: 'vi', theme: 'system' };
+
+const mergeSettings = (state: Settings, action: PayloadAction<Partial<Settings>>): Settings => ({
+  ...state,
+  ...action.payload,
+});
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: { settingsChanged: mergeSettings, settingsRestored: mergeSettings },
+  selectors: { selectSettings: state => state },
+});
+
+export const { settingsChanged, settingsRestored } = settingsSlice.actions;
+export const { selectSettings } = settingsSlice.selectors;

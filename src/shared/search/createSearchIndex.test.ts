@@ -1,0 +1,28 @@
+import { createSearchIndex } from './createSearchIndex';
+
+function searchNames(names: string[], query: string): string[] {
+  return createSearchIndex(
+    names.map(name => ({ name })),
+    value => value.name,
+  )
+    .search(query)
+    .map(value => value.name);
+}
+
+test('finds composed and decomposed accents with an unaccented query', () => {
+  const names = ['Đường trắng'.normalize('NFC'), 'Đường vàng'.normalize('NFD')];
+
+  expect(searchNames([...names, 'Muối'], 'duong')).toEqual(names);
+});
+
+test('matches incomplete words in any order', () => {
+  expect(searchNames(['Sữa tươi có đường', 'Sữa đặc'], 'tu sua')).toEqual(['Sữa tươi có đường']);
+});
+
+test('ranks a name that starts with the query first', () => {
+  expect(searchNames(['Bánh sữa', 'Sữa đặc'], 'sua')).toEqual(['Sữa đặc', 'Bánh sữa']);
+});
+
+test('ranks the typed accents first', () => {
+  expect(searchNames(['Cà phê', 'Cá hộp'], 'cá')).toEqual(['Cá hộp', 'Cà phê']);
+});

@@ -1,0 +1,59 @@
+import type { KeyValueStorage } from '../../services/keyValueStorage/KeyValueStorage';
+
+const KEYS_PER_CALL = 900;
+
+export class StorageError extends Error {
+  override name = 'StorageError';
+}
+
+function splitIntoChunks(keys: readonly string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, index) =>
+    keys.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
+  );
+}
+
+/** JSON values over a key-value store. */
+export class JsonStorage {
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  listKeys(): Promise<string[]> {
+    return this.storage.getAllKeys();
+  }
+
+  /** Returns the values of the keys that exist. */
+  async readMany<Value>(keys: readonly string[]): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    for (const chunk of splitIntoChunks(keys)) {
+      for (const [key, json] of Object.entries(await this.storage.getMany(chunk))) {
+        if (json !== null) {
+          values.set(key, JSON.parse(json) as Value);
+        }
+      }
+    }
+    return values;
+  }
+
+  async read<Value>(key: string): Promise<Value | undefined> {
+    return (await this.readMany<Value>([key])).get(key);
+  }
+
+  /** Stores all values or none. */
+  async write(values: Record<string, unknown>): Promise<void> {
+    const jsonByKey = Object.fromEntries(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]));
+    try {
+      await this.storage.setMany(jsonByKey);
+    } catch (cause) {
+      throw Object.assign(new StorageError(`Failed to write ${Object.keys(values).length} keys`), { cause });
+    }
+  }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    for (const chunk of splitIntoChunks(keys)) {
+      await this.storage.removeMany(chunk);
+    }
+  }
+
+  clear(): Promise<void> {
+    return this.storage.clear();
+  }
+}

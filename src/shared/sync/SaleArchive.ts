@@ -1,0 +1,49 @@
+import { getBusinessDate, type BusinessDate } from '@tiemloc/domain';
+import type { JsonStorage } from './JsonStorage';
+import type { ServerRecord } from './records';
+
+const DAY_PREFIX = 'day/';
+const createDayKey = (date: BusinessDate): string => DAY_PREFIX + date;
+const createSaleKey = (id: string): string => `sale/${id}`;
+
+/** Synced sales, indexed by date. They have their own database, so that start-up never lists their keys. */
+export class SaleArchive {
+  constructor(private readonly storage: JsonStorage) {}
+
+  readSale(id: string): Promise<ServerRecord<'sales'> | undefined> {
+    return this.storage.read(createSaleKey(id));
+  }
+
+  async readDay(date: BusinessDate): Promise<ServerRecord<'sales'>[]> {
+    const ids = (await this.storage.read<string[]>(createDayKey(date))) ?? [];
+    return [...(await this.storage.readMany<ServerRecord<'sales'>>(ids.map(createSaleKey))).values()];
+  }
+
+  /** Idempotent. The index is written first, so an interruption leaves no sale that pruning cannot find. */
+  async write(records: readonly ServerRecord<'sales'>[]): Promise<void> {
+    if (records.length === 0) {
+      return;
+    }
+    const getDayKey = (record: ServerRecord<'sales'>): string => createDayKey(getBusinessDate(record.value.createdAt));
+    const idsByDayKey = await this.storage.readMany<string[]>([...new Set(records.map(getDayKey))]);
+    for (const record of records) {
+      const ids = idsByDayKey.get(getDayKey(record)) ?? [];
+      ids.push(record.value.id);
+      idsByDayKey.set(getDayKey(record), ids);
+    }
+    await this.storage.write(Object.fromEntries([...idsByDayKey].map(([dayKey, ids]) => [dayKey, [...new Set(ids)]])));
+    await this.storage.write(Object.fromEntries(records.map(record => [createSaleKey(record.value.id), record])));
+  }
+
+  async removeBefore(date: BusinessDate): Promise<void> {
+    const dayKeys = (await this.storage.listKeys()).filter(
+      key => key.startsWith(DAY_PREFIX) && key < createDayKey(date),
+    );
+    const idsByDayKey = await this.storage.readMany<string[]>(dayKeys);
+    await this.storage.remove([...[...idsByDayKey.values()].flat().map(createSaleKey), ...dayKeys]);
+  }
+
+  clear(): Promise<void> {
+    return this.storage.clear();
+  }
+}

@@ -1,0 +1,108 @@
+import type { Dependencies } from '../../dependencies';
+import { JsonStorage } from './JsonStorage';
+import type { OutboxEntry } from './OutboxEntry';
+import { createRecordKey, type ServerRecord } from './records';
+import { SaleArchive } from './SaleArchive';
+import { initialFeedPosition, type FeedPosition } from './syncSlice';
+
+/** docs/sync.md describes the format. A change to it needs a new version and a migration in `load`. */
+const FORMAT_VERSION = 1;
+
+const RECORD_PREFIX = 'record/';
+const OUTBOX_PREFIX = 'outbox/';
+const LOCAL_PREFIX = 'local/';
+
+/** Device-only state by slice name. */
+export type LocalSlices = Record<string, unknown>;
+
+export interface ShopSnapshot {
+  records: ServerRecord[];
+  outbox: OutboxEntry[];
+  lastSequence: number;
+  feedPosition: FeedPosition;
+  localSlices: LocalSlices;
+}
+
+export class UnsupportedFormatError extends Error {
+  override name = 'UnsupportedFormatError';
+}
+
+export function isSaleRecord(record: ServerRecord): record is ServerRecord<'sales'> {
+  return record.collection === 'sales';
+}
+
+function prefixLocalSlices(localSlices: LocalSlices): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(localSlices).map(([name, state]) => [LOCAL_PREFIX + name, state]));
+}
+
+/** One shop's data on the device. */
+export class ShopStorage {
+  readonly sales: SaleArchive;
+  private readonly storage: JsonStorage;
+
+  constructor(openStorage: Dependencies['openStorage'], shopId: string) {
+    this.storage = new JsonStorage(openStorage(`shop-${shopId}`));
+    this.sales = new SaleArchive(new JsonStorage(openStorage(`shop-${shopId}-sales`)));
+  }
+
+  /** Reads everything but synced sales. A failed read throws, and nothing is written. */
+  async load(): Promise<ShopSnapshot> {
+    const values = await this.storage.readMany<unknown>(await this.storage.listKeys());
+    const formatVersion = values.get('formatVersion');
+    if (formatVersion === undefined) {
+      await this.storage.write({ formatVersion: FORMAT_VERSION });
+    } else if (formatVersion !== FORMAT_VERSION) {
+      throw new UnsupportedFormatError(
+        `formatVersion is ${JSON.stringify(formatVersion)}; this release reads ${FORMAT_VERSION}`,
+      );
+    }
+    const pairs = [...values];
+    const listPairs = (prefix: string): [string, unknown][] => pairs.filter(([key]) => key.startsWith(prefix));
+    return {
+      records: listPairs(RECORD_PREFIX).map(([, record]) => record as ServerRecord),
+      outbox: listPairs(OUTBOX_PREFIX)
+        .map(([, entry]) => entry as OutboxEntry)
+        .sort((a, b) => a.sequence - b.sequence),
+      lastSequence: (values.get('lastSequence') as number | undefined) ?? 0,
+      feedPosition: (values.get('feedPosition') as FeedPosition | undefined) ?? initialFeedPosition,
+      localSlices: Object.fromEntries(
+        listPairs(LOCAL_PREFIX).map(([key, state]) => [key.slice(LOCAL_PREFIX.length), state]),
+      ),
+    };
+  }
+
+  /** Stores the entry, the sequence counter and the local state that changes with it, atomically. */
+  writeNewEntry(entry: OutboxEntry, localSlices: LocalSlices = {}): Promise<void> {
+    return this.storage.write({
+      [OUTBOX_PREFIX + entry.id]: entry,
+      lastSequence: entry.sequence,
+      ...prefixLocalSlices(localSlices),
+    });
+  }
+
+  writeSettledEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    return this.storage.write(Object.fromEntries(entries.map(entry => [OUTBOX_PREFIX + entry.id, entry])));
+  }
+
+  removeEntries(ids: readonly string[]): Promise<void> {
+    return this.storage.remove(ids.map(id => OUTBOX_PREFIX + id));
+  }
+
+  writeLocalSlices(localSlices: LocalSlices): Promise<void> {
+    return this.storage.write(prefixLocalSlices(localSlices));
+  }
+
+  /** The position is written last, so an interrupted page is pulled again. */
+  async writePage(records: readonly ServerRecord[], feedPosition: FeedPosition): Promise<void> {
+    await this.sales.write(records.filter(isSaleRecord));
+    const recordPairs = records
+      .filter(record => !isSaleRecord(record))
+      .map(record => [RECORD_PREFIX + createRecordKey(record.collection, record.value.id), record] as const);
+    await this.storage.write({ ...Object.fromEntries(recordPairs), feedPosition });
+  }
+
+  async clear(): Promise<void> {
+    await this.storage.clear();
+    await this.sales.clear();
+  }
+}

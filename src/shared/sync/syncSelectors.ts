@@ -1,0 +1,60 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../redux/rootReducer';
+import type { OutboxEntry } from './OutboxEntry';
+import { createRecordKey, type Collection, type RecordOf, type ServerRecord, type SyncedRecord } from './records';
+
+export type SyncStatus = 'synced' | 'pending' | 'rejected';
+
+/** Returns the record as the owner should see it: the server's copy with this device's changes applied. */
+export function selectRecord<Name extends Collection>(
+  state: RootState,
+  collection: Name,
+  id: string,
+): RecordOf<Name> | undefined {
+  const { overlay, serverRecords } = state.sync;
+  return overlay[collection]?.[id] ?? serverRecords[collection]?.[id]?.value;
+}
+
+/** Creates a memoized selector of all records in a collection, in no particular order. */
+export function createCollectionSelector<Name extends Collection>(
+  collection: Name,
+): (state: RootState) => RecordOf<Name>[] {
+  return createSelector(
+    [(state: RootState) => state.sync.serverRecords[collection], (state: RootState) => state.sync.overlay[collection]],
+    (serverRecords, overlay) => {
+      const unpatchedRecords = Object.values<ServerRecord>(serverRecords ?? {})
+        .map(record => record.value)
+        .filter(value => overlay?.[value.id] === undefined);
+      return [...unpatchedRecords, ...Object.values<SyncedRecord>(overlay ?? {})] as RecordOf<Name>[];
+    },
+  );
+}
+
+const selectOutbox = (state: RootState): OutboxEntry[] => state.sync.outbox;
+
+/** The entries that the server has not accepted: pending and rejected ones. */
+export const selectUnsyncedEntries = createSelector([selectOutbox], outbox =>
+  outbox.filter(entry => entry.status !== 'acknowledged'),
+);
+
+export const selectRejectedEntries = createSelector([selectOutbox], outbox =>
+  outbox.filter(entry => entry.status === 'rejected'),
+);
+
+const selectStatusesByRecordKey = createSelector([selectUnsyncedEntries], entries => {
+  const statuses = new Map<string, SyncStatus>();
+  for (const { patches, status } of entries) {
+    const key = createRecordKey(patches[0].collection, patches[0].id);
+    statuses.set(key, status === 'rejected' || statuses.get(key) === 'rejected' ? 'rejected' : 'pending');
+  }
+  return statuses;
+});
+
+export function selectSyncStatus(state: RootState, collection: Collection, id: string): SyncStatus {
+  return selectStatusesByRecordKey(state).get(createRecordKey(collection, id)) ?? 'synced';
+}
+
+/** False while a new device is still downloading the shop, when an empty list may not be empty. */
+export function selectHasCompletedFirstSync(state: RootState): boolean {
+  return state.sync.feedPosition.isComplete;
+}

@@ -1,0 +1,12 @@
+import type { Handlers } from '../types';
+import { accountHandlers } from './accountHandlers';
+import { changeHandlers } from './changeHandlers';
+import { itemHandlers } from './itemHandlers';
+import { saleHandlers } from './saleHandlers';
+
+export const handlers: Handlers = {
+  ...accountHandlers,
+  ...changeHandlers,
+  ...itemHandlers,
+  ...saleHandlers,
+};
