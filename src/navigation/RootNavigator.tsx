@@ -1,0 +1,61 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { OverlayProvider, useTheme } from '../design-system';
+import { useAppSelector } from '../shared/redux/hooks';
+import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
+import { OutboxScreen } from '../view/screens/outbox/OutboxScreen';
+import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
+import { ProductsScreen } from '../view/screens/products/ProductsScreen';
+import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
+import { SalesScreen } from '../view/screens/sales/SalesScreen';
+import { SettingsScreen } from '../view/screens/settings/SettingsScreen';
+import { ShopProfileScreen } from '../view/screens/settings/ShopProfileScreen';
+import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
+import { RenewSessionScreen } from '../view/screens/signIn/RenewSessionScreen';
+import { SignInScreen } from '../view/screens/signIn/SignInScreen';
+import { StartupScreen } from '../view/screens/startup/StartupScreen';
+import type { RootParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootParamList>();
+
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootNavigator(): ReactElement {
+  const { isDark, colors } = useTheme();
+  const status = useAppSelector(selectSessionStatus);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  if (status === 'loading' || status === 'unreadable' || status === 'unsupportedFormat') {
+    return <StartupScreen status={status} />;
+  }
+  return (
+    // The key unmounts a shop's screens at once on sign-out. Otherwise they would render without a shop while they animate out.
+    <NavigationContainer
+      key={status}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+          {status === 'needsShop' && <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />}
+          {status === 'ready' && (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
+              <Stack.Screen name="Products" component={ProductsScreen} />
+              <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+              <Stack.Screen name="Sales" component={SalesScreen} />
+              <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
+            </>
+          )}
+        </Stack.Navigator>
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

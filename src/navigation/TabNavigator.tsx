@@ -1,0 +1,31 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../view/screens/home/HomeScreen';
+import { MoreScreen } from '../view/screens/more/MoreScreen';
+import { SellScreen } from '../view/screens/sell/SellScreen';
+import { FloatingTabBar, type TabButton } from './FloatingTabBar';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** A screen below that has no button keeps the tab bar visible, with the last button active. */
+const tabButtons: TabButton[] = [
+  { name: 'Home', labelKey: 'home.tab', icon: Store },
+  { name: 'Sell', labelKey: 'sell.tab', icon: ShoppingBasket },
+  { name: 'More', labelKey: 'more.tab', icon: LayoutGrid },
+];
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => <FloatingTabBar {...props} buttons={tabButtons} />;
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Sell" component={SellScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

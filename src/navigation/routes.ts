@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Sell: undefined;
+  More: undefined;
+};
+
+export type RootParamList = {
+  SignIn: undefined;
+  ShopSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RenewSession: undefined;
+  Products: undefined;
+  /** Without `itemId` the form creates an item, starting from `name`. */
+  ProductForm: { itemId?: string; name?: string };
+  Sales: undefined;
+  SaleDetail: { saleId: string };
+  Outbox: undefined;
+  Settings: undefined;
+  ShopProfile: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- The interface merges with the library's.
+    interface RootParamList extends AppParamList {}
+  }
+}

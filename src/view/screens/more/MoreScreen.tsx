@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import History from 'lucide-react-native/icons/history';
+import Package from 'lucide-react-native/icons/package';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, IconBadge, ListRow, RowGroup } from '../../../design-system';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
+import { ProfileCard } from '../../elements/ProfileCard';
+import { Screen } from '../../elements/Screen';
+import { ScreenContent } from '../../elements/ScreenContent';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unsyncedCount = useAppSelector(state => selectUnsyncedEntries(state).length);
+
+  return (
+    <Screen>
+      <Header title={t('more.tab')} subtitle={t('more.subtitle')} />
+      <ScreenContent>
+        <ProfileCard />
+        <RowGroup title={t('more.shopGroup')}>
+          <ListRow
+            leading={<IconBadge icon={Package} tone="warning" />}
+            title={t('products.title')}
+            onPress={() => navigation.navigate('Products')}
+          />
+          <ListRow
+            leading={<IconBadge icon={History} tone="info" />}
+            title={t('sales.title')}
+            onPress={() => navigation.navigate('Sales')}
+          />
+        </RowGroup>
+        <RowGroup title={t('more.appGroup')}>
+          <ListRow
+            leading={<IconBadge icon={CloudUpload} tone={unsyncedCount > 0 ? 'warning' : 'success'} />}
+            title={t('outbox.title')}
+            subtitle={unsyncedCount > 0 ? t('outbox.unsyncedCount', { count: unsyncedCount }) : t('outbox.emptyTitle')}
+            onPress={() => navigation.navigate('Outbox')}
+          />
+          <ListRow
+            leading={<IconBadge icon={Settings} />}
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </RowGroup>
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Button, illustrations, StateMessage } from '../../../design-system';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { RuleError } from '../../../shared/RuleError';
+import { synchronize } from '../../../shared/sync/synchronize';
+import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
+import { ErrorNotice } from '../../elements/ErrorNotice';
+import { Screen } from '../../elements/Screen';
+import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { OutboxEntryCard } from './OutboxEntryCard';
+
+export function OutboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectUnsyncedEntries);
+  const rejectedFirst = [
+    ...entries.filter(entry => entry.status === 'rejected'),
+    ...entries.filter(entry => entry.status === 'pending'),
+  ];
+  const syncNow = useAsyncAction(async () => {
+    if (!(await dispatch(synchronize()))) {
+      throw new RuleError('sync_incomplete', 'The sync cycle did not complete');
+    }
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('outbox.title')} subtitle={t('outbox.unsyncedCount', { count: entries.length })} />
+      {entries.length === 0 ? (
+        <StateMessage
+          illustration={illustrations.sprout}
+          title={t('outbox.emptyTitle')}
+          message={t('outbox.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={rejectedFirst}
+          keyExtractor={entry => entry.id}
+          renderItem={({ item }) => <OutboxEntryCard entry={item} />}
+          ItemSeparatorComponent={ListSeparator}
+          contentContainerStyle={contentStyles.list}
+        />
+      )}
+      <ActionBar>
+        <ErrorNotice message={syncNow.errorMessage} />
+        <Button label={t('outbox.syncNow')} icon={RefreshCw} isLoading={syncNow.isRunning} onPress={syncNow.run} />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChipRow, SearchBar } from '../../../design-system';
+import { useItemFilter } from '../../../hooks/useItemFilter';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { sortItemsByName } from '../../../shared/redux/items/itemSearch';
+import { selectItems } from '../../../shared/redux/items/itemSelectors';
+import { CategoryChips } from '../../elements/CategoryChips';
+import { NoItemsState } from '../../elements/NoItemsState';
+import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
+import { Screen } from '../../elements/Screen';
+import { contentStyles, ListSeparator, ScreenToolbar } from '../../elements/ScreenContent';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { ProductRow } from './ProductRow';
+
+export function ProductsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unsortedItems = useAppSelector(selectItems);
+  const items = useMemo(() => sortItemsByName(unsortedItems), [unsortedItems]);
+  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('products.title')}
+        subtitle={t('products.count', { count: items.length })}
+        actions={
+          <Button
+            label={t('common.add')}
+            aria-label={t('products.addTitle')}
+            icon={Plus}
+            variant="tonal"
+            size="medium"
+            onPress={() => navigation.navigate('ProductForm', {})}
+          />
+        }
+      />
+      {items.length === 0 ? (
+        <NoItemsState shape="row" />
+      ) : (
+        <ScreenToolbar>
+          <SearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} placeholder={t('products.search')} />
+          <ChipRow>
+            <CategoryChips allLabel={t('common.all')} category={category} onChange={setCategory} />
+          </ChipRow>
+        </ScreenToolbar>
+      )}
+      {items.length > 0 && matches.length === 0 && <NoMatchingItemsState query={query} />}
+      {matches.length > 0 && (
+        <FlashList
+          key={category}
+          data={matches}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => <ProductRow item={item} />}
+          ItemSeparatorComponent={ListSeparator}
+          contentContainerStyle={contentStyles.list}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { formatQuantity } from '@tiemloc/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { Item } from '../../../shared/api/generated';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { countStock } from '../../../shared/redux/items/itemOperations';
+import { createQuantitySchema, readQuantity } from '../../elements/form/fieldSchemas';
+import { FormQuantityField } from '../../elements/form/FormQuantityField';
+import { FormSheet } from '../../elements/form/FormSheet';
+
+export function StockCountSheet({
+  item,
+  stock,
+  onClose,
+}: {
+  item: Item;
+  stock: number;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(object({ qty: createQuantitySchema(t, { allowsZero: true }) })),
+    defaultValues: { qty: '' },
+  });
+  const submit = useAsyncAction<[]>(
+    handleSubmit(async ({ qty }) => {
+      await dispatch(countStock(item, readQuantity(qty)));
+      onClose();
+    }),
+  );
+  return (
+    <FormSheet title={t('products.countStock')} submitLabel={t('products.saveCount')} submit={submit} onClose={onClose}>
+      <FormQuantityField
+        control={control}
+        name="qty"
+        label={t('products.countedQty')}
+        hint={t('products.countHint', { qty: formatQuantity(stock), unit: item.unit })}
+        unit={item.unit}
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

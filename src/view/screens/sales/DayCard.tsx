@@ -1,0 +1,64 @@
+import { addDays, formatDate, formatVnd, type BusinessDate } from '@tiemloc/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Amount, Icon, IconButton, Row, SummaryCard, Text, Touchable } from '../../../design-system';
+import { formatWeekday } from '../../../shared/i18n/formatWeekday';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
+import { DaySheet } from './DaySheet';
+
+interface DayCardProps {
+  date: BusinessDate;
+  today: BusinessDate;
+  onChange: (date: BusinessDate) => void;
+}
+
+export function DayCard({ date, today, onChange }: DayCardProps): ReactElement {
+  const { t } = useTranslation();
+  const totals = useAppSelector(state => selectDailyTotals(state, date));
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function selectDate(nextDate: BusinessDate): void {
+    setIsChoosing(false);
+    onChange(nextDate);
+  }
+
+  return (
+    <SummaryCard>
+      <Row gap="xs">
+        <IconButton
+          icon={ChevronLeft}
+          label={t('sales.previousDay')}
+          variant="onNavy"
+          onPress={() => onChange(addDays(date, -1))}
+        />
+        <Touchable accessibilityHint={t('sales.chooseDay')} onPress={() => setIsChoosing(true)} style={styles.summary}>
+          <Row gap="xs">
+            <Text weight="bold" color="gold" maxFontSizeMultiplier={1.2}>
+              {`${date === today ? t('common.today') : formatWeekday(t, date)}, ${formatDate(date)}`}
+            </Text>
+            <Icon icon={ChevronDown} size={16} color="gold" />
+          </Row>
+          <Amount variant="amount" color="onPrimary" valueVnd={totals.salesVnd} />
+        </Touchable>
+        <IconButton
+          icon={ChevronRight}
+          label={t('sales.nextDay')}
+          variant="onNavy"
+          isDisabled={date >= today}
+          onPress={() => onChange(addDays(date, 1))}
+        />
+      </Row>
+      <Text variant="small" color="onPrimaryMuted" align="center">
+        {t('sales.paymentSplit', { cash: formatVnd(totals.cashVnd), transfer: formatVnd(totals.transferVnd) })}
+      </Text>
+      {isChoosing && <DaySheet date={date} today={today} onSelect={selectDate} onClose={() => setIsChoosing(false)} />}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center', flex: 1 } });

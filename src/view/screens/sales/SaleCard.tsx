@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatQuantity, getBusinessTime } from '@tiemloc/domain';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '../../../design-system';
+import type { Sale } from '../../../shared/api/generated';
+import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
+import { ListCard } from '../../elements/ListCard';
+import { SyncBadge } from '../../elements/SyncBadge';
+
+export const SaleCard = memo(function SaleCard({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isVoided = sale.status === 'voided';
+  return (
+    <ListCard
+      title={t('sales.numbered', { number: getSaleNumber(sale) })}
+      summary={sale.lines.map(line => `${formatQuantity(line.qty)} × ${line.name}`).join(', ')}
+      caption={`${getBusinessTime(sale.createdAt)} · ${t(`sales.payMethods.${sale.payMethod}`)}`}
+      totalVnd={sale.totalVnd}
+      isCancelled={isVoided}
+      onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
+    >
+      {isVoided && <StatusPill tone="danger" label={t('sales.voided')} />}
+      <SyncBadge collection="sales" id={sale.id} />
+    </ListCard>
+  );
+});

@@ -1,0 +1,47 @@
+import { formatVnd } from '@tiemloc/domain';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionBar, Amount, Button, Icon, Row, sizes, spacing, Text, Touchable } from '../../../design-system';
+import type { Cart } from '../../../shared/redux/counter/Cart';
+import { countPieces, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
+
+interface CartBarProps {
+  cart: Cart;
+  onOpenCart: () => void;
+  onExactCash: () => void;
+  onPay: () => void;
+}
+
+export function CartBar({ cart, onOpenCart, onExactCash, onPay }: CartBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { totalVnd } = useAppSelector(selectCartTotals);
+  const pieces = t('sell.pieceCount', { count: countPieces(cart.lines) });
+  return (
+    <ActionBar variant="navy">
+      <Row gap="sm" justify="flex-end" wrap>
+        <Touchable
+          aria-label={t('sell.openCart', { pieces, total: formatVnd(totalVnd) })}
+          onPress={onOpenCart}
+          style={styles.summary}
+        >
+          <Row gap="xs">
+            <Text color="onPrimaryMuted">{pieces}</Text>
+            <Icon icon={ChevronUp} size={16} color="onPrimaryMuted" />
+          </Row>
+          <Amount variant="title" weight="extrabold" color="onPrimary" valueVnd={totalVnd} />
+        </Touchable>
+        <Row gap="sm">
+          <Button label={t('sales.payMethods.cash')} variant="onNavy" size="medium" onPress={onExactCash} />
+          <Button label={t('sell.pay')} variant="gold" size="medium" onPress={onPay} />
+        </Row>
+      </Row>
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingLeft: spacing.sm },
+});

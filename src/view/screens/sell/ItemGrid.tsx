@@ -1,0 +1,50 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../../design-system';
+import type { Item } from '../../../shared/api/generated';
+import { ItemTile } from './ItemTile';
+
+const MIN_TILE_WIDTH = 112;
+const MAX_COLUMN_COUNT = 5;
+
+interface ItemGridProps {
+  items: readonly Item[];
+  /** The grid scrolls to the top when this changes. */
+  filterKey: string;
+  onSelect: (item: Item) => void;
+}
+
+export function ItemGrid({ items, filterKey, onSelect }: ItemGridProps): ReactElement {
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.max(2, Math.floor((width - spacing.xl) / (MIN_TILE_WIDTH * fontScale))),
+  );
+  const renderItem = useCallback(({ item }: { item: Item }) => <ItemTile item={item} onPress={onSelect} />, [onSelect]);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  return (
+    <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={item => item.id}
+        renderItem={renderItem}
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

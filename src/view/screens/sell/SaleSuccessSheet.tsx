@@ -1,0 +1,30 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Notice, Sheet } from '../../../design-system';
+import { SaleFacts } from '../../elements/SaleFacts';
+import { SuccessSummary } from '../../elements/SuccessSummary';
+import type { CompletedSale } from './useCompleteSale';
+
+export function SaleSuccessSheet({
+  sale,
+  shortItemCount,
+  onClose,
+}: CompletedSale & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('sell.successTitle')}
+      onClose={onClose}
+      footer={<Button label={t('sell.nextSale')} onPress={onClose} />}
+    >
+      <SuccessSummary amountVnd={sale.totalVnd} message={t('sell.successMessage')} />
+      <Card>
+        <SaleFacts sale={sale} />
+      </Card>
+      {shortItemCount > 0 && (
+        <Notice tone="warning" icon={TriangleAlert} message={t('sell.negativeStock', { count: shortItemCount })} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, ChipRow, Header, SearchBar } from '../../../design-system';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { useItemFilter } from '../../../hooks/useItemFilter';
+import type { Item } from '../../../shared/api/generated';
+import { createItemLine } from '../../../shared/redux/counter/Cart';
+import { lineAdded } from '../../../shared/redux/counter/counterSlice';
+import { editCart } from '../../../shared/redux/counter/editCart';
+import { selectToday } from '../../../shared/redux/device/deviceSlice';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
+import { CategoryChips } from '../../elements/CategoryChips';
+import { NoItemsState } from '../../elements/NoItemsState';
+import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
+import { Screen } from '../../elements/Screen';
+import { ScreenToolbar } from '../../elements/ScreenContent';
+import { SyncNotice } from '../../elements/SyncNotice';
+import { Checkout } from './Checkout';
+import { FreeTextLineSheet } from './FreeTextLineSheet';
+import { ItemGrid } from './ItemGrid';
+import { useItemsByFrequency } from './useItemsByFrequency';
+
+export function SellScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { haptics } = useDependencies();
+  const items = useItemsByFrequency();
+  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
+  const [isAddingFreeText, setIsAddingFreeText] = useState(false);
+
+  const addItem = useCallback(
+    (item: Item) => {
+      if (item.needsPrice) {
+        navigation.navigate('ProductForm', { itemId: item.id });
+        return;
+      }
+      haptics.trigger('tap');
+      dispatch(editCart(lineAdded(createItemLine(item))));
+    },
+    [dispatch, haptics, navigation],
+  );
+
+  const freeTextButton = (
+    <Button label={t('sell.sellFreeText')} variant="tonal" onPress={() => setIsAddingFreeText(true)} />
+  );
+  return (
+    <Screen>
+      <SellHeader />
+      <ScreenToolbar>
+        <SyncNotice />
+        {items.length > 0 && (
+          <>
+            <SearchBar
+              value={query}
+              onChangeText={setQuery}
+              onFocus={prepareSearch}
+              placeholder={t('products.search')}
+            />
+            <ChipRow>
+              <Chip label={t('sell.freeText')} icon={Plus} onPress={() => setIsAddingFreeText(true)} />
+              <CategoryChips allLabel={t('sell.frequent')} category={category} onChange={setCategory} />
+            </ChipRow>
+          </>
+        )}
+      </ScreenToolbar>
+      {items.length === 0 && <NoItemsState shape="tile">{freeTextButton}</NoItemsState>}
+      {items.length > 0 && matches.length === 0 && (
+        <NoMatchingItemsState query={query}>{freeTextButton}</NoMatchingItemsState>
+      )}
+      {matches.length > 0 && <ItemGrid items={matches} filterKey={`${category}/${query}`} onSelect={addItem} />}
+      <Checkout onSaleCompleted={() => setQuery('')} />
+      {isAddingFreeText && (
+        <FreeTextLineSheet
+          initialName={query}
+          onAdded={() => setQuery('')}
+          onClose={() => setIsAddingFreeText(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function SellHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saleCount = useAppSelector(state => selectDailyTotals(state, selectToday(state)).saleCount);
+  return (
+    <Header
+      title={t('sell.title')}
+      subtitle={t('sell.soldToday', { count: saleCount })}
+      actions={
+        <Button
+          label={t('sales.title')}
+          icon={History}
+          variant="neutral"
+          size="medium"
+          onPress={() => navigation.navigate('Sales')}
+        />
+      }
+    />
+  );
+}
