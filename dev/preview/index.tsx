@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { DevApp } from '../DevApp';
+import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
+
+declare global {
+  interface Window {
+    /** Playwright drives the fakes through this. */
+    fakes: FakeDependencies;
+  }
+}
+
+const rootElement = document.getElementById('root');
+
+const dependencies = createFakeDependencies({
+  apiUrl: rootElement?.dataset.apiUrl ?? '',
+  httpAdapter: axios.getAdapter('xhr'),
+  openStorage: createAsyncStorage,
+  crashReporter: { report: error => reportError(error) },
+});
+window.fakes = dependencies;
+dependencies.fileSharing.onFileShared = ({ name, mimeType, base64 }) =>
+  Object.assign(document.createElement('a'), { download: name, href: `data:${mimeType};base64,${base64}` }).click();
+window.addEventListener('online', () => dependencies.networkMonitor.setOnline(true));
+window.addEventListener('offline', () => dependencies.networkMonitor.setOnline(false));
+
+function PreviewApp(): ReactElement {
+  return <DevApp dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => PreviewApp);
+AppRegistry.runApplication(appName, { rootTag: rootElement });

@@ -1,0 +1,2 @@
+/** The owner of the demo shop that the dev server seeds. */
+export const DEMO_PHONE = '0900000001';
