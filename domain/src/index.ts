@@ -1,5 +1,6 @@
 export * from './businessDate';
 export * from './dailyTotals';
+export * from './householdTax';
 export * from './limits';
 export * from './money';
 export * from './numberFormat';
@@ -14,6 +15,10 @@ export * from './saleValidation';
 export * from './searchKey';
 export * from './signInRules';
 export * from './taxCode';
+export * from './taxDeadlines';
+export * from './taxPeriod';
 export * from './taxProfile';
+export * from './taxRevenue';
+export * from './taxRules';
 export * from './tiers';
 export * from './typedNumbers';

@@ -8,6 +8,7 @@ import { registerRevenueRoutes } from './features/revenue/routes';
 import { registerSaleRoutes } from './features/sales/routes';
 import { registerShopRoutes } from './features/shops/routes';
 import { registerStockRoutes } from './features/stock/routes';
+import { registerTaxRoutes } from './features/tax/routes';
 import { createHttpApp, type App } from './http/createHttpApp';
 
 export function createApp(dependencies: Dependencies): App {
@@ -24,6 +25,7 @@ export function registerRoutes(app: App): void {
   registerStockRoutes(app);
   registerSaleRoutes(app);
   registerRevenueRoutes(app);
+  registerTaxRoutes(app);
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
 }

@@ -3,6 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
+import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
 import { MoreScreen } from '../view/screens/more/MoreScreen';
 import { SellScreen } from '../view/screens/sell/SellScreen';
@@ -21,6 +22,7 @@ const tabButtons: TabButton[] = [
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <FloatingTabBar {...props} buttons={tabButtons} />;
 
 export function TabNavigator(): ReactElement {
+  useTaxRulesRefresh();
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

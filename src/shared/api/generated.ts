@@ -107,6 +107,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getTaxRules: build.query<GetTaxRulesApiResponse, GetTaxRulesApiArg>({
+      query: () => ({ url: `/tax/rules` }),
+    }),
+    saveOutsideRevenue: build.mutation<SaveOutsideRevenueApiResponse, SaveOutsideRevenueApiArg>({
+      query: queryArg => ({
+        url: `/tax/outside-revenues/${encodeURIComponent(String(queryArg.quarter))}`,
+        method: 'PUT',
+        body: queryArg.outsideRevenueInput,
+      }),
+    }),
     getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
       query: queryArg => ({
         url: `/changes`,
@@ -186,6 +196,13 @@ export type GetRevenueApiArg = {
   from: string;
   to: string;
   interval?: 'day' | 'week' | 'month';
+};
+export type GetTaxRulesApiResponse = /** status 200 Success */ TaxRules;
+export type GetTaxRulesApiArg = void;
+export type SaveOutsideRevenueApiResponse = /** status 200 Success */ OutsideRevenue;
+export type SaveOutsideRevenueApiArg = {
+  quarter: string;
+  outsideRevenueInput: OutsideRevenueInput;
 };
 export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
 export type GetChangesApiArg = {
@@ -387,6 +404,52 @@ export type Revenue = {
     purchasesVnd: number;
   }[];
 };
+export type HouseholdRates = {
+  vatBasisPoints: number;
+  pitBasisPoints: number;
+};
+export type FilingRule = {
+  form: string;
+  dueMonthCount: number;
+};
+export type TaxRules = {
+  years: {
+    effectiveFrom: string;
+    exemptThresholdVnd: number;
+    revenueMethodCeilingVnd: number;
+    profitPitPercent: number;
+    rates: {
+      goods: HouseholdRates;
+      production: HouseholdRates;
+      services: HouseholdRates;
+      other: HouseholdRates;
+    };
+    pitReduction: {
+      percent: number;
+      maxRevenueVnd: number;
+    } | null;
+    filings: {
+      revenueNotice: FilingRule;
+      householdReturn: FilingRule;
+      householdFinalization: FilingRule;
+      companyReturn: FilingRule;
+      companyFinalization: FilingRule;
+    };
+    legalReferences: string[];
+  }[];
+  nonWorkingDates: string[];
+  packages: {
+    type: 'declaration' | 'finalization';
+    priceVnd: number;
+  }[];
+};
+export type OutsideRevenue = {
+  id: string;
+  revenueVnd: number;
+};
+export type OutsideRevenueInput = {
+  revenueVnd: number;
+};
 export type StockLevel = {
   id: string;
   stockThousandths: number;
@@ -408,6 +471,7 @@ export type ChangedRecords = {
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
+  outsideRevenues?: OutsideRevenue[];
   dailyTotals?: DailyTotals[];
 };
 export type ChangePage = {
@@ -434,5 +498,7 @@ export const {
   useGetSaleQuery,
   useVoidSaleMutation,
   useGetRevenueQuery,
+  useGetTaxRulesQuery,
+  useSaveOutsideRevenueMutation,
   useGetChangesQuery,
 } = injectedRtkApi;

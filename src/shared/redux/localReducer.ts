@@ -2,9 +2,10 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { LocalSlices } from '../sync/ShopStorage';
 import { counterSlice } from './counter/counterSlice';
 import { shopOpened } from './session/sessionActions';
+import { taxRulesSlice } from './tax/taxRulesSlice';
 
 /** Slices that stay on this device and survive a restart, such as carts and drafts. Each is stored under one key. */
-const reduceSlices = combineSlices(counterSlice);
+const reduceSlices = combineSlices(counterSlice, taxRulesSlice);
 
 export type LocalState = ReturnType<typeof reduceSlices>;
 

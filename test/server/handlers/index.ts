@@ -3,10 +3,12 @@ import { accountHandlers } from './accountHandlers';
 import { changeHandlers } from './changeHandlers';
 import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
+import { taxHandlers } from './taxHandlers';
 
 export const handlers: Handlers = {
   ...accountHandlers,
   ...changeHandlers,
   ...itemHandlers,
   ...saleHandlers,
+  ...taxHandlers,
 };

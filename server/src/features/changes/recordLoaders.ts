@@ -4,6 +4,7 @@ import { findDailyTotals } from '../revenue/findDailyTotals';
 import { findSales } from '../sales/findSales';
 import { getShop } from '../shops/findShop';
 import { findStockLevels } from '../stock/findStockLevels';
+import { findOutsideRevenues } from '../tax/outsideRevenues';
 import type { ChangedRecords, Collection } from './schemas';
 
 type RecordLoader<Name extends Collection> = (
@@ -17,5 +18,6 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,
+  outsideRevenues: findOutsideRevenues,
   dailyTotals: findDailyTotals,
 };

@@ -4,6 +4,7 @@ import { dailyTotalsSchema } from '../revenue/schemas';
 import { saleSchema } from '../sales/schemas';
 import { shopSchema } from '../shops/schemas';
 import { stockLevelSchema } from '../stock/schemas';
+import { outsideRevenueSchema } from '../tax/schemas';
 
 /** The collections that devices replicate. Every record has an `id`; deletion is a flag on the record. */
 const recordsSchema = z
@@ -12,6 +13,7 @@ const recordsSchema = z
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),
+    outsideRevenues: z.array(outsideRevenueSchema),
     dailyTotals: z.array(dailyTotalsSchema),
   })
   .partial()
