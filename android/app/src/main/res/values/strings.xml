@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TiemLoc</string>
+    <string name="app_name">Tiệm Lộc</string>
 </resources>

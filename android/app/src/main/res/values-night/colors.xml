@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#040814</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#F8FAFC</color>
+</resources>
