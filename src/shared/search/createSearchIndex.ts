@@ -1,6 +1,7 @@
 import { createSearchKey } from '@tiemloc/domain';
 
-interface SearchTerms {
+interface SearchEntry<Value> {
+  value: Value;
   /** Without diacritics. The leading space lets `includes` match at word starts. */
   key: string;
   /** With diacritics. */
@@ -8,23 +9,43 @@ interface SearchTerms {
 }
 
 export interface SearchIndex<Value> {
-  /** Computes the search keys now, so that the first keystroke does not have to. */
+  /** Computes the search keys between frames, so that the first keystroke does not have to. */
   prepare(): void;
   /** Returns the values in which every query word starts a word. Within a rank, values keep their order. */
   search(query: string): readonly Value[];
 }
 
-/** Records are immutable, so their terms outlive an index that is rebuilt after one record changed. */
-const termsCache = new WeakMap<object, SearchTerms>();
+const ENTRIES_PER_FRAME = 400;
 
-function getTerms<Value extends object>(value: Value, getText: (value: Value) => string): SearchTerms {
-  let terms = termsCache.get(value);
-  if (!terms) {
+/** Records are immutable, so their entries outlive an index that is rebuilt after one record changed. */
+const entryCache = new WeakMap<object, SearchEntry<object>>();
+
+function getEntry<Value extends object>(value: Value, getText: (value: Value) => string): SearchEntry<Value> {
+  let entry = entryCache.get(value) as SearchEntry<Value> | undefined;
+  if (!entry) {
     const text = getText(value);
-    terms = { key: ` ${createSearchKey(text)}`, lowercaseText: text.normalize('NFC').toLowerCase() };
-    termsCache.set(value, terms);
+    entry = { value, key: ` ${createSearchKey(text)}`, lowercaseText: text.normalize('NFC').toLowerCase() };
+    entryCache.set(value, entry);
   }
-  return terms;
+  return entry;
+}
+
+/** Typed accents rank first ("cá" before "cà"), then texts that start with the query. */
+function rankMatches<Value>(matches: SearchEntry<Value>[], query: string, queryKey: string): Value[] {
+  const typedText = query.normalize('NFC').toLowerCase().trim();
+  const hasAccents = /[à-ỹ]/.test(typedText);
+  const keyStart = ` ${queryKey}`;
+  const accentMatches: Value[] = [];
+  const prefixMatches: Value[] = [];
+  const otherMatches: Value[] = [];
+  matches.forEach(({ key, lowercaseText, value }) => {
+    if (hasAccents && lowercaseText.includes(typedText)) {
+      accentMatches.push(value);
+    } else {
+      (key.startsWith(keyStart) ? prefixMatches : otherMatches).push(value);
+    }
+  });
+  return accentMatches.concat(prefixMatches, otherMatches);
 }
 
 /** Ignores accents and case. `getText` must be the same for all indexes over one type of value. */
@@ -32,31 +53,33 @@ export function createSearchIndex<Value extends object>(
   values: readonly Value[],
   getText: (value: Value) => string,
 ): SearchIndex<Value> {
-  let entries: (SearchTerms & { value: Value })[] | undefined;
-  const getEntries = (): (SearchTerms & { value: Value })[] =>
-    (entries ??= values.map(value => ({ ...getTerms(value, getText), value })));
+  const entries: SearchEntry<Value>[] = [];
+
+  function addEntries(count: number): void {
+    values.slice(entries.length, entries.length + count).forEach(value => entries.push(getEntry(value, getText)));
+  }
+
+  function prepare(): void {
+    addEntries(ENTRIES_PER_FRAME);
+    if (entries.length < values.length) {
+      setTimeout(prepare, 0);
+    }
+  }
 
   function search(query: string): readonly Value[] {
     const queryKey = createSearchKey(query);
     if (queryKey === '') {
       return values;
     }
-    let matches = getEntries();
-    for (const word of new Set(queryKey.split(' '))) {
-      const wordStart = ` ${word}`;
-      matches = matches.filter(entry => entry.key.includes(wordStart));
-    }
-    // Typed accents rank first ("cá" before "cà"), then texts that start with the query.
-    const typedText = query.normalize('NFC').toLowerCase().trim();
-    const hasAccents = /[à-ỹ]/.test(typedText);
-    const keyStart = ` ${queryKey}`;
-    const ranks: [Value[], Value[], Value[]] = [[], [], []];
-    for (const { key, lowercaseText, value } of matches) {
-      const fallbackRank = key.startsWith(keyStart) ? 1 : 2;
-      ranks[hasAccents && lowercaseText.includes(typedText) ? 0 : fallbackRank].push(value);
-    }
-    return ranks[0].concat(ranks[1], ranks[2]);
+    addEntries(values.length);
+    // The longest word usually leaves the fewest entries for the others to check.
+    const wordStarts = [...new Set(queryKey.split(' '))].sort((a, b) => b.length - a.length).map(word => ` ${word}`);
+    const matches = wordStarts.reduce(
+      (candidates, wordStart) => candidates.filter(entry => entry.key.includes(wordStart)),
+      entries,
+    );
+    return rankMatches(matches, query, queryKey);
   }
 
-  return { prepare: () => void getEntries(), search };
+  return { prepare, search };
 }
