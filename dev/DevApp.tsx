@@ -5,6 +5,7 @@ import type { Dependencies } from '../src/dependencies';
 import type { FakeDependencies } from './fakes/createFakeDependencies';
 import { DeviceSection } from './panel/DeviceSection';
 import { SmsCodeSection } from './panel/SmsCodeSection';
+import { TicketSection } from './panel/TicketSection';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 1000;
 
@@ -27,6 +28,7 @@ export function DevApp({ dependencies, children }: PropsWithChildren<DevAppProps
         <ScrollView style={[styles.panel, !isWide && styles.drawer]} contentContainerStyle={styles.sections}>
           <SmsCodeSection apiUrl={dependencies.apiUrl} />
           <DeviceSection {...dependencies} onRestart={() => setRestartCount(restartCount + 1)} />
+          <TicketSection apiUrl={dependencies.apiUrl} />
           {children}
         </ScrollView>
       )}

@@ -14,6 +14,7 @@ export * from './saleTotals';
 export * from './saleValidation';
 export * from './searchKey';
 export * from './signInRules';
+export * from './supportLimits';
 export * from './taxCode';
 export * from './taxDeadlines';
 export * from './taxPeriod';

@@ -146,6 +146,32 @@ CREATE TABLE "stock_movements" (
 	CONSTRAINT "stock_movements_shop_id_item_id_source_id_kind_pk" PRIMARY KEY("shop_id","item_id","source_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ticket_messages_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "tickets_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"subject" text NOT NULL,
+	"order_id" uuid,
+	"status" text NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"read_sequence" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tickets_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
+	CONSTRAINT "tickets_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 CREATE TABLE "outside_revenues" (
 	"shop_id" uuid NOT NULL,
 	"quarter" text NOT NULL,
@@ -162,7 +188,12 @@ ALTER TABLE "sales" ADD CONSTRAINT "sales_shop_id_shops_id_fk" FOREIGN KEY ("sho
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_ticket_id_tickets_shop_id_id_fk" FOREIGN KEY ("shop_id","ticket_id") REFERENCES "public"."tickets"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_revenues" ADD CONSTRAINT "outside_revenues_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
-CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");
+CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "ticket_messages_sequence_index" ON "ticket_messages" USING btree ("shop_id","ticket_id","sequence");--> statement-breakpoint
+CREATE INDEX "tickets_status_index" ON "tickets" USING btree ("status","number");

@@ -9,6 +9,7 @@ import { registerSaleRoutes } from './features/sales/routes';
 import { registerShopRoutes } from './features/shops/routes';
 import { registerStockRoutes } from './features/stock/routes';
 import { registerTaxRoutes } from './features/tax/routes';
+import { registerSupportRoutes } from './features/support/routes';
 import { createHttpApp, type App } from './http/createHttpApp';
 
 export function createApp(dependencies: Dependencies): App {
@@ -28,4 +29,5 @@ export function registerRoutes(app: App): void {
   registerTaxRoutes(app);
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
+  registerSupportRoutes(app);
 }

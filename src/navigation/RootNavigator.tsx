@@ -15,6 +15,9 @@ import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
 import { RenewSessionScreen } from '../view/screens/signIn/RenewSessionScreen';
 import { SignInScreen } from '../view/screens/signIn/SignInScreen';
 import { StartupScreen } from '../view/screens/startup/StartupScreen';
+import { NewTicketScreen } from '../view/screens/support/NewTicketScreen';
+import { SupportScreen } from '../view/screens/support/SupportScreen';
+import { TicketScreen } from '../view/screens/support/TicketScreen';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -50,6 +53,9 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="Support" component={SupportScreen} />
+              <Stack.Screen name="Ticket" component={TicketScreen} />
+              <Stack.Screen name="NewTicket" component={NewTicketScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
             </>

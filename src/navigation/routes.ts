@@ -20,6 +20,9 @@ export type RootParamList = {
   Outbox: undefined;
   Settings: undefined;
   ShopProfile: undefined;
+  Support: undefined;
+  Ticket: { ticketId: string };
+  NewTicket: { orderId?: string; subject?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;

@@ -4,11 +4,13 @@ import { seedItems } from './seedItems';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
 import { seedStock } from './seedStock';
+import { seedTickets } from './seedTickets';
 
 /** Runs on every start, so each step is idempotent. A feature adds its own file and one line here. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedAgent(dependencies);
   const shopId = await seedShop(dependencies);
+  await seedTickets(dependencies, shopId);
   await seedItems(dependencies, shopId);
   await seedSales(dependencies, shopId);
   await seedStock(dependencies, shopId);

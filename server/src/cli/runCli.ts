@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
+import { registerTicketCommands } from './commands/tickets';
 import { OperationsClient } from './OperationsClient';
 
 const ENVIRONMENT_HELP = `
@@ -27,6 +28,7 @@ function createProgram(cliProcess: CliProcess): Command {
   };
   registerAgentCommands(program, context);
   registerAuditLogCommands(program, context);
+  registerTicketCommands(program, context);
   return program;
 }
 

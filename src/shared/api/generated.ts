@@ -126,6 +126,27 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createTicket: build.mutation<CreateTicketApiResponse, CreateTicketApiArg>({
+      query: queryArg => ({
+        url: `/tickets`,
+        method: 'POST',
+        body: queryArg.ticketInput,
+      }),
+    }),
+    sendTicketMessage: build.mutation<SendTicketMessageApiResponse, SendTicketMessageApiArg>({
+      query: queryArg => ({
+        url: `/tickets/${encodeURIComponent(String(queryArg.id))}/messages`,
+        method: 'POST',
+        body: queryArg.ticketMessageInput,
+      }),
+    }),
+    markTicketRead: build.mutation<MarkTicketReadApiResponse, MarkTicketReadApiArg>({
+      query: queryArg => ({
+        url: `/tickets/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: 'POST',
+        body: queryArg.ticketReadMark,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -208,6 +229,20 @@ export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
 export type GetChangesApiArg = {
   cursor?: number;
   saleCursor?: number;
+};
+export type CreateTicketApiResponse = /** status 200 Success */ SupportTicket;
+export type CreateTicketApiArg = {
+  ticketInput: TicketInput;
+};
+export type SendTicketMessageApiResponse = /** status 200 Success */ SupportTicket;
+export type SendTicketMessageApiArg = {
+  id: string;
+  ticketMessageInput: TicketMessageInput;
+};
+export type MarkTicketReadApiResponse = /** status 200 Success */ Ticket;
+export type MarkTicketReadApiArg = {
+  id: string;
+  ticketReadMark: TicketReadMark;
 };
 export type EmptyResponse = {};
 export type ApiError = {
@@ -450,6 +485,26 @@ export type OutsideRevenue = {
 export type OutsideRevenueInput = {
   revenueVnd: number;
 };
+export type Ticket = {
+  id: string;
+  /** Absent only on a device, until the ticket has synced */
+  number?: number;
+  subject: string;
+  orderId: string | null;
+  status: 'open' | 'answered' | 'closed';
+  readSequence: number;
+  createdAt: string;
+  updatedAt: string;
+};
+export type TicketMessage = {
+  id: string;
+  ticketId: string;
+  /** Absent only on a device, until the message has synced */
+  sequence?: number;
+  from: 'shop' | 'agent';
+  text: string;
+  at: string;
+};
 export type StockLevel = {
   id: string;
   stockThousandths: number;
@@ -468,6 +523,8 @@ export type DailyTotals = {
 };
 export type ChangedRecords = {
   shops?: Shop[];
+  tickets?: Ticket[];
+  ticketMessages?: TicketMessage[];
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
@@ -479,6 +536,32 @@ export type ChangePage = {
   cursor: number;
   saleCursor: number;
   hasMore: boolean;
+};
+export type SupportTicket = {
+  id: string;
+  /** Absent only on a device, until the ticket has synced */
+  number?: number;
+  subject: string;
+  orderId: string | null;
+  status: 'open' | 'answered' | 'closed';
+  readSequence: number;
+  createdAt: string;
+  updatedAt: string;
+  shopId: string;
+  messages: TicketMessage[];
+};
+export type TicketInput = {
+  id?: string;
+  subject: string;
+  text?: string;
+  orderId?: string;
+};
+export type TicketMessageInput = {
+  id?: string;
+  text: string;
+};
+export type TicketReadMark = {
+  readSequence: number;
 };
 export const {
   useGetHealthQuery,
@@ -501,4 +584,7 @@ export const {
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
   useGetChangesQuery,
+  useCreateTicketMutation,
+  useSendTicketMessageMutation,
+  useMarkTicketReadMutation,
 } = injectedRtkApi;

@@ -4,6 +4,7 @@ import { changeHandlers } from './changeHandlers';
 import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
 import { taxHandlers } from './taxHandlers';
+import { supportHandlers } from './supportHandlers';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -11,4 +12,5 @@ export const handlers: Handlers = {
   ...itemHandlers,
   ...saleHandlers,
   ...taxHandlers,
+  ...supportHandlers,
 };

@@ -5,6 +5,7 @@ import { findSales } from '../sales/findSales';
 import { getShop } from '../shops/findShop';
 import { findStockLevels } from '../stock/findStockLevels';
 import { findOutsideRevenues } from '../tax/outsideRevenues';
+import { findTicketMessages, findTickets } from '../support/findTickets';
 import type { ChangedRecords, Collection } from './schemas';
 
 type RecordLoader<Name extends Collection> = (
@@ -15,6 +16,8 @@ type RecordLoader<Name extends Collection> = (
 
 export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   shops: async (database, shopId) => [await getShop(database, shopId)],
+  tickets: findTickets,
+  ticketMessages: findTicketMessages,
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,

@@ -5,11 +5,14 @@ import { saleSchema } from '../sales/schemas';
 import { shopSchema } from '../shops/schemas';
 import { stockLevelSchema } from '../stock/schemas';
 import { outsideRevenueSchema } from '../tax/schemas';
+import { ticketMessageSchema, ticketSchema } from '../support/schemas';
 
 /** The collections that devices replicate. Every record has an `id`; deletion is a flag on the record. */
 const recordsSchema = z
   .object({
     shops: z.array(shopSchema),
+    tickets: z.array(ticketSchema),
+    ticketMessages: z.array(ticketMessageSchema),
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),

@@ -5,6 +5,7 @@ import { useShop } from '../../../hooks/useShop';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { SyncNotice } from '../../elements/SyncNotice';
+import { SupportButton } from '../support/SupportButton';
 import { FirstStepsCard } from './FirstStepsCard';
 import { ProductsCard } from './ProductsCard';
 import { RevenueCard } from './RevenueCard';
@@ -15,7 +16,12 @@ export function HomeScreen(): ReactElement {
   const shop = useShop();
   return (
     <Screen>
-      <Header leading={<Logo size={48} />} title={t('home.greeting', { name: shop.ownerName })} subtitle={shop.name} />
+      <Header
+        leading={<Logo size={48} />}
+        title={t('home.greeting', { name: shop.ownerName })}
+        subtitle={shop.name}
+        actions={<SupportButton />}
+      />
       <ScreenContent>
         <SyncNotice />
         <RevenueCard />

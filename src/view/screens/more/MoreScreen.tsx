@@ -11,6 +11,7 @@ import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
 import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
+import { SupportRow } from '../support/SupportRow';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function MoreScreen(): ReactElement {
           />
         </RowGroup>
         <RowGroup title={t('more.appGroup')}>
+          <SupportRow />
           <ListRow
             leading={<IconBadge icon={CloudUpload} tone={unsyncedCount > 0 ? 'warning' : 'success'} />}
             title={t('outbox.title')}

@@ -1,0 +1,1 @@
+export const supportLimits = { subjectLength: 200, messageLength: 2000 } as const;
