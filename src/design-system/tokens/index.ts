@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './counterColors';
 export * from './elevation';
 export * from './motion';
 export * from './radius';

@@ -1,3 +1,4 @@
+export { default as bankAccount } from './bankAccount.json';
 export { default as common } from './common.json';
 export { default as home } from './home.json';
 export { default as more } from './more.json';

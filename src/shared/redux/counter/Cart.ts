@@ -11,6 +11,8 @@ export interface Cart {
   lines: CartLine[];
   discountVnd: number;
   source: Sale['source'];
+  /** Set once a transfer code has shown this number, so that no other sale takes it. */
+  reservedReceiptNumber?: string;
   /** Set when the cart corrects a rejected sale, which keeps its number and date. */
   correctedSale?: Pick<Sale, 'receiptNumber' | 'createdAt'>;
 }

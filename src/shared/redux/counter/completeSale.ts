@@ -19,8 +19,14 @@ export interface Payment {
   customerId?: string;
 }
 
+/** The number that the current cart's sale will have. */
 export function selectNextReceiptNumber(state: RootState): string {
-  return formatReceiptNumber(state.session.account?.receiptPrefix ?? '', state.local.counter.lastReceiptCounter + 1);
+  const cart = selectCart(state);
+  return (
+    cart?.correctedSale?.receiptNumber ??
+    cart?.reservedReceiptNumber ??
+    formatReceiptNumber(state.session.account?.receiptPrefix ?? '', state.local.counter.lastReceiptCounter + 1)
+  );
 }
 
 function buildSale(state: RootState, cart: Cart, payment: Payment, now: Date): Sale {

@@ -11,6 +11,10 @@ interface CounterState {
 
 const initialState: CounterState = { cart: null, lastReceiptCounter: 0 };
 
+function hasReceiptNumber(cart: Cart): boolean {
+  return cart.correctedSale !== undefined || cart.reservedReceiptNumber !== undefined;
+}
+
 /** Screens dispatch these actions through `editCart`. */
 export const counterSlice = createSlice({
   name: 'counter',
@@ -45,11 +49,18 @@ export const counterSlice = createSlice({
       const cartLines = lines.map(({ costVnd, ...line }, index) => ({ ...line, key: `${id}/${index}` }));
       state.cart = { saleId: id, lines: cartLines, discountVnd, source, correctedSale: { receiptNumber, createdAt } };
     },
+    receiptNumberReserved(state, { payload: receiptNumber }: PayloadAction<string>) {
+      if (state.cart && !hasReceiptNumber(state.cart)) {
+        state.cart.reservedReceiptNumber = receiptNumber;
+        state.lastReceiptCounter += 1;
+      }
+    },
     saleCompleted(state) {
-      state.lastReceiptCounter += state.cart?.correctedSale ? 0 : 1;
+      state.lastReceiptCounter += state.cart && hasReceiptNumber(state.cart) ? 0 : 1;
       state.cart = null;
     },
   },
 });
 
-export const { lineAdded, lineChanged, cartCleared, rejectedSaleReopened, saleCompleted } = counterSlice.actions;
+export const { lineAdded, lineChanged, cartCleared, rejectedSaleReopened, receiptNumberReserved, saleCompleted } =
+  counterSlice.actions;

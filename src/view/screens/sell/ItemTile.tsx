@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Amount,
   createThemedStyles,
   elevation,
   findItemPicture,
@@ -18,6 +17,7 @@ import {
 import type { Item } from '../../../shared/api/generated';
 import { selectCartThousandths, selectExceedsStock } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { CompactAmount } from './CompactAmount';
 
 interface ItemTileProps {
   item: Item;
@@ -43,7 +43,7 @@ export const ItemTile = memo(function ItemTile({ item, onPress }: ItemTileProps)
             {t('products.needsPrice')}
           </Text>
         ) : (
-          <Amount variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
+          <CompactAmount characterCount={9} variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
         )}
       </View>
       {qty > 0 && (

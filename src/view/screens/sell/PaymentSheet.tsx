@@ -4,11 +4,15 @@ import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Column, Notice, OptionCards, Sheet, Text } from '../../../design-system';
+import { Amount, Button, Column, OptionCards, Sheet, Text } from '../../../design-system';
 import type { Cart } from '../../../shared/redux/counter/Cart';
 import { countPieces, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
-import { useAppSelector } from '../../../shared/redux/hooks';
+import { reserveReceiptNumber } from '../../../shared/redux/counter/reserveReceiptNumber';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorNotice } from '../../elements/ErrorNotice';
+import { BankAccountSheet } from '../bankAccount/BankAccountSheet';
+import { CashPayment } from './CashPayment';
+import { TransferPayment } from './TransferPayment';
 import { useCompleteSale, type CompletedSale } from './useCompleteSale';
 
 interface PaymentSheetProps {
@@ -19,10 +23,25 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { totalVnd } = useAppSelector(selectCartTotals);
   const [payMethod, setPayMethod] = useState<PayMethod>('cash');
-  const completion = useCompleteSale(onCompleted);
+  const [givenVnd, setGivenVnd] = useState<number | null>(null);
+  const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
+  const changeVnd = (givenVnd ?? totalVnd) - totalVnd;
+  const completion = useCompleteSale(result => onCompleted({ ...result, changeVnd }));
 
+  function selectPayMethod(nextPayMethod: PayMethod): void {
+    setPayMethod(nextPayMethod);
+    if (nextPayMethod === 'transfer') {
+      setGivenVnd(null);
+      dispatch(reserveReceiptNumber());
+    }
+  }
+
+  if (isAddingBankAccount) {
+    return <BankAccountSheet onClose={() => setIsAddingBankAccount(false)} />;
+  }
   const footer = (
     <>
       <ErrorNotice message={completion.errorMessage} />
@@ -30,6 +49,7 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
         label={t('sell.confirmPayment')}
         icon={Check}
         isLoading={completion.isRunning}
+        isDisabled={changeVnd < 0}
         onPress={() => completion.run({ payMethod })}
       />
     </>
@@ -43,13 +63,17 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
       <OptionCards
         label={t('sales.payMethod')}
         value={payMethod}
-        onChange={setPayMethod}
+        onChange={selectPayMethod}
         options={[
           { value: 'cash', label: t('sales.payMethods.cash'), icon: Banknote },
           { value: 'transfer', label: t('sales.payMethods.transfer'), icon: QrCode },
         ]}
       />
-      {payMethod === 'transfer' && <Notice tone="info" message={t('sell.transferHint')} />}
+      {payMethod === 'cash' ? (
+        <CashPayment dueVnd={totalVnd} onGivenChange={setGivenVnd} />
+      ) : (
+        <TransferPayment dueVnd={totalVnd} onAddBankAccount={() => setIsAddingBankAccount(true)} />
+      )}
     </Sheet>
   );
 }

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Sheet } from '../../../design-system';
 import { SaleFacts } from '../../elements/SaleFacts';
 import { SuccessSummary } from '../../elements/SuccessSummary';
+import { ChangeDueCard } from './ChangeDueCard';
 import type { CompletedSale } from './useCompleteSale';
 
 export function SaleSuccessSheet({
   sale,
   shortItemCount,
+  changeVnd,
   onClose,
 }: CompletedSale & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function SaleSuccessSheet({
       footer={<Button label={t('sell.nextSale')} onPress={onClose} />}
     >
       <SuccessSummary amountVnd={sale.totalVnd} message={t('sell.successMessage')} />
+      {changeVnd > 0 && <ChangeDueCard changeVnd={changeVnd} />}
       <Card>
         <SaleFacts sale={sale} />
       </Card>

@@ -11,6 +11,8 @@ export interface CompletedSale {
   sale: Sale;
   /** Items whose stock is negative after this sale. */
   shortItemCount: number;
+  /** Cash to hand back to the customer. */
+  changeVnd: number;
 }
 
 export function useCompleteSale(
@@ -26,7 +28,7 @@ export function useCompleteSale(
       const sale = await dispatch(completeSale(payment));
       if (sale) {
         haptics.trigger('success');
-        onCompleted({ sale, shortItemCount });
+        onCompleted({ sale, shortItemCount, changeVnd: 0 });
       }
     },
     errorMessage => {

@@ -9,6 +9,7 @@ import { FormScreen } from '../../elements/form/FormScreen';
 import { ShopFields } from '../../elements/shopForm/ShopFields';
 import { convertToShopInput, useShopForm } from '../../elements/shopForm/useShopForm';
 import { SyncStatusNotice } from '../../elements/SyncStatusNotice';
+import { BankAccountCard } from '../bankAccount/BankAccountCard';
 
 export function ShopProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function ShopProfileScreen(): ReactElement {
       isDone={isDone}
     >
       <SyncStatusNotice collection="shops" id={shop.id} />
+      <BankAccountCard />
       <ShopFields control={control} />
     </FormScreen>
   );
