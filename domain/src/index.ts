@@ -4,6 +4,7 @@ export * from './householdTax';
 export * from './limits';
 export * from './money';
 export * from './numberFormat';
+export * from './orderQuantity';
 export * from './phone';
 export * from './provinces';
 export * from './quantity';

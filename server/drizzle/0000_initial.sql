@@ -33,6 +33,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"sku" text NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"unit" text NOT NULL,
+	"pack_name" text NOT NULL,
+	"pack_size" integer NOT NULL,
+	"price_vnd" bigint NOT NULL,
+	"min_qty" integer NOT NULL,
+	"barcode" text,
+	"image_url" text,
+	"active" boolean NOT NULL,
+	"popularity" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name_key" text NOT NULL,
+	"word_prefixes" "tsvector" NOT NULL,
+	CONSTRAINT "catalog_products_supplier_id_sku_unique" UNIQUE("supplier_id","sku")
+);
+--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"verified" boolean NOT NULL,
+	"categories" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "suppliers_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "changes" (
 	"shop_id" uuid NOT NULL,
 	"collection" text NOT NULL,
@@ -180,6 +210,7 @@ CREATE TABLE "outside_revenues" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catalog_products" ADD CONSTRAINT "catalog_products_supplier_id_suppliers_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."suppliers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -193,6 +224,11 @@ ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_ticket_id_
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_revenues" ADD CONSTRAINT "outside_revenues_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "catalog_products_barcode_index" ON "catalog_products" USING btree ("barcode");--> statement-breakpoint
+CREATE INDEX "catalog_products_popularity_index" ON "catalog_products" USING btree ("popularity","id","name_key") WHERE active;--> statement-breakpoint
+CREATE INDEX "catalog_products_category_index" ON "catalog_products" USING btree ("category","popularity","id") WHERE active;--> statement-breakpoint
+CREATE INDEX "catalog_products_name_index" ON "catalog_products" USING btree ("name_key" text_pattern_ops,"popularity","id") WHERE active;--> statement-breakpoint
+CREATE INDEX "catalog_products_words_index" ON "catalog_products" USING gin ("word_prefixes") WITH (fastupdate=off) WHERE active;--> statement-breakpoint
 CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
 CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_messages_sequence_index" ON "ticket_messages" USING btree ("shop_id","ticket_id","sequence");--> statement-breakpoint

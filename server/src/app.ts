@@ -1,5 +1,7 @@
 import type { Dependencies } from './dependencies';
 import { registerAuthRoutes } from './features/auth/routes';
+import { registerCatalogOperationsRoutes } from './features/catalog/operationsRoutes';
+import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerChangeRoutes } from './features/changes/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerItemRoutes } from './features/items/routes';
@@ -27,6 +29,8 @@ export function registerRoutes(app: App): void {
   registerSaleRoutes(app);
   registerRevenueRoutes(app);
   registerTaxRoutes(app);
+  registerCatalogRoutes(app);
+  registerCatalogOperationsRoutes(app);
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
   registerSupportRoutes(app);

@@ -117,6 +117,11 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.outsideRevenueInput,
       }),
     }),
+    getCatalogProduct: build.query<GetCatalogProductApiResponse, GetCatalogProductApiArg>({
+      query: queryArg => ({
+        url: `/catalog/products/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
       query: queryArg => ({
         url: `/changes`,
@@ -224,6 +229,10 @@ export type SaveOutsideRevenueApiResponse = /** status 200 Success */ OutsideRev
 export type SaveOutsideRevenueApiArg = {
   quarter: string;
   outsideRevenueInput: OutsideRevenueInput;
+};
+export type GetCatalogProductApiResponse = /** status 200 Success */ CatalogProductDetail;
+export type GetCatalogProductApiArg = {
+  id: string;
 };
 export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
 export type GetChangesApiArg = {
@@ -485,6 +494,28 @@ export type OutsideRevenue = {
 export type OutsideRevenueInput = {
   revenueVnd: number;
 };
+export type CatalogProduct = {
+  id: string;
+  supplierId: string;
+  supplierName: string;
+  supplierVerified: boolean;
+  name: string;
+  category: string;
+  unit: string;
+  packName: string;
+  packSize: number;
+  priceVnd: number;
+  minQty: number;
+  barcode: string | null;
+  imageUrl: string | null;
+  active: boolean;
+  popularity: number;
+  createdAt: string;
+};
+export type CatalogProductDetail = {
+  product: CatalogProduct;
+  otherOffers: CatalogProduct[];
+};
 export type Ticket = {
   id: string;
   /** Absent only on a device, until the ticket has synced */
@@ -583,6 +614,7 @@ export const {
   useGetRevenueQuery,
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
+  useGetCatalogProductQuery,
   useGetChangesQuery,
   useCreateTicketMutation,
   useSendTicketMessageMutation,

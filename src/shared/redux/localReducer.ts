@@ -2,11 +2,12 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { LocalSlices } from '../sync/ShopStorage';
 import { counterSlice } from './counter/counterSlice';
 import { shopOpened } from './session/sessionActions';
+import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
 import { ticketDraftsSlice } from './support/ticketDraftsSlice';
 import { taxRulesSlice } from './tax/taxRulesSlice';
 
 /** Slices that stay on this device and survive a restart, such as carts and drafts. Each is stored under one key. */
-const reduceSlices = combineSlices(counterSlice, taxRulesSlice, ticketDraftsSlice);
+const reduceSlices = combineSlices(counterSlice, sourcingCartSlice, taxRulesSlice, ticketDraftsSlice);
 
 export type LocalState = ReturnType<typeof reduceSlices>;
 

@@ -1,0 +1,67 @@
+import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import { equalsAny } from '../../database/sqlFragments';
+import { createNotFoundError } from '../../http/ApiError';
+import type { CatalogProduct } from './schemas';
+import { catalogProducts, suppliers } from './tables';
+
+const MAX_OFFERS = 20;
+
+const productColumns = {
+  id: catalogProducts.id,
+  supplierId: catalogProducts.supplierId,
+  supplierName: suppliers.name,
+  supplierVerified: suppliers.verified,
+  name: catalogProducts.name,
+  category: catalogProducts.category,
+  unit: catalogProducts.unit,
+  packName: catalogProducts.packName,
+  packSize: catalogProducts.packSize,
+  priceVnd: catalogProducts.priceVnd,
+  minQty: catalogProducts.minQty,
+  barcode: catalogProducts.barcode,
+  imageUrl: catalogProducts.imageUrl,
+  active: catalogProducts.active,
+  popularity: catalogProducts.popularity,
+  createdAt: catalogProducts.createdAt,
+};
+
+export async function selectProducts(
+  database: Queryable,
+  { where, orderBy = [], limit }: { where: SQL | undefined; orderBy?: SQL[]; limit: number },
+): Promise<CatalogProduct[]> {
+  const rows = await database
+    .select(productColumns)
+    .from(catalogProducts)
+    .innerJoin(suppliers, eq(suppliers.id, catalogProducts.supplierId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
+/** Returns the products that exist, inactive ones included, in no particular order. */
+export function findCatalogProducts(database: Queryable, ids: readonly string[]): Promise<CatalogProduct[]> {
+  return selectProducts(database, { where: equalsAny(catalogProducts.id, ids), limit: ids.length });
+}
+
+/** Returns the active products with this barcode, cheapest first. */
+export function findOffers(database: Queryable, barcode: string): Promise<CatalogProduct[]> {
+  return selectProducts(database, {
+    where: and(eq(catalogProducts.barcode, barcode), eq(catalogProducts.active, true)),
+    orderBy: [asc(catalogProducts.priceVnd), desc(catalogProducts.popularity), asc(catalogProducts.id)],
+    limit: MAX_OFFERS,
+  });
+}
+
+export async function getProductDetail(
+  database: Queryable,
+  id: string,
+): Promise<{ product: CatalogProduct; otherOffers: CatalogProduct[] }> {
+  const [product] = await findCatalogProducts(database, [id]);
+  if (!product) {
+    throw createNotFoundError('CatalogProduct', id);
+  }
+  const offers = product.barcode === null ? [] : await findOffers(database, product.barcode);
+  return { product, otherOffers: offers.filter(offer => offer.id !== id) };
+}
