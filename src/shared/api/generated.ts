@@ -122,6 +122,33 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/catalog/products/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    saveCalendarEvent: build.mutation<SaveCalendarEventApiResponse, SaveCalendarEventApiArg>({
+      query: queryArg => ({
+        url: `/calendar-events/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.calendarEventInput,
+      }),
+    }),
+    deleteCalendarEvent: build.mutation<DeleteCalendarEventApiResponse, DeleteCalendarEventApiArg>({
+      query: queryArg => ({
+        url: `/calendar-events/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    drawFortune: build.mutation<DrawFortuneApiResponse, DrawFortuneApiArg>({
+      query: queryArg => ({
+        url: `/fortune-draws`,
+        method: 'POST',
+        body: queryArg.fortuneDrawInput,
+      }),
+    }),
+    savePrayerBookmark: build.mutation<SavePrayerBookmarkApiResponse, SavePrayerBookmarkApiArg>({
+      query: queryArg => ({
+        url: `/prayer-bookmarks/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.prayerBookmarkInput,
+      }),
+    }),
     getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
       query: queryArg => ({
         url: `/changes`,
@@ -233,6 +260,40 @@ export type SaveOutsideRevenueApiArg = {
 export type GetCatalogProductApiResponse = /** status 200 Success */ CatalogProductDetail;
 export type GetCatalogProductApiArg = {
   id: string;
+};
+export type SaveCalendarEventApiResponse = /** status 200 Success */ CalendarEvent;
+export type SaveCalendarEventApiArg = {
+  id: string;
+  calendarEventInput: CalendarEventInput;
+};
+export type DeleteCalendarEventApiResponse = /** status 200 Success */ CalendarEvent;
+export type DeleteCalendarEventApiArg = {
+  id: string;
+};
+export type DrawFortuneApiResponse = /** status 200 Success */ FortuneDraw;
+export type DrawFortuneApiArg = {
+  fortuneDrawInput: FortuneDrawInput;
+};
+export type SavePrayerBookmarkApiResponse = /** status 200 Success */ PrayerBookmark;
+export type SavePrayerBookmarkApiArg = {
+  id:
+    | 'than-tai-hang-ngay'
+    | 'than-tai-mung-mot-ram'
+    | 'gia-tien-mung-mot-ram'
+    | 'co-hon'
+    | 'khai-truong'
+    | 'mo-hang-dau-nam'
+    | 'chuyen-tiem'
+    | 'via-than-tai'
+    | 'ong-tao'
+    | 'tat-nien'
+    | 'giao-thua'
+    | 'mung-mot-tet'
+    | 'ram-thang-gieng'
+    | 'doan-ngo'
+    | 'vu-lan'
+    | 'trung-thu';
+  prayerBookmarkInput: PrayerBookmarkInput;
 };
 export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
 export type GetChangesApiArg = {
@@ -516,6 +577,38 @@ export type CatalogProductDetail = {
   product: CatalogProduct;
   otherOffers: CatalogProduct[];
 };
+export type CalendarEvent = {
+  id: string;
+  title: string;
+  solarDate: string;
+  time: string | null;
+  repeatLunarYearly: boolean;
+  reminderMinutes: number | null;
+  deleted: boolean;
+};
+export type CalendarEventInput = {
+  title: string;
+  solarDate: string;
+  time: string | null;
+  repeatLunarYearly: boolean;
+  reminderMinutes: number | null;
+};
+export type FortuneDraw = {
+  id: string;
+  lunarKey: string;
+  slipId: number;
+  drawnAt: string;
+};
+export type FortuneDrawInput = {
+  drawnAt: string;
+};
+export type PrayerBookmark = {
+  id: string;
+  isBookmarked: boolean;
+};
+export type PrayerBookmarkInput = {
+  isBookmarked: boolean;
+};
 export type Ticket = {
   id: string;
   /** Absent only on a device, until the ticket has synced */
@@ -556,6 +649,9 @@ export type ChangedRecords = {
   shops?: Shop[];
   tickets?: Ticket[];
   ticketMessages?: TicketMessage[];
+  calendarEvents?: CalendarEvent[];
+  fortuneDraws?: FortuneDraw[];
+  prayerBookmarks?: PrayerBookmark[];
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
@@ -615,6 +711,10 @@ export const {
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
   useGetCatalogProductQuery,
+  useSaveCalendarEventMutation,
+  useDeleteCalendarEventMutation,
+  useDrawFortuneMutation,
+  useSavePrayerBookmarkMutation,
   useGetChangesQuery,
   useCreateTicketMutation,
   useSendTicketMessageMutation,

@@ -1,5 +1,6 @@
 import type { Handlers } from '../types';
 import { accountHandlers } from './accountHandlers';
+import { calendarHandlers } from './calendarHandlers';
 import { changeHandlers } from './changeHandlers';
 import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
@@ -8,6 +9,7 @@ import { supportHandlers } from './supportHandlers';
 
 export const handlers: Handlers = {
   ...accountHandlers,
+  ...calendarHandlers,
   ...changeHandlers,
   ...itemHandlers,
   ...saleHandlers,

@@ -1,5 +1,8 @@
 import type { Queryable } from '../../database/database';
+import { findCalendarEvents } from '../calendar/findCalendarEvents';
+import { findFortuneDraws } from '../fortune/findFortuneDraws';
 import { findItems } from '../items/findItems';
+import { findPrayerBookmarks } from '../prayers/findPrayerBookmarks';
 import { findDailyTotals } from '../revenue/findDailyTotals';
 import { findSales } from '../sales/findSales';
 import { getShop } from '../shops/findShop';
@@ -18,6 +21,9 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   shops: async (database, shopId) => [await getShop(database, shopId)],
   tickets: findTickets,
   ticketMessages: findTicketMessages,
+  calendarEvents: findCalendarEvents,
+  fortuneDraws: findFortuneDraws,
+  prayerBookmarks: findPrayerBookmarks,
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,

@@ -1,5 +1,8 @@
 import { z } from '@hono/zod-openapi';
+import { calendarEventSchema } from '../calendar/schemas';
+import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
+import { prayerBookmarkSchema } from '../prayers/schemas';
 import { dailyTotalsSchema } from '../revenue/schemas';
 import { saleSchema } from '../sales/schemas';
 import { shopSchema } from '../shops/schemas';
@@ -13,6 +16,9 @@ const recordsSchema = z
     shops: z.array(shopSchema),
     tickets: z.array(ticketSchema),
     ticketMessages: z.array(ticketMessageSchema),
+    calendarEvents: z.array(calendarEventSchema),
+    fortuneDraws: z.array(fortuneDrawSchema),
+    prayerBookmarks: z.array(prayerBookmarkSchema),
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),
