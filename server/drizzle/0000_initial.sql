@@ -149,6 +149,14 @@ CREATE TABLE "daily_totals" (
 	CONSTRAINT "daily_totals_shop_id_date_pk" PRIMARY KEY("shop_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "stamp_events" (
+	"shop_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"stamps" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stamp_events_shop_id_order_id_pk" PRIMARY KEY("shop_id","order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sales" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -236,6 +244,30 @@ CREATE TABLE "outside_revenues" (
 	CONSTRAINT "outside_revenues_shop_id_quarter_pk" PRIMARY KEY("shop_id","quarter")
 );
 --> statement-breakpoint
+CREATE TABLE "shop_vouchers" (
+	"shop_id" uuid NOT NULL,
+	"voucher_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"claimed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shop_vouchers_shop_id_voucher_id_pk" PRIMARY KEY("shop_id","voucher_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"title" text NOT NULL,
+	"discount_type" text NOT NULL,
+	"value" bigint NOT NULL,
+	"min_order_vnd" bigint NOT NULL,
+	"max_discount_vnd" bigint,
+	"min_tier" text NOT NULL,
+	"valid_from" date NOT NULL,
+	"valid_to" date NOT NULL,
+	"uses_left" integer NOT NULL,
+	"is_listed" boolean NOT NULL,
+	CONSTRAINT "vouchers_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_products" ADD CONSTRAINT "catalog_products_supplier_id_suppliers_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."suppliers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -245,6 +277,7 @@ ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("sho
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "prayer_bookmarks" ADD CONSTRAINT "prayer_bookmarks_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +286,8 @@ ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_shops_id_f
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_ticket_id_tickets_shop_id_id_fk" FOREIGN KEY ("shop_id","ticket_id") REFERENCES "public"."tickets"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_revenues" ADD CONSTRAINT "outside_revenues_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "catalog_products_barcode_index" ON "catalog_products" USING btree ("barcode");--> statement-breakpoint
 CREATE INDEX "catalog_products_popularity_index" ON "catalog_products" USING btree ("popularity","id","name_key") WHERE active;--> statement-breakpoint

@@ -15,6 +15,7 @@ import { registerShopRoutes } from './features/shops/routes';
 import { registerStockRoutes } from './features/stock/routes';
 import { registerTaxRoutes } from './features/tax/routes';
 import { registerSupportRoutes } from './features/support/routes';
+import { registerVoucherRoutes } from './features/vouchers/routes';
 import { createHttpApp, type App } from './http/createHttpApp';
 
 export function createApp(dependencies: Dependencies): App {
@@ -40,4 +41,5 @@ export function registerRoutes(app: App): void {
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
   registerSupportRoutes(app);
+  registerVoucherRoutes(app);
 }

@@ -4,6 +4,7 @@ import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
 import { registerTicketCommands } from './commands/tickets';
+import { registerVoucherCommands } from './commands/vouchers';
 import { OperationsClient } from './OperationsClient';
 
 const ENVIRONMENT_HELP = `
@@ -29,6 +30,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerAgentCommands(program, context);
   registerAuditLogCommands(program, context);
   registerTicketCommands(program, context);
+  registerVoucherCommands(program, context);
   return program;
 }
 

@@ -179,6 +179,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.ticketReadMark,
       }),
     }),
+    listClaimableVouchers: build.query<ListClaimableVouchersApiResponse, ListClaimableVouchersApiArg>({
+      query: () => ({ url: `/vouchers` }),
+    }),
+    claimVoucher: build.mutation<ClaimVoucherApiResponse, ClaimVoucherApiArg>({
+      query: queryArg => ({
+        url: `/vouchers/claim`,
+        method: 'POST',
+        body: queryArg.voucherClaim,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -313,6 +323,12 @@ export type MarkTicketReadApiResponse = /** status 200 Success */ Ticket;
 export type MarkTicketReadApiArg = {
   id: string;
   ticketReadMark: TicketReadMark;
+};
+export type ListClaimableVouchersApiResponse = /** status 200 Success */ VoucherList;
+export type ListClaimableVouchersApiArg = void;
+export type ClaimVoucherApiResponse = /** status 200 Success */ ShopVoucher;
+export type ClaimVoucherApiArg = {
+  voucherClaim: VoucherClaim;
 };
 export type EmptyResponse = {};
 export type ApiError = {
@@ -645,6 +661,25 @@ export type DailyTotals = {
   creditVnd: number;
   purchasesVnd: number;
 };
+export type ShopVoucher = {
+  id: string;
+  code: string;
+  title: string;
+  discountType: 'amount' | 'percent';
+  value: number;
+  minOrderVnd: number;
+  maxDiscountVnd: number | null;
+  minTier: 'Member' | 'Silver' | 'Gold' | 'Platinum';
+  validFrom: string;
+  validTo: string;
+  status: 'owned' | 'used' | 'expired';
+};
+export type StampEvent = {
+  id: string;
+  orderId: string;
+  stamps: number;
+  at: string;
+};
 export type ChangedRecords = {
   shops?: Shop[];
   tickets?: Ticket[];
@@ -657,6 +692,8 @@ export type ChangedRecords = {
   sales?: Sale[];
   outsideRevenues?: OutsideRevenue[];
   dailyTotals?: DailyTotals[];
+  shopVouchers?: ShopVoucher[];
+  stampEvents?: StampEvent[];
 };
 export type ChangePage = {
   records: ChangedRecords;
@@ -690,6 +727,26 @@ export type TicketMessageInput = {
 export type TicketReadMark = {
   readSequence: number;
 };
+export type Voucher = {
+  id: string;
+  code: string;
+  title: string;
+  discountType: 'amount' | 'percent';
+  value: number;
+  minOrderVnd: number;
+  maxDiscountVnd: number | null;
+  minTier: 'Member' | 'Silver' | 'Gold' | 'Platinum';
+  validFrom: string;
+  validTo: string;
+  usesLeft: number;
+  isListed: boolean;
+};
+export type VoucherList = {
+  vouchers: Voucher[];
+};
+export type VoucherClaim = {
+  code: string;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -719,4 +776,6 @@ export const {
   useCreateTicketMutation,
   useSendTicketMessageMutation,
   useMarkTicketReadMutation,
+  useListClaimableVouchersQuery,
+  useClaimVoucherMutation,
 } = injectedRtkApi;

@@ -4,11 +4,13 @@ import { findFortuneDraws } from '../fortune/findFortuneDraws';
 import { findItems } from '../items/findItems';
 import { findPrayerBookmarks } from '../prayers/findPrayerBookmarks';
 import { findDailyTotals } from '../revenue/findDailyTotals';
+import { findStampEvents } from '../rewards/findStampEvents';
 import { findSales } from '../sales/findSales';
 import { getShop } from '../shops/findShop';
 import { findStockLevels } from '../stock/findStockLevels';
 import { findOutsideRevenues } from '../tax/outsideRevenues';
 import { findTicketMessages, findTickets } from '../support/findTickets';
+import { findShopVouchers } from '../vouchers/shopVouchers';
 import type { ChangedRecords, Collection } from './schemas';
 
 type RecordLoader<Name extends Collection> = (
@@ -29,4 +31,6 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   sales: findSales,
   outsideRevenues: findOutsideRevenues,
   dailyTotals: findDailyTotals,
+  shopVouchers: findShopVouchers,
+  stampEvents: findStampEvents,
 };

@@ -4,11 +4,13 @@ import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
 import { prayerBookmarkSchema } from '../prayers/schemas';
 import { dailyTotalsSchema } from '../revenue/schemas';
+import { stampEventSchema } from '../rewards/schemas';
 import { saleSchema } from '../sales/schemas';
 import { shopSchema } from '../shops/schemas';
 import { stockLevelSchema } from '../stock/schemas';
 import { outsideRevenueSchema } from '../tax/schemas';
 import { ticketMessageSchema, ticketSchema } from '../support/schemas';
+import { shopVoucherSchema } from '../vouchers/schemas';
 
 /** The collections that devices replicate. Every record has an `id`; deletion is a flag on the record. */
 const recordsSchema = z
@@ -24,6 +26,8 @@ const recordsSchema = z
     sales: z.array(saleSchema),
     outsideRevenues: z.array(outsideRevenueSchema),
     dailyTotals: z.array(dailyTotalsSchema),
+    shopVouchers: z.array(shopVoucherSchema),
+    stampEvents: z.array(stampEventSchema),
   })
   .partial()
   .openapi('ChangedRecords');

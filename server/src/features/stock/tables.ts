@@ -10,9 +10,9 @@ export const stockMovements = pgTable(
   {
     shopId: shopIdColumn(),
     itemId: uuid('item_id').notNull(),
-    /** The id of the sale or stock count that caused the movement. */
+    /** The id of the sale, stock count or purchase that caused the movement. */
     sourceId: uuid('source_id').notNull(),
-    kind: text('kind', { enum: ['sale', 'void', 'count'] }).notNull(),
+    kind: text('kind', { enum: ['sale', 'void', 'count', 'receipt', 'relink'] }).notNull(),
     stockThousandths: safeInteger('stock_thousandths').notNull(),
     createdAt: instant('created_at').notNull(),
   },

@@ -5,6 +5,7 @@ export { default as home } from './home.json';
 export { default as more } from './more.json';
 export { default as outbox } from './outbox.json';
 export { default as products } from './products.json';
+export { default as rewards } from './rewards.json';
 export { default as sales } from './sales.json';
 export { default as sell } from './sell.json';
 export { default as settings } from './settings.json';

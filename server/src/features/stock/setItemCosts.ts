@@ -1,0 +1,22 @@
+import { selectRows } from '../../database/selectRows';
+import { getExcluded } from '../../database/sqlFragments';
+import type { ShopTransaction } from '../changes/runShopTransaction';
+import { stockLevels } from './tables';
+
+export async function setItemCosts(
+  { transaction, shopId, markChanged }: ShopTransaction,
+  costs: { itemId: string; costVnd: number | null }[],
+): Promise<void> {
+  const rows = costs.map(cost => ({ ...cost, shopId, stockThousandths: 0, saleCount: 0 }));
+  await transaction
+    .insert(stockLevels)
+    .select(selectRows(stockLevels, rows))
+    .onConflictDoUpdate({
+      target: [stockLevels.shopId, stockLevels.itemId],
+      set: { costVnd: getExcluded(stockLevels.costVnd) },
+    });
+  markChanged(
+    'stockLevels',
+    costs.map(cost => cost.itemId),
+  );
+}
