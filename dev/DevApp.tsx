@@ -4,13 +4,14 @@ import { App } from '../src/App';
 import type { Dependencies } from '../src/dependencies';
 import type { FakeDependencies } from './fakes/createFakeDependencies';
 import { DeviceSection } from './panel/DeviceSection';
+import { PushSection } from './panel/PushSection';
 import { SmsCodeSection } from './panel/SmsCodeSection';
 import { TicketSection } from './panel/TicketSection';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 1000;
 
 interface DevAppProps {
-  dependencies: Dependencies & Pick<FakeDependencies, 'clock' | 'networkMonitor'>;
+  dependencies: Dependencies & Pick<FakeDependencies, 'clock' | 'networkMonitor' | 'pushGateway'>;
 }
 
 /** The app with the dev panel: beside it in a wide window, otherwise behind a tab on the left edge. Children are further panel sections. */
@@ -29,6 +30,7 @@ export function DevApp({ dependencies, children }: PropsWithChildren<DevAppProps
           <SmsCodeSection apiUrl={dependencies.apiUrl} />
           <DeviceSection {...dependencies} onRestart={() => setRestartCount(restartCount + 1)} />
           <TicketSection apiUrl={dependencies.apiUrl} />
+          <PushSection pushGateway={dependencies.pushGateway} />
           {children}
         </ScrollView>
       )}

@@ -5,6 +5,7 @@ import { createNativeDependencies } from '../src/services/createNativeDependenci
 import { DevApp } from './DevApp';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeNetwork } from './fakes/FakeNetwork';
+import { FakePushGateway } from './fakes/FakePushGateway';
 
 // The entry of debug builds on a phone: the native adapters, with a clock and a network that the dev panel controls.
 const nativeDependencies = createNativeDependencies({
@@ -13,12 +14,15 @@ const nativeDependencies = createNativeDependencies({
 });
 const networkMonitor = new FakeNetwork();
 nativeDependencies.networkMonitor.subscribe(isOnline => networkMonitor.setOnline(isOnline));
+const pushGateway = new FakePushGateway();
+pushGateway.wrapGateway(nativeDependencies.pushGateway);
 
 const dependencies = {
   ...nativeDependencies,
   httpAdapter: networkMonitor.wrapAdapter(nativeDependencies.httpAdapter),
   clock: new FakeClock(),
   networkMonitor,
+  pushGateway,
 };
 
 function PhoneDevApp(): ReactElement {

@@ -6,6 +6,7 @@ import type { FileSharing } from './services/fileSharing/FileSharing';
 import type { Haptics } from './services/haptics/Haptics';
 import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage';
 import type { NetworkMonitor } from './services/network/NetworkMonitor';
+import type { PushGateway } from './services/push/PushGateway';
 import type { TokenStorage } from './services/tokenStorage/TokenStorage';
 
 /** Everything that touches the device or the network. An entry point creates these and passes them to App. */
@@ -19,5 +20,6 @@ export interface Dependencies {
   haptics: Haptics;
   networkMonitor: NetworkMonitor;
   openStorage: (databaseName: string) => KeyValueStorage;
+  pushGateway: PushGateway;
   tokenStorage: TokenStorage;
 }

@@ -4,6 +4,7 @@ import { FakeClock } from './FakeClock';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePushGateway } from './FakePushGateway';
 
 type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' | 'crashReporter'>;
 
@@ -12,6 +13,7 @@ export interface FakeDependencies extends Dependencies {
   clock: FakeClock;
   fileSharing: FakeFileSharing;
   networkMonitor: FakeNetwork;
+  pushGateway: FakePushGateway;
 }
 
 /** A fake for every device capability, shared by the browser preview and Jest. */
@@ -25,6 +27,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     GradientView: FakeGradientView,
     haptics: { trigger: () => undefined },
     networkMonitor,
+    pushGateway: new FakePushGateway(),
     tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),
   };
 }

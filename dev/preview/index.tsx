@@ -3,6 +3,7 @@ import axios from 'axios';
 import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
+import { WebSocketPushGateway } from '../../src/services/push/WebSocketPushGateway';
 import { DevApp } from '../DevApp';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
 
@@ -22,6 +23,7 @@ const dependencies = createFakeDependencies({
   crashReporter: { report: error => reportError(error) },
 });
 window.fakes = dependencies;
+dependencies.pushGateway.wrapGateway(new WebSocketPushGateway(dependencies.apiUrl));
 dependencies.fileSharing.onFileShared = ({ name, mimeType, base64 }) =>
   Object.assign(document.createElement('a'), { download: name, href: `data:${mimeType};base64,${base64}` }).click();
 window.addEventListener('online', () => dependencies.networkMonitor.setOnline(true));

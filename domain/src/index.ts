@@ -16,6 +16,7 @@ export * from './orderTotals';
 export * from './phone';
 export * from './prayerIds';
 export * from './provinces';
+export * from './pushProtocol';
 export * from './quantity';
 export * from './receiptNumber';
 export * from './saleEffects';

@@ -1,4 +1,5 @@
 import type { Dependencies } from './dependencies';
+import { startPushServer } from './features/push/startPushServer';
 import type { App } from './http/createHttpApp';
 import { startHttpServer, type ListenAddress, type RunningServer } from './http/startHttpServer';
 import { startJobWorker } from './jobs/startJobWorker';
@@ -10,17 +11,18 @@ export async function startServer(
   address: ListenAddress,
 ): Promise<RunningServer> {
   const jobWorker = await startJobWorker(dependencies);
+  const pushServer = startPushServer(dependencies);
   try {
-    const httpServer = await startHttpServer(app, address);
+    const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
     return {
       url: httpServer.url,
       stop: async () => {
-        await Promise.all([httpServer.stop(), jobWorker.stop()]);
+        await Promise.all([httpServer.stop(), pushServer.stop(), jobWorker.stop()]);
       },
     };
   } catch (error) {
-    // The worker holds a connection, which would keep the process alive.
-    await jobWorker.stop();
+    // Each holds a connection, which would keep the process alive.
+    await Promise.all([pushServer.stop(), jobWorker.stop()]);
     throw error;
   }
 }

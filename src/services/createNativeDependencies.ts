@@ -9,6 +9,7 @@ import { nativeFileSharing } from './fileSharing/nativeFileSharing';
 import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
 import { createNetInfoMonitor } from './network/createNetInfoMonitor';
+import { WebSocketPushGateway } from './push/WebSocketPushGateway';
 import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
 
 /** Only the phone's entry points import this module. */
@@ -23,6 +24,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     haptics: nativeHaptics,
     networkMonitor: createNetInfoMonitor(apiUrl),
     openStorage: createAsyncStorage,
+    pushGateway: new WebSocketPushGateway(apiUrl),
     tokenStorage: keychainTokenStorage,
   };
 }

@@ -1,7 +1,8 @@
 import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
 import type { App } from './createHttpApp';
 
 /** Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first. */
@@ -21,12 +22,21 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-export async function startHttpServer(app: App, { host, port }: ListenAddress): Promise<RunningServer> {
+export type UpgradeHandler = (request: IncomingMessage, socket: Duplex, head: Buffer) => void;
+
+export async function startHttpServer(
+  app: App,
+  { host, port }: ListenAddress,
+  handleUpgrade?: UpgradeHandler,
+): Promise<RunningServer> {
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     (request, response) => void handleRequest(request, response),
   );
+  if (handleUpgrade) {
+    server.on('upgrade', handleUpgrade);
+  }
   await once(server.listen(port, host), 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,

@@ -10,6 +10,7 @@ export interface ApiClient {
   /** Sends the request with the access token, and refreshes the token once if the server rejects it. */
   request(config: AxiosRequestConfig): Promise<RequestResult>;
   setCredentials(credentials: Credentials | null): void;
+  getAccessToken(): string | undefined;
 }
 
 export function createApiClient(
@@ -65,5 +66,7 @@ export function createApiClient(
     setCredentials(nextCredentials) {
       credentials = nextCredentials;
     },
+
+    getAccessToken: () => credentials?.accessToken,
   };
 }

@@ -15,7 +15,7 @@ interface Identity {
 }
 
 /** Reads the session on every request, so that a sign-out or an account lock takes effect at once. */
-async function authenticateToken(dependencies: Dependencies, accessToken: string): Promise<Identity> {
+export async function findIdentity(dependencies: Dependencies, accessToken: string): Promise<Identity | undefined> {
   const sessionId = await verifyAccessToken(dependencies, accessToken);
   const [identity] = sessionId
     ? await dependencies.database
@@ -25,6 +25,11 @@ async function authenticateToken(dependencies: Dependencies, accessToken: string
         .leftJoin(shops, eq(shops.ownerId, users.id))
         .where(and(eq(sessions.id, sessionId), isNull(users.deletionRequestedAt)))
     : [];
+  return identity;
+}
+
+async function authenticateToken(dependencies: Dependencies, accessToken: string): Promise<Identity> {
+  const identity = await findIdentity(dependencies, accessToken);
   if (!identity) {
     throw new ApiError(401, 'unauthorized', 'The Authorization header must hold a valid bearer access token');
   }

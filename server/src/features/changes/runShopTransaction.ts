@@ -3,6 +3,7 @@ import type { Database, Transaction } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import { selectRows } from '../../database/selectRows';
 import { getExcluded } from '../../database/sqlFragments';
+import { createNotifyExpression } from '../push/shopChangeChannel';
 import { shops } from '../shops/tables';
 import type { Collection } from './schemas';
 import { changes } from './tables';
@@ -10,7 +11,7 @@ import { changes } from './tables';
 export interface ShopTransaction {
   transaction: Transaction;
   shopId: string;
-  /** Publishes the records in the change feed when the transaction commits. */
+  /** Publishes the records in the change feed, and notifies the shop's devices, when the transaction commits. */
   markChanged: (collection: Collection, recordIds: readonly string[]) => void;
 }
 
@@ -39,10 +40,13 @@ async function writeChanges(
       target: [changes.shopId, changes.collection, changes.recordId],
       set: { cursor: getExcluded(changes.cursor) },
     });
+  const collections = [...new Set(records.map(record => record.collection))];
   await transaction
     .update(shops)
     .set({ changeCursor: lastCursor + rows.length })
-    .where(eq(shops.id, shopId));
+    .where(eq(shops.id, shopId))
+    // Notifying in this statement saves a round trip under the shop's lock.
+    .returning({ notification: createNotifyExpression({ shopId, collections }) });
 }
 
 /**
