@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/dependencies';
 import { seedAgent } from './seedAgent';
+import { seedCatalog } from './seedCatalog';
 import { seedItems } from './seedItems';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
@@ -9,6 +10,7 @@ import { seedTickets } from './seedTickets';
 /** Runs on every start, so each step is idempotent. A feature adds its own file and one line here. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedAgent(dependencies);
+  await seedCatalog(dependencies);
   const shopId = await seedShop(dependencies);
   await seedTickets(dependencies, shopId);
   await seedItems(dependencies, shopId);

@@ -12,6 +12,8 @@ export interface ThumbnailProps {
   size?: number;
   /** Defaults to `size`. */
   width?: DimensionValue;
+  /** Called when `source` fails to load. */
+  onError?: () => void;
 }
 
 const tintNames = Object.keys(lightTints) as TintName[];
@@ -30,13 +32,18 @@ function deriveTintName(name: string): TintName {
   return tintNames[checksum % tintNames.length] ?? 'blue';
 }
 
-export function Thumbnail({ name, source, tint, size = 52, width = size }: ThumbnailProps): ReactElement {
+export function Thumbnail({ name, source, tint, size = 52, width = size, onError }: ThumbnailProps): ReactElement {
   const { fill, text } = useTheme().tints[tint ?? deriveTintName(name)];
   const pictureSize = size * 0.72;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: fill, height: size, width }]}>
       {source ? (
-        <Image source={source} resizeMode="contain" style={{ height: pictureSize, width: pictureSize }} />
+        <Image
+          source={source}
+          onError={onError}
+          resizeMode="contain"
+          style={{ height: pictureSize, width: pictureSize }}
+        />
       ) : (
         <Text variant={size > 60 ? 'amount' : 'title'} allowFontScaling={false} style={{ color: text }}>
           {getInitials(name)}

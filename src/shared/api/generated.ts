@@ -117,6 +117,27 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.outsideRevenueInput,
       }),
     }),
+    searchCatalog: build.query<SearchCatalogApiResponse, SearchCatalogApiArg>({
+      query: queryArg => ({
+        url: `/catalog`,
+        params: {
+          q: queryArg.q,
+          category: queryArg.category,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getCatalogOverview: build.query<GetCatalogOverviewApiResponse, GetCatalogOverviewApiArg>({
+      query: () => ({ url: `/catalog/overview` }),
+    }),
+    listCatalogOffers: build.query<ListCatalogOffersApiResponse, ListCatalogOffersApiArg>({
+      query: queryArg => ({
+        url: `/catalog/offers`,
+        params: {
+          barcode: queryArg.barcode,
+        },
+      }),
+    }),
     getCatalogProduct: build.query<GetCatalogProductApiResponse, GetCatalogProductApiArg>({
       query: queryArg => ({
         url: `/catalog/products/${encodeURIComponent(String(queryArg.id))}`,
@@ -266,6 +287,18 @@ export type SaveOutsideRevenueApiResponse = /** status 200 Success */ OutsideRev
 export type SaveOutsideRevenueApiArg = {
   quarter: string;
   outsideRevenueInput: OutsideRevenueInput;
+};
+export type SearchCatalogApiResponse = /** status 200 Success */ CatalogPage;
+export type SearchCatalogApiArg = {
+  q?: string;
+  category?: string | '';
+  cursor?: string;
+};
+export type GetCatalogOverviewApiResponse = /** status 200 Success */ CatalogOverview;
+export type GetCatalogOverviewApiArg = void;
+export type ListCatalogOffersApiResponse = /** status 200 Success */ CatalogProductList;
+export type ListCatalogOffersApiArg = {
+  barcode: string;
 };
 export type GetCatalogProductApiResponse = /** status 200 Success */ CatalogProductDetail;
 export type GetCatalogProductApiArg = {
@@ -589,6 +622,21 @@ export type CatalogProduct = {
   popularity: number;
   createdAt: string;
 };
+export type CatalogPage = {
+  products: CatalogProduct[];
+  nextCursor: string | null;
+};
+export type CatalogCategory = {
+  name: string;
+  imageUrl: string | null;
+};
+export type CatalogOverview = {
+  categories: CatalogCategory[];
+  supplierCount: number;
+};
+export type CatalogProductList = {
+  products: CatalogProduct[];
+};
 export type CatalogProductDetail = {
   product: CatalogProduct;
   otherOffers: CatalogProduct[];
@@ -767,6 +815,9 @@ export const {
   useGetRevenueQuery,
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
+  useSearchCatalogQuery,
+  useGetCatalogOverviewQuery,
+  useListCatalogOffersQuery,
   useGetCatalogProductQuery,
   useSaveCalendarEventMutation,
   useDeleteCalendarEventMutation,

@@ -1,6 +1,7 @@
 import type { Handlers } from '../types';
 import { accountHandlers } from './accountHandlers';
 import { calendarHandlers } from './calendarHandlers';
+import { catalogHandlers } from './catalogHandlers';
 import { changeHandlers } from './changeHandlers';
 import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
@@ -10,6 +11,7 @@ import { supportHandlers } from './supportHandlers';
 export const handlers: Handlers = {
   ...accountHandlers,
   ...calendarHandlers,
+  ...catalogHandlers,
   ...changeHandlers,
   ...itemHandlers,
   ...saleHandlers,

@@ -3,8 +3,46 @@ import type { App } from '../../http/createHttpApp';
 import { describeJsonResponses } from '../../http/routeParts';
 import { idParamsSchema } from '../../http/schemas';
 import { shopAccess } from '../auth/authenticate';
-import { getProductDetail } from './findProducts';
-import { productDetailSchema } from './schemas';
+import { findOffers, getProductDetail } from './findProducts';
+import { getCatalogOverview } from './getCatalogOverview';
+import {
+  catalogOverviewSchema,
+  catalogPageSchema,
+  catalogQuerySchema,
+  offersQuerySchema,
+  productDetailSchema,
+  productListSchema,
+} from './schemas';
+import { searchCatalog } from './searchCatalog';
+
+export const searchCatalogRoute = createRoute({
+  ...shopAccess,
+  operationId: 'searchCatalog',
+  summary: 'Lists active products, filtered by a search over product and supplier names and by category',
+  method: 'get',
+  path: '/catalog',
+  request: { query: catalogQuerySchema },
+  responses: describeJsonResponses(catalogPageSchema),
+});
+
+const getOverviewRoute = createRoute({
+  ...shopAccess,
+  operationId: 'getCatalogOverview',
+  summary: 'Returns the categories and the number of suppliers that have active products',
+  method: 'get',
+  path: '/catalog/overview',
+  responses: describeJsonResponses(catalogOverviewSchema),
+});
+
+const listOffersRoute = createRoute({
+  ...shopAccess,
+  operationId: 'listCatalogOffers',
+  summary: 'Lists the active products with a barcode, cheapest first',
+  method: 'get',
+  path: '/catalog/offers',
+  request: { query: offersQuerySchema },
+  responses: describeJsonResponses(productListSchema),
+});
 
 const getProductRoute = createRoute({
   ...shopAccess,
@@ -17,6 +55,19 @@ const getProductRoute = createRoute({
 });
 
 export function registerCatalogRoutes(app: App): void {
+  app.openapi(searchCatalogRoute, async context =>
+    context.json(await searchCatalog(context.var.dependencies.database, context.req.valid('query')), 200),
+  );
+
+  app.openapi(getOverviewRoute, async context =>
+    context.json(await getCatalogOverview(context.var.dependencies.database), 200),
+  );
+
+  app.openapi(listOffersRoute, async context => {
+    const { database } = context.var.dependencies;
+    return context.json({ products: await findOffers(database, context.req.valid('query').barcode) }, 200);
+  });
+
   app.openapi(getProductRoute, async context =>
     context.json(await getProductDetail(context.var.dependencies.database, context.req.valid('param').id), 200),
   );

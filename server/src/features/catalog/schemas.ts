@@ -5,6 +5,7 @@ import { createListSchema, createTextSchema, priceSchema } from '../../http/sche
 export const MAX_BATCH_SIZE = 500;
 const MAX_CODE_LENGTH = 64;
 const MAX_URL_LENGTH = 1000;
+const MAX_QUERY_LENGTH = 200;
 
 const codeSchema = createTextSchema(MAX_CODE_LENGTH);
 
@@ -78,6 +79,27 @@ export const productDetailSchema = z
   .object({ product: catalogProductSchema, otherOffers: z.array(catalogProductSchema) })
   .openapi('CatalogProductDetail');
 
+export const catalogQuerySchema = z.object({
+  q: z.string().max(MAX_QUERY_LENGTH).optional(),
+  category: createTextSchema(limits.categoryLength).or(z.literal('')).optional(),
+  cursor: z.string().max(MAX_QUERY_LENGTH).optional(),
+});
+
+export const catalogPageSchema = z
+  .object({ products: z.array(catalogProductSchema), nextCursor: z.string().nullable() })
+  .openapi('CatalogPage');
+
+export const offersQuerySchema = z.object({ barcode: createTextSchema(limits.barcodeLength) });
+
+const categorySchema = z.object({ name: z.string(), imageUrl: z.string().nullable() }).openapi('CatalogCategory');
+
+export const catalogOverviewSchema = z
+  .object({ categories: z.array(categorySchema), supplierCount: z.int() })
+  .openapi('CatalogOverview');
+
+export type CatalogQuery = z.infer<typeof catalogQuerySchema>;
+export type CatalogPage = z.infer<typeof catalogPageSchema>;
+export type CatalogOverview = z.infer<typeof catalogOverviewSchema>;
 export type SupplierInput = z.infer<typeof supplierInputSchema>;
 export type Supplier = z.infer<typeof supplierSchema>;
 export type ProductInput = z.infer<typeof productInputSchema>;

@@ -11,6 +11,7 @@ export { default as sell } from './sell.json';
 export { default as settings } from './settings.json';
 export { default as shop } from './shop.json';
 export { default as signIn } from './signIn.json';
+export { default as source } from './source.json';
 export { default as startup } from './startup.json';
 export { default as support } from './support.json';
 export { default as tax } from './tax.json';
