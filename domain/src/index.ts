@@ -12,7 +12,7 @@ export * from './money';
 export * from './numberFormat';
 export * from './orderQuantity';
 export * from './orderStatus';
-export * from './orderTotals';
+export * from './checkout';
 export * from './phone';
 export * from './prayerIds';
 export * from './provinces';

@@ -129,6 +129,34 @@ CREATE TABLE "audit_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "product_links" (
+	"shop_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"factor" numeric NOT NULL,
+	CONSTRAINT "product_links_shop_id_product_id_pk" PRIMARY KEY("shop_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_orders" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "purchase_orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"idempotency_key" text,
+	"supplier_id" uuid NOT NULL,
+	"supplier_name" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"subtotal_vnd" bigint NOT NULL,
+	"discount_vnd" bigint NOT NULL,
+	"total_vnd" bigint NOT NULL,
+	"voucher_id" uuid,
+	"pay_method" text NOT NULL,
+	"status" text NOT NULL,
+	"status_history" jsonb NOT NULL,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchase_orders_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "prayer_bookmarks" (
 	"shop_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -275,6 +303,8 @@ ALTER TABLE "changes" ADD CONSTRAINT "changes_shop_id_shops_id_fk" FOREIGN KEY (
 ALTER TABLE "fortune_draws" ADD CONSTRAINT "fortune_draws_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_links" ADD CONSTRAINT "product_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "prayer_bookmarks" ADD CONSTRAINT "prayer_bookmarks_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +325,10 @@ CREATE INDEX "catalog_products_category_index" ON "catalog_products" USING btree
 CREATE INDEX "catalog_products_name_index" ON "catalog_products" USING btree ("name_key" text_pattern_ops,"popularity","id") WHERE active;--> statement-breakpoint
 CREATE INDEX "catalog_products_words_index" ON "catalog_products" USING gin ("word_prefixes") WITH (fastupdate=off) WHERE active;--> statement-breakpoint
 CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
+CREATE INDEX "purchase_orders_idempotency_index" ON "purchase_orders" USING btree ("shop_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "purchase_orders_id_index" ON "purchase_orders" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_number_index" ON "purchase_orders" USING btree ("number");--> statement-breakpoint
+CREATE INDEX "purchase_orders_status_index" ON "purchase_orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_messages_sequence_index" ON "ticket_messages" USING btree ("shop_id","ticket_id","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_status_index" ON "tickets" USING btree ("status","number");

@@ -8,6 +8,8 @@ import { registerFortuneRoutes } from './features/fortune/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerItemRoutes } from './features/items/routes';
 import { registerOperationsRoutes } from './features/operations/routes';
+import { registerOrderOperationsRoutes } from './features/orders/operationsRoutes';
+import { registerOrderRoutes } from './features/orders/routes';
 import { registerPrayerRoutes } from './features/prayers/routes';
 import { registerRevenueRoutes } from './features/revenue/routes';
 import { registerSaleRoutes } from './features/sales/routes';
@@ -42,4 +44,6 @@ export function registerRoutes(app: App): void {
   registerOperationsRoutes(app);
   registerSupportRoutes(app);
   registerVoucherRoutes(app);
+  registerOrderRoutes(app);
+  registerOrderOperationsRoutes(app);
 }

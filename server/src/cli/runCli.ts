@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
+import { registerOrderCommands } from './commands/orders';
 import { registerTicketCommands } from './commands/tickets';
 import { registerVoucherCommands } from './commands/vouchers';
 import { OperationsClient } from './OperationsClient';
@@ -31,6 +32,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerAuditLogCommands(program, context);
   registerTicketCommands(program, context);
   registerVoucherCommands(program, context);
+  registerOrderCommands(program, context);
   return program;
 }
 

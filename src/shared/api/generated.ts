@@ -210,6 +210,45 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.voucherClaim,
       }),
     }),
+    placeOrders: build.mutation<PlaceOrdersApiResponse, PlaceOrdersApiArg>({
+      query: queryArg => ({
+        url: `/orders`,
+        method: 'POST',
+        body: queryArg.checkout,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listOrderProducts: build.query<ListOrderProductsApiResponse, ListOrderProductsApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/products`,
+      }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    receiveOrder: build.mutation<ReceiveOrderApiResponse, ReceiveOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/receive`,
+        method: 'POST',
+      }),
+    }),
+    relinkOrderLine: build.mutation<RelinkOrderLineApiResponse, RelinkOrderLineApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/lines/${encodeURIComponent(String(queryArg.productId))}/item`,
+        method: 'PUT',
+        body: queryArg.stockTarget,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -362,6 +401,33 @@ export type ListClaimableVouchersApiArg = void;
 export type ClaimVoucherApiResponse = /** status 200 Success */ ShopVoucher;
 export type ClaimVoucherApiArg = {
   voucherClaim: VoucherClaim;
+};
+export type PlaceOrdersApiResponse = /** status 200 Success */ PurchaseOrderList;
+export type PlaceOrdersApiArg = {
+  'Idempotency-Key'?: string;
+  checkout: Checkout;
+};
+export type GetOrderApiResponse = /** status 200 Success */ PurchaseOrder;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type ListOrderProductsApiResponse = /** status 200 Success */ CatalogProductList;
+export type ListOrderProductsApiArg = {
+  id: string;
+};
+export type CancelOrderApiResponse = /** status 200 Success */ PurchaseOrder;
+export type CancelOrderApiArg = {
+  id: string;
+};
+export type ReceiveOrderApiResponse = /** status 200 Success */ PurchaseOrder;
+export type ReceiveOrderApiArg = {
+  id: string;
+};
+export type RelinkOrderLineApiResponse = /** status 200 Success */ PurchaseOrder;
+export type RelinkOrderLineApiArg = {
+  id: string;
+  productId: string;
+  stockTarget: StockTarget;
 };
 export type EmptyResponse = {};
 export type ApiError = {
@@ -728,6 +794,44 @@ export type StampEvent = {
   stamps: number;
   at: string;
 };
+export type OrderLine = {
+  productId: string;
+  name: string;
+  qty: number;
+  unitPriceVnd: number;
+  product: CatalogProduct;
+  receipt: {
+    itemId: string;
+    factor: number;
+    previousCostVnd: number | null;
+    costVnd: number;
+  } | null;
+};
+export type PurchaseOrder = {
+  id: string;
+  shopId: string;
+  number: number;
+  supplierId: string;
+  supplierName: string;
+  lines: OrderLine[];
+  subtotalVnd: number;
+  discountVnd: number;
+  totalVnd: number;
+  voucherId: string | null;
+  payMethod: 'cash' | 'transfer';
+  status: 'placed' | 'confirmed' | 'shipping' | 'delivered' | 'received' | 'cancelled';
+  statusHistory: {
+    status: 'placed' | 'confirmed' | 'shipping' | 'delivered' | 'received' | 'cancelled';
+    at: string;
+  }[];
+  cancelReason: string | null;
+  createdAt: string;
+};
+export type ProductLink = {
+  id: string;
+  itemId: string;
+  factor: number;
+};
 export type ChangedRecords = {
   shops?: Shop[];
   tickets?: Ticket[];
@@ -742,6 +846,8 @@ export type ChangedRecords = {
   dailyTotals?: DailyTotals[];
   shopVouchers?: ShopVoucher[];
   stampEvents?: StampEvent[];
+  purchaseOrders?: PurchaseOrder[];
+  productLinks?: ProductLink[];
 };
 export type ChangePage = {
   records: ChangedRecords;
@@ -795,6 +901,24 @@ export type VoucherList = {
 export type VoucherClaim = {
   code: string;
 };
+export type PurchaseOrderList = {
+  orders: PurchaseOrder[];
+};
+export type Checkout = {
+  lines: {
+    productId: string;
+    qty: number;
+    unitPriceVnd?: number;
+  }[];
+  payMethod?: 'cash' | 'transfer';
+  voucherId?: string | null;
+  voucherSupplierId?: string | null;
+  expectedTotalVnd?: number;
+};
+export type StockTarget = {
+  itemId: string;
+  factor: number;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -829,4 +953,10 @@ export const {
   useMarkTicketReadMutation,
   useListClaimableVouchersQuery,
   useClaimVoucherMutation,
+  usePlaceOrdersMutation,
+  useGetOrderQuery,
+  useListOrderProductsQuery,
+  useCancelOrderMutation,
+  useReceiveOrderMutation,
+  useRelinkOrderLineMutation,
 } = injectedRtkApi;

@@ -2,6 +2,8 @@ import type { Queryable } from '../../database/database';
 import { findCalendarEvents } from '../calendar/findCalendarEvents';
 import { findFortuneDraws } from '../fortune/findFortuneDraws';
 import { findItems } from '../items/findItems';
+import { findOrders } from '../orders/findOrders';
+import { findProductLinks } from '../orders/productLinks';
 import { findPrayerBookmarks } from '../prayers/findPrayerBookmarks';
 import { findDailyTotals } from '../revenue/findDailyTotals';
 import { findStampEvents } from '../rewards/findStampEvents';
@@ -33,4 +35,6 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   dailyTotals: findDailyTotals,
   shopVouchers: findShopVouchers,
   stampEvents: findStampEvents,
+  purchaseOrders: findOrders,
+  productLinks: findProductLinks,
 };

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { calendarEventSchema } from '../calendar/schemas';
 import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
+import { productLinkSchema, purchaseOrderSchema } from '../orders/schemas';
 import { prayerBookmarkSchema } from '../prayers/schemas';
 import { dailyTotalsSchema } from '../revenue/schemas';
 import { stampEventSchema } from '../rewards/schemas';
@@ -28,6 +29,8 @@ const recordsSchema = z
     dailyTotals: z.array(dailyTotalsSchema),
     shopVouchers: z.array(shopVoucherSchema),
     stampEvents: z.array(stampEventSchema),
+    purchaseOrders: z.array(purchaseOrderSchema),
+    productLinks: z.array(productLinkSchema),
   })
   .partial()
   .openapi('ChangedRecords');

@@ -3,6 +3,7 @@ export { default as common } from './common.json';
 export { default as fortune } from './fortune.json';
 export { default as home } from './home.json';
 export { default as more } from './more.json';
+export { default as orders } from './orders.json';
 export { default as outbox } from './outbox.json';
 export { default as products } from './products.json';
 export { default as rewards } from './rewards.json';

@@ -1,0 +1,89 @@
+import { calculateOrderTotals, groupBySupplier, limits, type OrderTotals } from '@tiemloc/domain';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
+import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
+import { createCartChangedError, loadCheckoutLines } from './checkoutLines';
+import { convertRowToOrder, selectOrders } from './findOrders';
+import { redeemVoucher } from './redeemVoucher';
+import type { Checkout, OrderLine, PurchaseOrder } from './schemas';
+import { purchaseOrders } from './tables';
+
+function serializeQuantities(lines: readonly { productId: string; qty: number }[]): string {
+  return lines
+    .map(({ productId, qty }) => `${productId}:${qty}`)
+    .sort()
+    .join();
+}
+
+/**
+ * Only products and quantities identify a replay. After a lost response the device may have pulled its voucher
+ * as used, and then retries without it.
+ */
+async function findReplayedOrders(
+  { transaction, shopId }: ShopTransaction,
+  checkout: Checkout,
+  idempotencyKey: string,
+): Promise<PurchaseOrder[]> {
+  const orders = await selectOrders(transaction, shopId, eq(purchaseOrders.idempotencyKey, idempotencyKey));
+  const storedLines = orders.flatMap(order => order.lines);
+  if (orders.length > 0 && serializeQuantities(storedLines) !== serializeQuantities(checkout.lines)) {
+    throw new ApiError(409, 'checkout_key_reused', `Idempotency-Key ${idempotencyKey} was used with different lines`);
+  }
+  return orders;
+}
+
+function assertTotalsValid({ subtotalVnd, totalVnd }: OrderTotals, checkout: Checkout, lines: OrderLine[]): void {
+  if (subtotalVnd > limits.totalVnd) {
+    throw new ApiError(422, 'order_too_large', `subtotalVnd ${subtotalVnd} exceeds ${limits.totalVnd}`);
+  }
+  if (totalVnd !== (checkout.expectedTotalVnd ?? totalVnd)) {
+    // Any line that was sent without its price may be the one that changed.
+    const uncheckedLines = lines.filter((_line, index) => checkout.lines[index]?.unitPriceVnd === undefined);
+    const message = `totalVnd is ${totalVnd}, but expectedTotalVnd is ${checkout.expectedTotalVnd}`;
+    throw createCartChangedError(message, uncheckedLines);
+  }
+}
+
+/** Creates one order for each supplier, all in one transaction. */
+export function placeOrders(
+  { database, clock }: Dependencies,
+  shopId: string,
+  checkout: Checkout,
+  idempotencyKey?: string,
+): Promise<PurchaseOrder[]> {
+  return runShopTransaction(database, shopId, async shopTransaction => {
+    const { transaction, markChanged } = shopTransaction;
+    const replayedOrders = idempotencyKey ? await findReplayedOrders(shopTransaction, checkout, idempotencyKey) : [];
+    if (replayedOrders.length > 0) {
+      return replayedOrders;
+    }
+    const now = clock.now();
+    const lines = await loadCheckoutLines(transaction, checkout);
+    const groups = groupBySupplier(lines);
+    const applied = await redeemVoucher(shopTransaction, checkout, groups, now);
+    assertTotalsValid(calculateOrderTotals(groups, applied), checkout, lines);
+
+    const newRows = groups.map((group): typeof purchaseOrders.$inferInsert => ({
+      shopId,
+      id: randomUUID(),
+      idempotencyKey,
+      supplierId: group.supplierId,
+      supplierName: group.lines[0].product.supplierName,
+      lines: group.lines,
+      ...calculateOrderTotals([group], applied),
+      voucherId: group.supplierId === applied?.supplierId ? applied.voucher.id : null,
+      payMethod: checkout.payMethod,
+      status: 'placed',
+      statusHistory: [{ status: 'placed', at: now.toISOString() }],
+      createdAt: now,
+    }));
+    const rows = await transaction.insert(purchaseOrders).values(newRows).returning();
+    markChanged(
+      'purchaseOrders',
+      rows.map(row => row.id),
+    );
+    return rows.map(convertRowToOrder);
+  });
+}
