@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { GradientView } from './design-system';
+import type { BarcodeScanner } from './services/barcodeScanner/BarcodeScanner';
 import type { Clock } from './services/clock/Clock';
 import type { CrashReporter } from './services/crashReporter/CrashReporter';
 import type { FileSharing } from './services/fileSharing/FileSharing';
@@ -13,6 +14,7 @@ import type { TokenStorage } from './services/tokenStorage/TokenStorage';
 export interface Dependencies {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  barcodeScanner: BarcodeScanner;
   clock: Clock;
   crashReporter: CrashReporter;
   fileSharing: FileSharing;

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/dependencies';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
+import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeClock } from './FakeClock';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
@@ -10,6 +11,7 @@ type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' |
 
 /** The fakes that the dev panel and the tests control. */
 export interface FakeDependencies extends Dependencies {
+  barcodeScanner: FakeBarcodeScanner;
   clock: FakeClock;
   fileSharing: FakeFileSharing;
   networkMonitor: FakeNetwork;
@@ -22,6 +24,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
   return {
     ...environment,
     httpAdapter: networkMonitor.wrapAdapter(environment.httpAdapter),
+    barcodeScanner: new FakeBarcodeScanner(),
     clock: new FakeClock(),
     fileSharing: new FakeFileSharing(),
     GradientView: FakeGradientView,

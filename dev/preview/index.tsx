@@ -6,6 +6,7 @@ import { name as appName } from '../../app.json';
 import { WebSocketPushGateway } from '../../src/services/push/WebSocketPushGateway';
 import { DevApp } from '../DevApp';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
+import { ScannerSection } from '../panel/ScannerSection';
 
 declare global {
   interface Window {
@@ -30,7 +31,11 @@ window.addEventListener('online', () => dependencies.networkMonitor.setOnline(tr
 window.addEventListener('offline', () => dependencies.networkMonitor.setOnline(false));
 
 function PreviewApp(): ReactElement {
-  return <DevApp dependencies={dependencies} />;
+  return (
+    <DevApp dependencies={dependencies}>
+      <ScannerSection barcodeScanner={dependencies.barcodeScanner} />
+    </DevApp>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => PreviewApp);

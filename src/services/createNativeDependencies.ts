@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type { BuildConfig } from '../config/readBuildConfig';
 import type { Dependencies } from '../dependencies';
+import { visionCameraScanner } from './barcodeScanner/visionCameraScanner';
 import { systemClock } from './clock/Clock';
 import { createSentryCrashReporter } from './crashReporter/createSentryCrashReporter';
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
@@ -17,6 +18,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    barcodeScanner: visionCameraScanner,
     clock: systemClock,
     crashReporter: createSentryCrashReporter(sentryDsn),
     fileSharing: nativeFileSharing,

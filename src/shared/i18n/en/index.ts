@@ -8,6 +8,7 @@ export { default as outbox } from './outbox.json';
 export { default as products } from './products.json';
 export { default as rewards } from './rewards.json';
 export { default as sales } from './sales.json';
+export { default as scanner } from './scanner.json';
 export { default as sell } from './sell.json';
 export { default as settings } from './settings.json';
 export { default as shop } from './shop.json';

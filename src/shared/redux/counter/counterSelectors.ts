@@ -2,10 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import { calculateSaleTotals, calculateSum, sumBaseThousandthsByItem } from '@tiemloc/domain';
 import { selectStockThousandths } from '../items/itemSelectors';
 import type { RootState } from '../rootReducer';
-import type { Cart } from './Cart';
+import type { Cart, SavedCart } from './Cart';
 
 export function selectCart(state: RootState): Cart | null {
   return state.local.counter.cart;
+}
+
+export function selectSavedCarts(state: RootState): SavedCart[] {
+  return state.local.counter.savedCarts;
 }
 
 export const selectCartTotals = createSelector([selectCart], cart =>

@@ -2,14 +2,23 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { addQuantities } from '@tiemloc/domain';
 import { v4 as createUuid } from 'uuid';
 import type { Sale } from '../../api/generated';
-import type { Cart, CartLine } from './Cart';
+import { capDiscounts, type Cart, type CartLine, type SavedCart } from './Cart';
 
 interface CounterState {
   cart: Cart | null;
+  /** Carts that wait while another customer is served, oldest first. */
+  savedCarts: SavedCart[];
   lastReceiptCounter: number;
 }
 
-const initialState: CounterState = { cart: null, lastReceiptCounter: 0 };
+const initialState: CounterState = { cart: null, savedCarts: [], lastReceiptCounter: 0 };
+
+function saveCart(state: CounterState, savedAt: string): void {
+  if (state.cart) {
+    state.savedCarts.push({ cart: state.cart, savedAt });
+    state.cart = null;
+  }
+}
 
 function hasReceiptNumber(cart: Cart): boolean {
   return cart.correctedSale !== undefined || cart.reservedReceiptNumber !== undefined;
@@ -38,7 +47,22 @@ export const counterSlice = createSlice({
         const lines = state.cart.lines
           .map(line => (line.key === changes.key ? { ...line, ...changes } : line))
           .filter(line => line.qty > 0);
-        state.cart = lines.length > 0 ? { ...state.cart, lines } : null;
+        state.cart = lines.length > 0 ? capDiscounts({ ...state.cart, lines }) : null;
+      }
+    },
+    saleDiscountChanged(state, { payload: discountVnd }: PayloadAction<number>) {
+      state.cart &&= capDiscounts({ ...state.cart, discountVnd });
+    },
+    cartSaved(state, { payload: { savedAt } }: PayloadAction<{ savedAt: string }>) {
+      saveCart(state, savedAt);
+    },
+    /** The current cart, if there is one, is saved at `savedAt`. */
+    savedCartResumed(state, { payload: { saleId, savedAt } }: PayloadAction<{ saleId: string; savedAt: string }>) {
+      const resumed = state.savedCarts.find(({ cart }) => cart.saleId === saleId);
+      if (resumed) {
+        state.savedCarts = state.savedCarts.filter(({ cart }) => cart.saleId !== saleId);
+        saveCart(state, savedAt);
+        state.cart = resumed.cart;
       }
     },
     cartCleared(state) {
@@ -47,6 +71,8 @@ export const counterSlice = createSlice({
     rejectedSaleReopened(state, { payload: sale }: PayloadAction<Sale>) {
       const { id, lines, discountVnd, source, receiptNumber, createdAt } = sale;
       const cartLines = lines.map(({ costVnd, ...line }, index) => ({ ...line, key: `${id}/${index}` }));
+      // A saved copy would become a second sale with the same id.
+      state.savedCarts = state.savedCarts.filter(({ cart }) => cart.saleId !== id);
       state.cart = { saleId: id, lines: cartLines, discountVnd, source, correctedSale: { receiptNumber, createdAt } };
     },
     receiptNumberReserved(state, { payload: receiptNumber }: PayloadAction<string>) {
@@ -62,5 +88,14 @@ export const counterSlice = createSlice({
   },
 });
 
-export const { lineAdded, lineChanged, cartCleared, rejectedSaleReopened, receiptNumberReserved, saleCompleted } =
-  counterSlice.actions;
+export const {
+  lineAdded,
+  lineChanged,
+  saleDiscountChanged,
+  cartSaved,
+  savedCartResumed,
+  cartCleared,
+  rejectedSaleReopened,
+  receiptNumberReserved,
+  saleCompleted,
+} = counterSlice.actions;

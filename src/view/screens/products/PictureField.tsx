@@ -13,7 +13,7 @@ import {
   Touchable,
   type ItemPictureKey,
 } from '../../../design-system';
-import type { ProductFormValues } from './useProductForm';
+import type { ProductFormValues } from './ProductFormValues';
 
 const pictureChoices = [null, ...(Object.keys(itemPictures) as ItemPictureKey[])];
 

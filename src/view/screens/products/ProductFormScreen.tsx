@@ -15,10 +15,13 @@ import { FormQuantityField } from '../../elements/form/FormQuantityField';
 import { FormScreen } from '../../elements/form/FormScreen';
 import { FormTextField } from '../../elements/form/FormTextField';
 import { SuggestionChips } from '../../elements/form/SuggestionChips';
+import { BarcodesField } from './BarcodesField';
 import { DeleteProductButton } from './DeleteProductButton';
 import { PictureField } from './PictureField';
+import { convertToItemInput, type ProductFormValues } from './ProductFormValues';
+import { SellingUnitsField } from './SellingUnitsField';
 import { StockCard } from './StockCard';
-import { convertToItemInput, useProductForm, type ProductFormValues } from './useProductForm';
+import { useProductForm } from './useProductForm';
 
 export function ProductFormScreen({ route: { params } }: RootScreenProps<'ProductForm'>): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export function ProductFormScreen({ route: { params } }: RootScreenProps<'Produc
   const [itemId] = useState(() => params.itemId ?? createUuid());
   const item = useAppSelector(state => (params.itemId ? selectItem(state, params.itemId) : undefined));
   const categories = useAppSelector(selectItemCategories);
-  const { control, handleSubmit, formState } = useProductForm(item, params.name);
+  const { control, handleSubmit, formState } = useProductForm(itemId, item, params.name);
   const [isDone, setIsDone] = useState(false);
 
   const submit = useAsyncAction<[]>(
@@ -64,7 +67,14 @@ export function ProductFormScreen({ route: { params } }: RootScreenProps<'Produc
         <FormTextField control={control} name="unit" label={t('products.unit')} autoCapitalize="none" />
         <SuggestionChips control={control} name="unit" suggestions={t('products.commonUnits').split(', ')} />
         {!item && <FormQuantityField control={control} name="openingStock" label={t('products.openingStock')} />}
+        <BarcodesField
+          control={control}
+          name="barcodes"
+          label={t('products.barcodes')}
+          hint={t('products.barcodesHint')}
+        />
       </Card>
+      <SellingUnitsField control={control} />
       <Card>
         <PictureField control={control} />
         <FormTextField

@@ -1,38 +1,73 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { formatInteger, limits, type VatRate } from '@tiemloc/domain';
+import type { TFunction } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { mixed, object, string } from 'yup';
-import type { Item, ItemInput } from '../../../shared/api/generated';
+import { useStore } from 'react-redux';
+import { array, mixed, object, string, type ObjectSchema } from 'yup';
+import type { Item } from '../../../shared/api/generated';
+import { selectBarcodeMatch } from '../../../shared/redux/items/itemBarcodes';
+import type { RootState } from '../../../shared/redux/rootReducer';
 import {
+  createCheckedSchema,
   createPriceSchema,
   createQuantitySchema,
   createRequiredTextSchema,
   createTextSchema,
-  readPrice,
+  readQuantity,
 } from '../../elements/form/fieldSchemas';
+import { findUnitConflict } from './findUnitConflict';
+import { convertToSellingUnitValues, formatBarcodes, parseBarcodes, type ProductFormValues } from './ProductFormValues';
 
-export interface ProductFormValues {
-  name: string;
-  price: string;
-  unit: string;
-  /** Only for a new item. */
-  openingStock: string;
-  category: string;
-  picture: string | null;
-  vatRate: VatRate;
+function findBarcodesError(t: TFunction, text: string): string | undefined {
+  const barcodes = parseBarcodes(text);
+  if (barcodes.length > limits.barcodesPerUnit) {
+    return t('products.tooManyBarcodes', { max: limits.barcodesPerUnit });
+  }
+  return barcodes.some(barcode => barcode.length > limits.barcodeLength)
+    ? t('common.form.tooLong', { maxLength: limits.barcodeLength })
+    : undefined;
 }
 
-export function useProductForm(item: Item | undefined, initialName = ''): UseFormReturn<ProductFormValues> {
-  const { t } = useTranslation();
-  const schema = object({
-    name: createRequiredTextSchema(t, limits.nameLength, t('products.nameRequired')),
-    price: createPriceSchema(t),
+function createProductSchema(t: TFunction): ObjectSchema<ProductFormValues> {
+  const unitFields = {
     unit: createRequiredTextSchema(t, limits.unitLength, t('products.unitRequired')),
+    price: createPriceSchema(t),
+    barcodes: createCheckedSchema(text => findBarcodesError(t, text)),
+  };
+  const factor = createQuantitySchema(t).test(
+    'within-limit',
+    t('common.form.atMost', { max: formatInteger(limits.unitFactor) }),
+    text => readQuantity(text) <= limits.unitFactor,
+  );
+  return object({
+    ...unitFields,
+    name: createRequiredTextSchema(t, limits.nameLength, t('products.nameRequired')),
     openingStock: createQuantitySchema(t, { allowsZero: true, isOptional: true }),
     category: createTextSchema(t, limits.categoryLength),
     picture: string().nullable().defined(),
     vatRate: mixed<VatRate>().defined(),
+    sellingUnits: array(object({ ...unitFields, factor })).defined(),
+  });
+}
+
+/** `item` is undefined for an item that is being created under `itemId`. */
+export function useProductForm(
+  itemId: string,
+  item: Item | undefined,
+  initialName = '',
+): UseFormReturn<ProductFormValues> {
+  const { t } = useTranslation();
+  const store = useStore<RootState>();
+
+  function findOtherItem(barcode: string): Item | undefined {
+    const match = selectBarcodeMatch(store.getState(), barcode);
+    return match?.item.id === itemId ? undefined : match?.item;
+  }
+
+  const schema = createProductSchema(t).test((values, context) => {
+    const conflict = findUnitConflict(t, values, findOtherItem);
+    return !conflict || context.createError({ path: conflict.path, message: () => conflict.message });
   });
   return useForm<ProductFormValues>({
     resolver: yupResolver(schema),
@@ -44,10 +79,8 @@ export function useProductForm(item: Item | undefined, initialName = ''): UseFor
       category: item?.category ?? '',
       picture: item?.picture ?? null,
       vatRate: item?.vatRate ?? 0,
+      barcodes: formatBarcodes(item?.barcodes ?? []),
+      sellingUnits: item?.sellingUnits.map(convertToSellingUnitValues) ?? [],
     },
   });
-}
-
-export function convertToItemInput({ name, price, unit, category, picture, vatRate }: ProductFormValues): ItemInput {
-  return { name, unit, sellPriceVnd: readPrice(price), vatRate, category: category.normalize('NFC') || null, picture };
 }

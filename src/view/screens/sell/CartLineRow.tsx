@@ -1,7 +1,8 @@
-import { addQuantities, calculateLineAmount, formatQuantity } from '@tiemloc/domain';
+import { addQuantities, calculateLineAmount, formatQuantity, formatVnd } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Column, Row, Stepper, Text } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Amount, Row, Stepper, Text, Touchable } from '../../../design-system';
 import type { CartLine } from '../../../shared/redux/counter/Cart';
 import { selectExceedsStock } from '../../../shared/redux/counter/counterSelectors';
 import { lineChanged } from '../../../shared/redux/counter/counterSlice';
@@ -21,17 +22,25 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: () => vo
   return (
     <Row>
       <ItemThumbnail itemId={line.itemId} name={line.name} />
-      <Column fill>
+      <Touchable onPress={onEdit} style={styles.details}>
         <Text weight="bold" numberOfLines={2}>
           {line.name}
         </Text>
-        <Amount color="link" valueVnd={calculateLineAmount(line)} />
+        <Text variant="small" color="textSecondary">
+          {[formatVnd(line.unitPriceVnd), line.unit].filter(Boolean).join(' / ')}
+        </Text>
+        <Amount color="link" valueVnd={calculateLineAmount(line) - line.discountVnd} />
+        {line.discountVnd > 0 && (
+          <Text variant="small" weight="semibold" color="success">
+            {t('sales.lineDiscount', { amount: formatVnd(line.discountVnd) })}
+          </Text>
+        )}
         {exceedsStock && (
           <Text variant="small" weight="semibold" color="warning">
             {t('sell.stockWarning', { stock: formatQuantity(stock) })}
           </Text>
         )}
-      </Column>
+      </Touchable>
       <Stepper
         name={line.name}
         value={formatQuantity(line.qty)}
@@ -42,3 +51,5 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: () => vo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ details: { flex: 1 } });

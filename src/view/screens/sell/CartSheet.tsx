@@ -1,14 +1,30 @@
+import { formatVnd } from '@tiemloc/domain';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, ConfirmDialog, Row, Sheet, Text } from '../../../design-system';
-import type { Cart, CartLine } from '../../../shared/redux/counter/Cart';
-import { countPieces, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
-import { cartCleared } from '../../../shared/redux/counter/counterSlice';
+import {
+  Amount,
+  Button,
+  ConfirmDialog,
+  IconBadge,
+  IconButton,
+  ListRow,
+  Row,
+  Sheet,
+  sizes,
+  Text,
+  useToast,
+} from '../../../design-system';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { MAX_SAVED_CART_COUNT, type Cart, type CartLine } from '../../../shared/redux/counter/Cart';
+import { countPieces, selectCartTotals, selectSavedCarts } from '../../../shared/redux/counter/counterSelectors';
+import { cartCleared, cartSaved } from '../../../shared/redux/counter/counterSlice';
 import { editCart } from '../../../shared/redux/counter/editCart';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { CartLineRow } from './CartLineRow';
 import { EditLineSheet } from './EditLineSheet';
+import { SaleDiscountSheet } from './SaleDiscountSheet';
 
 interface CartSheetProps {
   cart: Cart;
@@ -19,10 +35,26 @@ interface CartSheetProps {
 export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { clock } = useDependencies();
+  const savedCartCount = useAppSelector(state => selectSavedCarts(state).length);
   const { totalVnd } = useAppSelector(selectCartTotals);
   const [editedLine, setEditedLine] = useState<CartLine>();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const [isEditingDiscount, setIsEditingDiscount] = useState(false);
 
+  function saveCart(): void {
+    if (savedCartCount >= MAX_SAVED_CART_COUNT) {
+      showToast(t('sell.tooManySavedCarts', { max: MAX_SAVED_CART_COUNT }));
+      return;
+    }
+    dispatch(editCart(cartSaved({ savedAt: clock.now().toISOString() })));
+    onClose();
+  }
+
+  if (isEditingDiscount) {
+    return <SaleDiscountSheet cart={cart} onClose={() => setIsEditingDiscount(false)} />;
+  }
   if (editedLine) {
     return <EditLineSheet line={editedLine} onClose={() => setEditedLine(undefined)} />;
   }
@@ -35,7 +67,13 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
         <Amount variant="amount" valueVnd={totalVnd} />
       </Row>
       <Row gap="sm">
-        <Button label={t('sell.clear')} icon={Trash2} variant="danger" onPress={() => setIsConfirmingClear(true)} />
+        <IconButton
+          label={t('sell.clear')}
+          icon={Trash2}
+          size={sizes.control}
+          onPress={() => setIsConfirmingClear(true)}
+        />
+        <Button label={t('sell.saveCart')} variant="tonal" onPress={saveCart} />
         <Button label={t('sell.pay')} fill onPress={onPay} />
       </Row>
     </>
@@ -46,6 +84,12 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
         {cart.lines.map(line => (
           <CartLineRow key={line.key} line={line} onEdit={() => setEditedLine(line)} />
         ))}
+        <ListRow
+          leading={<IconBadge icon={BadgePercent} tone="success" size={52} />}
+          title={t('sales.saleDiscount')}
+          subtitle={cart.discountVnd > 0 ? formatVnd(-cart.discountVnd) : t('sell.lineDiscountHint')}
+          onPress={() => setIsEditingDiscount(true)}
+        />
       </Sheet>
       {isConfirmingClear && (
         <ConfirmDialog

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { formatInteger, formatQuantity } from '@tiemloc/domain';
+import { calculateLineAmount, formatInteger, formatQuantity } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -13,17 +13,39 @@ import { createPriceSchema, createQuantitySchema, readPrice, readQuantity } from
 import { FormPriceField } from '../../elements/form/FormPriceField';
 import { FormQuantityField } from '../../elements/form/FormQuantityField';
 import { FormSheet } from '../../elements/form/FormSheet';
+import { DiscountField } from './DiscountField';
+
+function calculateTypedAmount(qty: string, price: string): number {
+  return calculateLineAmount({ qty: readQuantity(qty), unitPriceVnd: readPrice(price) });
+}
 
 export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const schema = object({
+    qty: createQuantitySchema(t, { allowsZero: true }),
+    price: createPriceSchema(t),
+    discount: createPriceSchema(t, { isOptional: true }),
+  }).test(
+    // A quantity of 0 removes the line together with its discount.
+    ({ qty, price, discount }, context) =>
+      readQuantity(qty) === 0 ||
+      readPrice(discount) <= calculateTypedAmount(qty, price) ||
+      context.createError({ path: 'discount', message: t('sell.errors.sale_discount_too_large') }),
+  );
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(object({ qty: createQuantitySchema(t, { allowsZero: true }), price: createPriceSchema(t) })),
-    defaultValues: { qty: formatQuantity(line.qty), price: formatInteger(line.unitPriceVnd) },
+    resolver: yupResolver(schema),
+    defaultValues: {
+      qty: formatQuantity(line.qty),
+      price: formatInteger(line.unitPriceVnd),
+      discount: line.discountVnd > 0 ? formatInteger(line.discountVnd) : '',
+    },
   });
+  const [typedQty, typedPrice] = useWatch({ control, name: ['qty', 'price'] });
   const submit = useAsyncAction<[]>(
-    handleSubmit(({ qty, price }) => {
-      dispatch(editCart(lineChanged({ key: line.key, qty: readQuantity(qty), unitPriceVnd: readPrice(price) })));
+    handleSubmit(({ qty, price, discount }) => {
+      const changes = { qty: readQuantity(qty), unitPriceVnd: readPrice(price), discountVnd: readPrice(discount) };
+      dispatch(editCart(lineChanged({ key: line.key, ...changes })));
       onClose();
     }),
   );
@@ -43,6 +65,12 @@ export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () =
         name="price"
         label={t('sell.unitPrice')}
         hint={line.itemId ? t('sell.unitPriceHint') : undefined}
+      />
+      <DiscountField
+        control={control}
+        name="discount"
+        label={t('sell.lineDiscount')}
+        amountVnd={calculateTypedAmount(typedQty, typedPrice)}
       />
     </FormSheet>
   );

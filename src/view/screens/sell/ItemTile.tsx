@@ -46,6 +46,13 @@ export const ItemTile = memo(function ItemTile({ item, onPress }: ItemTileProps)
           <CompactAmount characterCount={9} variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
         )}
       </View>
+      {item.sellingUnits.length > 0 && (
+        <View style={styles.units}>
+          <Text variant="caption" weight="bold" color="link" maxFontSizeMultiplier={1.3}>
+            {t('sell.unitCount', { count: item.sellingUnits.length + 1 })}
+          </Text>
+        </View>
+      )}
       {qty > 0 && (
         <View style={styles.quantity}>
           <Text variant="label" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.3}>
@@ -90,6 +97,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 2,
     paddingHorizontal: spacing.xs,
     paddingTop: 6,
+  },
+  units: {
+    backgroundColor: colors.card,
+    borderRadius: radius.pill,
+    left: spacing.sm,
+    paddingHorizontal: 6,
+    position: 'absolute',
+    top: 56,
   },
   quantity: { ...badge, backgroundColor: colors.primary, paddingHorizontal: spacing.sm, right: spacing.sm },
   stockWarning: { ...badge, backgroundColor: colors.gold, left: spacing.sm },

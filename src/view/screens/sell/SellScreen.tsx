@@ -3,15 +3,12 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, Header, SearchBar } from '../../../design-system';
+import { Button, Chip, ChipRow, Header } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useItemFilter } from '../../../hooks/useItemFilter';
-import type { Item } from '../../../shared/api/generated';
-import { createItemLine } from '../../../shared/redux/counter/Cart';
-import { lineAdded } from '../../../shared/redux/counter/counterSlice';
-import { editCart } from '../../../shared/redux/counter/editCart';
+import type { Item, SellingUnit } from '../../../shared/api/generated';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
 import { CategoryChips } from '../../elements/CategoryChips';
 import { NoItemsState } from '../../elements/NoItemsState';
@@ -22,28 +19,37 @@ import { SyncNotice } from '../../elements/SyncNotice';
 import { Checkout } from './Checkout';
 import { FreeTextLineSheet } from './FreeTextLineSheet';
 import { ItemGrid } from './ItemGrid';
+import { SavedCartsChip } from './SavedCartsChip';
+import { SellSearchBar } from './SellSearchBar';
+import { UnitSheet } from './UnitSheet';
+import { useAddItem } from './useAddItem';
 import { useItemsByFrequency } from './useItemsByFrequency';
 
 export function SellScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const addItem = useAddItem();
   const { haptics } = useDependencies();
   const items = useItemsByFrequency();
   const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
+  const [unitChoiceItem, setUnitChoiceItem] = useState<Item>();
 
-  const addItem = useCallback(
+  const selectItem = useCallback(
     (item: Item) => {
-      if (item.needsPrice) {
-        navigation.navigate('ProductForm', { itemId: item.id });
-        return;
-      }
       haptics.trigger('tap');
-      dispatch(editCart(lineAdded(createItemLine(item))));
+      if (item.sellingUnits.length > 0 && !item.needsPrice) {
+        setUnitChoiceItem(item);
+      } else {
+        addItem(item);
+      }
     },
-    [dispatch, haptics, navigation],
+    [addItem, haptics],
   );
+
+  function selectUnit(item: Item, sellingUnit: SellingUnit | undefined): void {
+    addItem(item, sellingUnit);
+    setUnitChoiceItem(undefined);
+  }
 
   const freeTextButton = (
     <Button label={t('sell.sellFreeText')} variant="tonal" onPress={() => setIsAddingFreeText(true)} />
@@ -53,27 +59,30 @@ export function SellScreen(): ReactElement {
       <SellHeader />
       <ScreenToolbar>
         <SyncNotice />
-        {items.length > 0 && (
-          <>
-            <SearchBar
-              value={query}
-              onChangeText={setQuery}
-              onFocus={prepareSearch}
-              placeholder={t('products.search')}
-            />
-            <ChipRow>
+        <SellSearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} />
+        <ChipRow>
+          <SavedCartsChip />
+          {items.length > 0 && (
+            <>
               <Chip label={t('sell.freeText')} icon={Plus} onPress={() => setIsAddingFreeText(true)} />
               <CategoryChips allLabel={t('sell.frequent')} category={category} onChange={setCategory} />
-            </ChipRow>
-          </>
-        )}
+            </>
+          )}
+        </ChipRow>
       </ScreenToolbar>
       {items.length === 0 && <NoItemsState shape="tile">{freeTextButton}</NoItemsState>}
       {items.length > 0 && matches.length === 0 && (
         <NoMatchingItemsState query={query}>{freeTextButton}</NoMatchingItemsState>
       )}
-      {matches.length > 0 && <ItemGrid items={matches} filterKey={`${category}/${query}`} onSelect={addItem} />}
+      {matches.length > 0 && <ItemGrid items={matches} filterKey={`${category}/${query}`} onSelect={selectItem} />}
       <Checkout onSaleCompleted={() => setQuery('')} />
+      {unitChoiceItem && (
+        <UnitSheet
+          item={unitChoiceItem}
+          onSelect={sellingUnit => selectUnit(unitChoiceItem, sellingUnit)}
+          onClose={() => setUnitChoiceItem(undefined)}
+        />
+      )}
       {isAddingFreeText && (
         <FreeTextLineSheet
           initialName={query}

@@ -1,0 +1,82 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useCallback, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, IconBadge, Sheet, Text, useToast } from '../../../design-system';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { createScanFilter } from './createScanFilter';
+import { useCameraPermission } from './useCameraPermission';
+import { Viewfinder } from './Viewfinder';
+
+interface ScannerSheetProps {
+  /** Called once each time a barcode comes into view. The sheet keeps scanning until its parent unmounts it. */
+  onScan: (barcode: string) => void;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+export function ScannerSheet({ onScan, onClose, footer }: ScannerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { barcodeScanner, clock, haptics } = useDependencies();
+  const permission = useCameraPermission();
+  const [isNewScan] = useState(createScanFilter);
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const showUnavailable = useCallback(() => setIsUnavailable(true), []);
+  const settings = useAsyncAction(() => barcodeScanner.openSettings(), showToast);
+
+  function handleBarcode(barcode: string): void {
+    if (isNewScan(barcode, clock.now().getTime())) {
+      haptics.trigger('success');
+      onScan(barcode);
+    }
+  }
+
+  return (
+    <Sheet title={t('scanner.title')} onClose={onClose} footer={footer}>
+      {permission === 'denied' && (
+        <CameraProblem title={t('scanner.deniedTitle')} message={t('scanner.deniedMessage')}>
+          <Button label={t('scanner.openSettings')} variant="tonal" onPress={settings.run} />
+        </CameraProblem>
+      )}
+      {isUnavailable && (
+        <CameraProblem title={t('scanner.unavailableTitle')} message={t('scanner.unavailableMessage')}>
+          <Button label={t('common.retry')} variant="tonal" onPress={() => setIsUnavailable(false)} />
+        </CameraProblem>
+      )}
+      {permission !== 'denied' && !isUnavailable && (
+        <>
+          <Viewfinder>
+            {permission === 'granted' && (
+              <barcodeScanner.CameraView onBarcode={handleBarcode} onUnavailable={showUnavailable} />
+            )}
+          </Viewfinder>
+          <Text variant="label" weight="medium" color="textSecondary" align="center">
+            {permission === 'granted' ? t('scanner.hint') : t('scanner.requesting')}
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function CameraProblem({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ title: string; message: string }>): ReactElement {
+  return (
+    <>
+      <Column align="center" gap="sm">
+        <IconBadge icon={CameraOff} tone="warning" size={72} isRound />
+        <Text variant="title" align="center">
+          {title}
+        </Text>
+        <Text variant="label" weight="medium" color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </>
+  );
+}
