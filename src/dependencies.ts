@@ -5,6 +5,7 @@ import type { Clock } from './services/clock/Clock';
 import type { CrashReporter } from './services/crashReporter/CrashReporter';
 import type { FileSharing } from './services/fileSharing/FileSharing';
 import type { Haptics } from './services/haptics/Haptics';
+import type { ImagePicker } from './services/imagePicker/ImagePicker';
 import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage';
 import type { NetworkMonitor } from './services/network/NetworkMonitor';
 import type { PushGateway } from './services/push/PushGateway';
@@ -20,6 +21,7 @@ export interface Dependencies {
   fileSharing: FileSharing;
   GradientView: GradientView;
   haptics: Haptics;
+  imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
   openStorage: (databaseName: string) => KeyValueStorage;
   pushGateway: PushGateway;

@@ -4,6 +4,7 @@ import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeClock } from './FakeClock';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
+import { FakeImagePicker } from './FakeImagePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePushGateway } from './FakePushGateway';
 
@@ -14,6 +15,7 @@ export interface FakeDependencies extends Dependencies {
   barcodeScanner: FakeBarcodeScanner;
   clock: FakeClock;
   fileSharing: FakeFileSharing;
+  imagePicker: FakeImagePicker;
   networkMonitor: FakeNetwork;
   pushGateway: FakePushGateway;
 }
@@ -29,6 +31,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     fileSharing: new FakeFileSharing(),
     GradientView: FakeGradientView,
     haptics: { trigger: () => undefined },
+    imagePicker: new FakeImagePicker(),
     networkMonitor,
     pushGateway: new FakePushGateway(),
     tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),

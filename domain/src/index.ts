@@ -2,6 +2,7 @@ export * from './averageCost';
 export * from './businessDate';
 export * from './canChi';
 export * from './dailyTotals';
+export * from './displayProgram';
 export * from './householdTax';
 export * from './dateRule';
 export * from './eventSchedule';

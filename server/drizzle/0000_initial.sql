@@ -84,6 +84,26 @@ CREATE TABLE "changes" (
 	CONSTRAINT "changes_shop_id_collection_record_id_pk" PRIMARY KEY("shop_id","collection","record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "display_applications" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "display_applications_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"placement" text NOT NULL,
+	"status" text NOT NULL,
+	"benefit_note" text,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "display_applications_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
+	CONSTRAINT "display_applications_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "display_photos" (
+	"shop_id" uuid NOT NULL,
+	"application_id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "display_photos_shop_id_application_id_pk" PRIMARY KEY("shop_id","application_id")
+);
+--> statement-breakpoint
 CREATE TABLE "fortune_draws" (
 	"shop_id" uuid NOT NULL,
 	"lunar_key" text NOT NULL,
@@ -300,6 +320,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_products" ADD CONSTRAINT "catalog_products_supplier_id_suppliers_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."suppliers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_applications" ADD CONSTRAINT "display_applications_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_application_fk" FOREIGN KEY ("shop_id","application_id") REFERENCES "public"."display_applications"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fortune_draws" ADD CONSTRAINT "fortune_draws_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -325,6 +348,7 @@ CREATE INDEX "catalog_products_category_index" ON "catalog_products" USING btree
 CREATE INDEX "catalog_products_name_index" ON "catalog_products" USING btree ("name_key" text_pattern_ops,"popularity","id") WHERE active;--> statement-breakpoint
 CREATE INDEX "catalog_products_words_index" ON "catalog_products" USING gin ("word_prefixes") WITH (fastupdate=off) WHERE active;--> statement-breakpoint
 CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
+CREATE INDEX "display_applications_status_index" ON "display_applications" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "purchase_orders_idempotency_index" ON "purchase_orders" USING btree ("shop_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "purchase_orders_id_index" ON "purchase_orders" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_number_index" ON "purchase_orders" USING btree ("number");--> statement-breakpoint

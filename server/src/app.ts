@@ -4,6 +4,7 @@ import { registerCatalogOperationsRoutes } from './features/catalog/operationsRo
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerCalendarRoutes } from './features/calendar/routes';
 import { registerChangeRoutes } from './features/changes/routes';
+import { registerDisplayPartnerRoutes } from './features/displayPartner/routes';
 import { registerFortuneRoutes } from './features/fortune/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerItemRoutes } from './features/items/routes';
@@ -43,6 +44,7 @@ export function registerRoutes(app: App): void {
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
   registerSupportRoutes(app);
+  registerDisplayPartnerRoutes(app);
   registerVoucherRoutes(app);
   registerOrderRoutes(app);
   registerOrderOperationsRoutes(app);

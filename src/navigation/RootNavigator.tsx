@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { OverlayProvider, useTheme } from '../design-system';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
+import { DisplayApplicationScreen } from '../view/screens/displayPartner/DisplayApplicationScreen';
+import { DisplayPartnerScreen } from '../view/screens/displayPartner/DisplayPartnerScreen';
 import { OutboxScreen } from '../view/screens/outbox/OutboxScreen';
 import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
@@ -56,6 +58,8 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />
               <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+              <Stack.Screen name="DisplayPartner" component={DisplayPartnerScreen} />
+              <Stack.Screen name="DisplayApplication" component={DisplayApplicationScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
             </>

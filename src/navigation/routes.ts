@@ -23,6 +23,8 @@ export type RootParamList = {
   Support: undefined;
   Ticket: { ticketId: string };
   NewTicket: { orderId?: string; subject?: string };
+  DisplayPartner: undefined;
+  DisplayApplication: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;

@@ -9,6 +9,7 @@ import { createSentryCrashReporter } from './crashReporter/createSentryCrashRepo
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
 import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
+import { nativeImagePicker } from './imagePicker/nativeImagePicker';
 import { createNetInfoMonitor } from './network/createNetInfoMonitor';
 import { WebSocketPushGateway } from './push/WebSocketPushGateway';
 import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
@@ -24,6 +25,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     fileSharing: nativeFileSharing,
     GradientView: NativeGradientView,
     haptics: nativeHaptics,
+    imagePicker: nativeImagePicker,
     networkMonitor: createNetInfoMonitor(apiUrl),
     openStorage: createAsyncStorage,
     pushGateway: new WebSocketPushGateway(apiUrl),

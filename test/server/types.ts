@@ -22,9 +22,12 @@ export interface RequestContext {
   shop: ShopData;
 }
 
-/** Handlers receive the same arguments as the app's generated endpoints, and return the same results. */
+/** Handlers receive the same arguments as the app's generated endpoints, and return the same results. A file is a Buffer. */
 export type Handlers = {
-  [Name in EndpointName]?: (args: EndpointArgs<Name>, context: RequestContext) => EndpointResult<Name>;
+  [Name in EndpointName]?: (
+    args: EndpointArgs<Name>,
+    context: RequestContext,
+  ) => EndpointResult<Name> extends Blob ? Buffer : EndpointResult<Name>;
 };
 
 export class HttpError extends Error {

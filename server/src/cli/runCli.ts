@@ -4,6 +4,7 @@ import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
 import { registerOrderCommands } from './commands/orders';
+import { registerDisplayApplicationCommands } from './commands/displayApplications';
 import { registerTicketCommands } from './commands/tickets';
 import { registerVoucherCommands } from './commands/vouchers';
 import { OperationsClient } from './OperationsClient';
@@ -31,6 +32,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerAgentCommands(program, context);
   registerAuditLogCommands(program, context);
   registerTicketCommands(program, context);
+  registerDisplayApplicationCommands(program, context);
   registerVoucherCommands(program, context);
   registerOrderCommands(program, context);
   return program;

@@ -200,6 +200,18 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.ticketReadMark,
       }),
     }),
+    submitDisplayApplication: build.mutation<SubmitDisplayApplicationApiResponse, SubmitDisplayApplicationApiArg>({
+      query: queryArg => ({
+        url: `/display-applications`,
+        method: 'POST',
+        body: queryArg.displayApplicationInput,
+      }),
+    }),
+    getDisplayPhoto: build.query<GetDisplayPhotoApiResponse, GetDisplayPhotoApiArg>({
+      query: queryArg => ({
+        url: `/display-applications/${encodeURIComponent(String(queryArg.id))}/photo`,
+      }),
+    }),
     listClaimableVouchers: build.query<ListClaimableVouchersApiResponse, ListClaimableVouchersApiArg>({
       query: () => ({ url: `/vouchers` }),
     }),
@@ -395,6 +407,14 @@ export type MarkTicketReadApiResponse = /** status 200 Success */ Ticket;
 export type MarkTicketReadApiArg = {
   id: string;
   ticketReadMark: TicketReadMark;
+};
+export type SubmitDisplayApplicationApiResponse = /** status 200 Success */ DisplayApplication;
+export type SubmitDisplayApplicationApiArg = {
+  displayApplicationInput: DisplayApplicationInput;
+};
+export type GetDisplayPhotoApiResponse = /** status 200 The file */ Blob;
+export type GetDisplayPhotoApiArg = {
+  id: string;
 };
 export type ListClaimableVouchersApiResponse = /** status 200 Success */ VoucherList;
 export type ListClaimableVouchersApiArg = void;
@@ -759,6 +779,18 @@ export type TicketMessage = {
   text: string;
   at: string;
 };
+export type DisplayApplication = {
+  id: string;
+  number: number;
+  shopId: string;
+  /** A path on this server that needs the shop's token */
+  photoUrl: string;
+  placement: string;
+  status: 'submitted' | 'approved' | 'rejected' | 'active';
+  benefitNote: string | null;
+  rejectionReason: string | null;
+  createdAt: string;
+};
 export type StockLevel = {
   id: string;
   stockThousandths: number;
@@ -836,6 +868,7 @@ export type ChangedRecords = {
   shops?: Shop[];
   tickets?: Ticket[];
   ticketMessages?: TicketMessage[];
+  displayApplications?: DisplayApplication[];
   calendarEvents?: CalendarEvent[];
   fortuneDraws?: FortuneDraw[];
   prayerBookmarks?: PrayerBookmark[];
@@ -880,6 +913,12 @@ export type TicketMessageInput = {
 };
 export type TicketReadMark = {
   readSequence: number;
+};
+export type DisplayApplicationInput = {
+  id?: string;
+  placement: string;
+  /** JPEG, PNG or WebP, at most 2 MiB */
+  photoBase64: string;
 };
 export type Voucher = {
   id: string;
@@ -951,6 +990,8 @@ export const {
   useCreateTicketMutation,
   useSendTicketMessageMutation,
   useMarkTicketReadMutation,
+  useSubmitDisplayApplicationMutation,
+  useGetDisplayPhotoQuery,
   useListClaimableVouchersQuery,
   useClaimVoucherMutation,
   usePlaceOrdersMutation,

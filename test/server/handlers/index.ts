@@ -3,6 +3,7 @@ import { accountHandlers } from './accountHandlers';
 import { calendarHandlers } from './calendarHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { changeHandlers } from './changeHandlers';
+import { displayPartnerHandlers } from './displayPartnerHandlers';
 import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
 import { taxHandlers } from './taxHandlers';
@@ -13,6 +14,7 @@ export const handlers: Handlers = {
   ...calendarHandlers,
   ...catalogHandlers,
   ...changeHandlers,
+  ...displayPartnerHandlers,
   ...itemHandlers,
   ...saleHandlers,
   ...taxHandlers,

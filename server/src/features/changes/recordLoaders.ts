@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/database';
 import { findCalendarEvents } from '../calendar/findCalendarEvents';
+import { findDisplayApplications } from '../displayPartner/findApplications';
 import { findFortuneDraws } from '../fortune/findFortuneDraws';
 import { findItems } from '../items/findItems';
 import { findOrders } from '../orders/findOrders';
@@ -25,6 +26,7 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   shops: async (database, shopId) => [await getShop(database, shopId)],
   tickets: findTickets,
   ticketMessages: findTicketMessages,
+  displayApplications: findDisplayApplications,
   calendarEvents: findCalendarEvents,
   fortuneDraws: findFortuneDraws,
   prayerBookmarks: findPrayerBookmarks,

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { calendarEventSchema } from '../calendar/schemas';
+import { displayApplicationSchema } from '../displayPartner/schemas';
 import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
 import { productLinkSchema, purchaseOrderSchema } from '../orders/schemas';
@@ -19,6 +20,7 @@ const recordsSchema = z
     shops: z.array(shopSchema),
     tickets: z.array(ticketSchema),
     ticketMessages: z.array(ticketMessageSchema),
+    displayApplications: z.array(displayApplicationSchema),
     calendarEvents: z.array(calendarEventSchema),
     fortuneDraws: z.array(fortuneDrawSchema),
     prayerBookmarks: z.array(prayerBookmarkSchema),

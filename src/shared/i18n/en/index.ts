@@ -1,5 +1,6 @@
 export { default as bankAccount } from './bankAccount.json';
 export { default as common } from './common.json';
+export { default as displayPartner } from './displayPartner.json';
 export { default as fortune } from './fortune.json';
 export { default as home } from './home.json';
 export { default as more } from './more.json';

@@ -11,6 +11,7 @@ import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
 import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
+import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
 import { SupportRow } from '../support/SupportRow';
 
 export function MoreScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactElement {
           />
         </RowGroup>
         <RowGroup title={t('more.appGroup')}>
+          <DisplayPartnerRow />
           <SupportRow />
           <ListRow
             leading={<IconBadge icon={CloudUpload} tone={unsyncedCount > 0 ? 'warning' : 'success'} />}
