@@ -1,10 +1,12 @@
 import { pino } from 'pino';
 import { connectDatabase } from '../src/database/database';
 import { defaultDailyCodeLimits, systemClock, type Dependencies, type Settings } from '../src/dependencies';
+import { FakeInvoiceIssuer } from '../test/FakeInvoiceIssuer';
 import { FakeSmsSender } from './FakeSmsSender';
 
 export interface DevDependencies extends Dependencies {
   smsSender: FakeSmsSender;
+  invoiceIssuer: FakeInvoiceIssuer;
 }
 
 export const devSettings: Settings = {
@@ -25,6 +27,7 @@ export function createDevDependencies(
     logger,
     settings: devSettings,
     smsSender: new FakeSmsSender((phone, text) => console.log(`SMS to ${phone}: ${text}`)),
+    invoiceIssuer: new FakeInvoiceIssuer(),
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
 import type { SmsSender } from './features/auth/SmsSender';
+import type { InvoiceIssuer } from './features/invoices/InvoiceIssuer';
 
 export interface Clock {
   now(): Date;
@@ -28,4 +29,5 @@ export interface Dependencies {
   logger: Logger;
   settings: Settings;
   smsSender: SmsSender;
+  invoiceIssuer: InvoiceIssuer;
 }

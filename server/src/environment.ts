@@ -1,3 +1,4 @@
+import { normalizeTaxCode } from '@tiemloc/domain';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -9,6 +10,8 @@ const secretSchema = z
     secret => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
     `Expected at least ${MIN_SECRET_LENGTH} random characters; generate them with: openssl rand -base64 32`,
   );
+
+const taxCodeSchema = z.string().refine(text => normalizeTaxCode(text) === text, 'Expected a valid tax code');
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' }),
@@ -25,6 +28,10 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   SMPP_SYSTEM_ID: z.string(),
   SMPP_PASSWORD: z.string(),
   SMPP_SENDER_NAME: z.string().max(11),
+  INVOICE_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'Expected an http(s):// URL' }),
+  INVOICE_GATEWAY_TOKEN: z.string(),
+  INVOICE_GATEWAY_TAX_CODE: taxCodeSchema,
+  INVOICE_PROVIDER_TAX_CODE: taxCodeSchema,
 });
 
 export class EnvironmentError extends Error {}

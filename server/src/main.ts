@@ -4,6 +4,7 @@ import { connectDatabase } from './database/database';
 import { defaultDailyCodeLimits, systemClock, type Dependencies } from './dependencies';
 import { readEnvironmentOrExit, serverEnvironmentSchema } from './environment';
 import { SmppSmsSender } from './features/auth/SmppSmsSender';
+import { GatewayInvoiceIssuer } from './features/invoices/gateway/GatewayInvoiceIssuer';
 import { describeError } from './http/describeError';
 import { startServer } from './startServer';
 import { waitForShutdownSignal } from './waitForShutdownSignal';
@@ -34,6 +35,13 @@ const dependencies: Dependencies = {
     dailyCodeLimits: defaultDailyCodeLimits,
   },
   smsSender,
+  invoiceIssuer: new GatewayInvoiceIssuer({
+    url: environment.INVOICE_GATEWAY_URL,
+    token: environment.INVOICE_GATEWAY_TOKEN,
+    gatewayTaxCode: environment.INVOICE_GATEWAY_TAX_CODE,
+    providerTaxCode: environment.INVOICE_PROVIDER_TAX_CODE,
+    clock: systemClock,
+  }),
 };
 
 const shutdownSignal = waitForShutdownSignal();

@@ -6,4 +6,8 @@ export const productionEnvironment = {
   SMPP_SYSTEM_ID: 'tiemloc',
   SMPP_PASSWORD: 'password',
   SMPP_SENDER_NAME: 'TiemLoc',
+  INVOICE_GATEWAY_URL: 'https://invoice-gateway.invalid',
+  INVOICE_GATEWAY_TOKEN: 'token',
+  INVOICE_GATEWAY_TAX_CODE: '0100100103',
+  INVOICE_PROVIDER_TAX_CODE: '0300000000',
 };

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import { vi } from 'vitest';
+import type { Dependencies } from '../src/dependencies';
 import { createWorkerOptions } from '../src/jobs/createWorkerOptions';
 import type { TestServer } from './createTestServer';
 
@@ -23,13 +24,13 @@ async function rescheduleDueJobs({ database, clock }: TestServer, includeRetries
  * Runs the jobs that are due on the fake clock, and the jobs that they enqueue. A failed job is retried once by each
  * further call, whatever its backoff. Returns the error messages of the jobs that remain failed.
  */
-export async function runDueJobs(server: TestServer): Promise<string[]> {
+export async function runDueJobs(server: TestServer, overrides: Partial<Dependencies> = {}): Promise<string[]> {
   // graphile-worker takes no clock, and reads Date under useNodeTime.
   vi.useFakeTimers({ toFake: ['Date'], now: server.clock.now() });
   try {
     let dueJobCount = await rescheduleDueJobs(server, true);
     while (dueJobCount > 0) {
-      await runOnce({ ...createWorkerOptions(server), useNodeTime: true });
+      await runOnce({ ...createWorkerOptions({ ...server, ...overrides }), useNodeTime: true });
       dueJobCount = await rescheduleDueJobs(server, false);
     }
   } finally {

@@ -1,9 +1,11 @@
 import type { Dependencies } from '../../src/dependencies';
 import { seedAgent } from './seedAgent';
 import { seedCatalog } from './seedCatalog';
+import { seedInvoices } from './seedInvoices';
 import { seedItems } from './seedItems';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
+import { seedSignaturePackages } from './seedSignaturePackages';
 import { seedStock } from './seedStock';
 import { seedTickets } from './seedTickets';
 
@@ -15,5 +17,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedTickets(dependencies, shopId);
   await seedItems(dependencies, shopId);
   await seedSales(dependencies, shopId);
+  await seedSignaturePackages(dependencies);
+  await seedInvoices(dependencies, shopId);
   await seedStock(dependencies, shopId);
 }

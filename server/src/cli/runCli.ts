@@ -5,6 +5,8 @@ import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
 import { registerOrderCommands } from './commands/orders';
 import { registerDisplayApplicationCommands } from './commands/displayApplications';
+import { registerInvoiceCommands } from './commands/invoices';
+import { registerSignatureCommands } from './commands/signatures';
 import { registerTicketCommands } from './commands/tickets';
 import { registerVoucherCommands } from './commands/vouchers';
 import { OperationsClient } from './OperationsClient';
@@ -31,6 +33,8 @@ function createProgram(cliProcess: CliProcess): Command {
   };
   registerAgentCommands(program, context);
   registerAuditLogCommands(program, context);
+  registerSignatureCommands(program, context);
+  registerInvoiceCommands(program, context);
   registerTicketCommands(program, context);
   registerDisplayApplicationCommands(program, context);
   registerVoucherCommands(program, context);

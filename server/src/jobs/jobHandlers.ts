@@ -1,8 +1,12 @@
 import type { Dependencies } from '../dependencies';
 import { deleteExpiredAuthRecords } from '../features/auth/deleteExpiredAuthRecords';
+import { startAutomaticInvoices, type AutomaticInvoicesPayload } from '../features/invoices/automaticInvoices';
+import { submitInvoice, type SubmitInvoicePayload } from '../features/invoices/submitInvoice';
 
 /** Payloads are stored as JSON. They hold ids, never personal data. */
 export interface JobPayloads {
+  startAutomaticInvoices: AutomaticInvoicesPayload;
+  submitInvoice: SubmitInvoicePayload;
   deleteExpiredAuthRecords: Record<string, never>;
 }
 
@@ -15,5 +19,7 @@ export type JobHandler<Name extends JobName> = (
 ) => Promise<void>;
 
 export const jobHandlers: { [Name in JobName]: JobHandler<Name> } = {
+  startAutomaticInvoices,
+  submitInvoice,
   deleteExpiredAuthRecords,
 };

@@ -53,9 +53,12 @@ async function readChangePage(
   });
   const records = await loadRecords(database, shopId, [...recordRows, ...saleRows]);
   const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(now));
-  // An old sale that was voided is still returned, because the device that voided it may be showing it.
+  // An old sale that was voided, or whose invoice was cancelled, is still returned, because a device may be showing it.
   const sales = records.sales?.filter(
-    sale => sale.status === 'voided' || getBusinessDate(sale.createdAt) >= oldestSaleDate,
+    sale =>
+      sale.status === 'voided' ||
+      sale.invoiceStatus === 'cancelled' ||
+      getBusinessDate(sale.createdAt) >= oldestSaleDate,
   );
   return {
     records: { ...records, sales },

@@ -10,6 +10,7 @@ import { findDailyTotals } from '../revenue/findDailyTotals';
 import { findStampEvents } from '../rewards/findStampEvents';
 import { findSales } from '../sales/findSales';
 import { getShop } from '../shops/findShop';
+import { findSignatureRequests } from '../signatures/findSignatureRequests';
 import { findStockLevels } from '../stock/findStockLevels';
 import { findOutsideRevenues } from '../tax/outsideRevenues';
 import { findTicketMessages, findTickets } from '../support/findTickets';
@@ -33,6 +34,7 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,
+  signatureRequests: findSignatureRequests,
   outsideRevenues: findOutsideRevenues,
   dailyTotals: findDailyTotals,
   shopVouchers: findShopVouchers,

@@ -9,6 +9,7 @@ import { dailyTotalsSchema } from '../revenue/schemas';
 import { stampEventSchema } from '../rewards/schemas';
 import { saleSchema } from '../sales/schemas';
 import { shopSchema } from '../shops/schemas';
+import { signatureRequestSchema } from '../signatures/schemas';
 import { stockLevelSchema } from '../stock/schemas';
 import { outsideRevenueSchema } from '../tax/schemas';
 import { ticketMessageSchema, ticketSchema } from '../support/schemas';
@@ -27,6 +28,7 @@ const recordsSchema = z
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),
+    signatureRequests: z.array(signatureRequestSchema),
     outsideRevenues: z.array(outsideRevenueSchema),
     dailyTotals: z.array(dailyTotalsSchema),
     shopVouchers: z.array(shopVoucherSchema),

@@ -5,7 +5,7 @@ import { createValidationError } from '../../http/createValidationError';
 import { saleInputSchema, type Sale } from './schemas';
 
 /** `id` is spelled as the client sent it, or empty when it sent none. */
-export type ParsedSale = { id: string; sale: Sale } | { id: string; error: ErrorBody };
+export type ParsedSale = { id: string; sale: Required<Sale> } | { id: string; error: ErrorBody };
 
 const submittedIdSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
 
@@ -21,6 +21,20 @@ export function parseSale(shopId: string, input: unknown): ParsedSale {
     return { id, error: violation };
   }
   const { totalVnd, vatVnd } = calculateSaleTotals(data);
+  const { hasInvoiceDraft, ...fields } = data;
+  const invoiceStatus = hasInvoiceDraft ? 'draft' : null;
   // On Node 20, a literal that adds properties after a leading spread is many times slower to build.
-  return { id, sale: { shopId, totalVnd, vatVnd, status: 'completed', voidReason: null, ...data } };
+  return {
+    id,
+    sale: {
+      shopId,
+      totalVnd,
+      vatVnd,
+      status: 'completed',
+      voidReason: null,
+      invoiceId: null,
+      invoiceStatus,
+      ...fields,
+    },
+  };
 }

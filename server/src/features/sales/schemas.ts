@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { limits, payMethods } from '@tiemloc/domain';
+import { invoiceStatuses, limits, payMethods } from '@tiemloc/domain';
 import { errorSchema } from '../../http/routeParts';
 import {
   amountSchema,
@@ -40,6 +40,10 @@ export const saleInputSchema = z
     payMethod: z.enum(payMethods),
     source: sourceSchema,
     createdAt: instantSchema,
+    hasInvoiceDraft: z
+      .boolean()
+      .optional()
+      .describe('The owner issues the invoice, so automatic issuing skips the sale'),
   })
   .openapi('SaleInput');
 
@@ -88,6 +92,8 @@ export const saleSchema = z
     source: sourceSchema,
     status: z.enum(['completed', 'voided']),
     voidReason: z.string().nullable(),
+    invoiceId: z.string().nullish(),
+    invoiceStatus: z.enum(invoiceStatuses).nullish(),
     createdAt: z.iso.datetime(),
   })
   .openapi('Sale');

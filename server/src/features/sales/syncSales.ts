@@ -3,6 +3,7 @@ import { selectRows } from '../../database/selectRows';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
+import { enqueueAutomaticInvoices } from '../invoices/automaticInvoices';
 import { applySaleEffects } from './applySaleEffects';
 import { findSales } from './findSales';
 import { parseSale } from './parseSale';
@@ -13,12 +14,16 @@ function isReplayOf(storedSale: Sale, sale: Sale): boolean {
   return storedSale.totalVnd === sale.totalVnd && isDeepStrictEqual(storedSale.lines, sale.lines);
 }
 
-async function insertSales(shopTransaction: ShopTransaction, newSales: Sale[]): Promise<void> {
+async function insertSales(shopTransaction: ShopTransaction, newSales: Required<Sale>[]): Promise<void> {
   await shopTransaction.transaction.insert(sales).select(selectRows(sales, newSales));
   await applySaleEffects(
     shopTransaction,
     'sale',
     newSales.map(sale => ({ sale, occurredAt: sale.createdAt })),
+  );
+  await enqueueAutomaticInvoices(
+    shopTransaction,
+    newSales.filter(sale => sale.invoiceStatus === null).map(sale => sale.id),
   );
 }
 
@@ -30,7 +35,7 @@ export function syncSales({ database }: Dependencies, shopId: string, inputs: un
   return runShopTransaction(database, shopId, async shopTransaction => {
     const storedSales = await findSales(shopTransaction.transaction, shopId, validIds);
     const knownSales = new Map(storedSales.map(sale => [sale.id, sale]));
-    const newSales: Sale[] = [];
+    const newSales: Required<Sale>[] = [];
 
     const results = parsedSales.map((parsed): SaleResult => {
       if ('error' in parsed) {

@@ -1,4 +1,4 @@
-import { payMethods } from '@tiemloc/domain';
+import { invoiceStatuses, payMethods } from '@tiemloc/domain';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
@@ -22,6 +22,9 @@ export const sales = pgTable(
     source: text('source', { enum: ['manual', 'voice'] }).notNull(),
     status: text('status', { enum: ['completed', 'voided'] }).notNull(),
     voidReason: text('void_reason'),
+    /** The sale's latest invoice. */
+    invoiceId: uuid('invoice_id'),
+    invoiceStatus: text('invoice_status', { enum: invoiceStatuses }),
     /** The device's clock at the counter, not the time of the upload. */
     createdAt: instant('created_at').notNull(),
   },

@@ -1,5 +1,7 @@
+import { findVoidViolation } from '@tiemloc/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
 import { runShopTransaction } from '../changes/runShopTransaction';
 import { applySaleEffects } from './applySaleEffects';
 import { getSale } from './findSales';
@@ -13,6 +15,10 @@ export function voidSale({ database, clock }: Dependencies, shopId: string, id: 
     const sale = await getSale(transaction, shopId, id);
     if (sale.status === 'voided') {
       return sale;
+    }
+    const violation = findVoidViolation(sale);
+    if (violation) {
+      throw new ApiError(409, violation.code, violation.message);
     }
     const voidedFields = { status: 'voided', voidReason: reason } as const;
     await transaction

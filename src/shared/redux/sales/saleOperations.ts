@@ -1,5 +1,6 @@
-import { calculateSaleEffects } from '@tiemloc/domain';
+import { calculateSaleEffects, findVoidViolation } from '@tiemloc/domain';
 import type { Sale } from '../../api/generated';
+import { RuleError } from '../../RuleError';
 import type { Operation } from '../../sync/OutboxEntry';
 import { recordOperation } from '../../sync/recordOperation';
 import type { RecordPatch } from '../../sync/records';
@@ -18,7 +19,8 @@ function createEffectPatches(sale: Sale, event: 'sale' | 'void'): RecordPatch[] 
 }
 
 export function createSaleOperation(sale: Sale): Operation {
-  const { shopId, totalVnd, vatVnd, status, voidReason, ...saleInput } = sale;
+  const { shopId, totalVnd, vatVnd, status, voidReason, invoiceId, invoiceStatus, ...fields } = sale;
+  const saleInput = { ...fields, hasInvoiceDraft: invoiceStatus === 'draft' };
   return {
     request: { endpoint: 'syncSales', args: { saleBatch: { sales: [saleInput] } } },
     patches: [{ collection: 'sales', id: sale.id, initial: sale }, ...createEffectPatches(sale, 'sale')],
@@ -32,6 +34,10 @@ export function voidSale(id: string, reason: string): AppThunk<Promise<void>> {
     const sale = selectRecord(getState(), 'sales', id);
     if (sale?.status !== 'completed') {
       return;
+    }
+    const violation = findVoidViolation(sale);
+    if (violation) {
+      throw new RuleError(violation.code, violation.message);
     }
     await dispatch(
       recordOperation({
