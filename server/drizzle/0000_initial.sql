@@ -112,6 +112,40 @@ CREATE TABLE "fortune_draws" (
 	CONSTRAINT "fortune_draws_shop_id_lunar_key_pk" PRIMARY KEY("shop_id","lunar_key")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_archive" (
+	"seller_tax_code" text NOT NULL,
+	"form" text NOT NULL,
+	"series" text NOT NULL,
+	"number" integer NOT NULL,
+	"authority_code" text NOT NULL,
+	"xml" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoice_archive_seller_tax_code_form_series_number_pk" PRIMARY KEY("seller_tax_code","form","series","number")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sale_id" uuid NOT NULL,
+	"original_id" uuid,
+	"status" text NOT NULL,
+	"seller_tax_code" text NOT NULL,
+	"form" text NOT NULL,
+	"series" text NOT NULL,
+	"number" integer NOT NULL,
+	"date" date NOT NULL,
+	"content" jsonb NOT NULL,
+	"signature_request_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"message" text,
+	"authority_code" text,
+	"error_message" text,
+	"issued_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoices_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -219,6 +253,8 @@ CREATE TABLE "sales" (
 	"source" text NOT NULL,
 	"status" text NOT NULL,
 	"void_reason" text,
+	"invoice_id" uuid,
+	"invoice_status" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sales_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
@@ -238,6 +274,34 @@ CREATE TABLE "shops" (
 	"change_cursor" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "shops_owner_id_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signature_packages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"month_count" smallint NOT NULL,
+	"price_vnd" bigint NOT NULL,
+	"list_price_vnd" bigint NOT NULL,
+	"is_offered" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signature_requests" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"legal_name" text NOT NULL,
+	"tax_code" text NOT NULL,
+	"encrypted_id_number" text NOT NULL,
+	"masked_id_number" text NOT NULL,
+	"package_id" text NOT NULL,
+	"month_count" smallint NOT NULL,
+	"price_vnd" bigint NOT NULL,
+	"status" text NOT NULL,
+	"status_history" jsonb NOT NULL,
+	"rejection_reason" text,
+	"valid_until" date,
+	"certificate_pem" text,
+	"encrypted_private_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "signature_requests_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "stock_levels" (
@@ -324,6 +388,7 @@ ALTER TABLE "display_applications" ADD CONSTRAINT "display_applications_shop_id_
 ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_application_fk" FOREIGN KEY ("shop_id","application_id") REFERENCES "public"."display_applications"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fortune_draws" ADD CONSTRAINT "fortune_draws_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_links" ADD CONSTRAINT "product_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +398,7 @@ ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_shop_id_shops_id_fk" FOR
 ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -349,10 +415,17 @@ CREATE INDEX "catalog_products_name_index" ON "catalog_products" USING btree ("n
 CREATE INDEX "catalog_products_words_index" ON "catalog_products" USING gin ("word_prefixes") WITH (fastupdate=off) WHERE active;--> statement-breakpoint
 CREATE INDEX "changes_cursor_index" ON "changes" USING btree ("shop_id","is_sale","cursor");--> statement-breakpoint
 CREATE INDEX "display_applications_status_index" ON "display_applications" USING btree ("status","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number_index" ON "invoices" USING btree ("seller_tax_code","form","series","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_live_sale_index" ON "invoices" USING btree ("shop_id","sale_id") WHERE "invoices"."original_id" is null and "invoices"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "invoices_original_index" ON "invoices" USING btree ("shop_id","original_id") WHERE "invoices"."original_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices_sequence_index" ON "invoices" USING btree ("shop_id","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("shop_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "purchase_orders_idempotency_index" ON "purchase_orders" USING btree ("shop_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "purchase_orders_id_index" ON "purchase_orders" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_number_index" ON "purchase_orders" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "purchase_orders_status_index" ON "purchase_orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");--> statement-breakpoint
+CREATE INDEX "signature_requests_id_index" ON "signature_requests" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "signature_requests_status_index" ON "signature_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_messages_sequence_index" ON "ticket_messages" USING btree ("shop_id","ticket_id","sequence");--> statement-breakpoint
 CREATE INDEX "tickets_status_index" ON "tickets" USING btree ("status","number");

@@ -97,6 +97,53 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.voidRequest,
       }),
     }),
+    listSignaturePackages: build.query<ListSignaturePackagesApiResponse, ListSignaturePackagesApiArg>({
+      query: () => ({ url: `/signature-packages` }),
+    }),
+    requestSignature: build.mutation<RequestSignatureApiResponse, RequestSignatureApiArg>({
+      query: queryArg => ({
+        url: `/signature-requests`,
+        method: 'POST',
+        body: queryArg.signatureInput,
+      }),
+    }),
+    issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices`,
+        method: 'POST',
+        body: queryArg.invoiceInput,
+      }),
+    }),
+    listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
+      query: queryArg => ({
+        url: `/invoices`,
+        params: {
+          status: queryArg.status,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    cancelInvoice: build.mutation<CancelInvoiceApiResponse, CancelInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    getInvoicePdf: build.query<GetInvoicePdfApiResponse, GetInvoicePdfApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${encodeURIComponent(String(queryArg.id))}/pdf`,
+      }),
+    }),
+    getInvoiceXml: build.query<GetInvoiceXmlApiResponse, GetInvoiceXmlApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${encodeURIComponent(String(queryArg.id))}/xml`,
+      }),
+    }),
     getRevenue: build.query<GetRevenueApiResponse, GetRevenueApiArg>({
       query: queryArg => ({
         url: `/revenue`,
@@ -325,6 +372,37 @@ export type VoidSaleApiResponse = /** status 200 Success */ Sale;
 export type VoidSaleApiArg = {
   id: string;
   voidRequest: VoidRequest;
+};
+export type ListSignaturePackagesApiResponse = /** status 200 Success */ SignaturePackageList;
+export type ListSignaturePackagesApiArg = void;
+export type RequestSignatureApiResponse = /** status 200 Success */ SignatureRequest;
+export type RequestSignatureApiArg = {
+  signatureInput: SignatureInput;
+};
+export type IssueInvoiceApiResponse = /** status 200 Success */ Invoice;
+export type IssueInvoiceApiArg = {
+  invoiceInput: InvoiceInput;
+};
+export type ListInvoicesApiResponse = /** status 200 Success */ InvoicePage;
+export type ListInvoicesApiArg = {
+  status?: 'pending' | 'issued' | 'rejected' | 'cancelled';
+  cursor?: number;
+};
+export type GetInvoiceApiResponse = /** status 200 Success */ Invoice;
+export type GetInvoiceApiArg = {
+  id: string;
+};
+export type CancelInvoiceApiResponse = /** status 200 Success */ Invoice;
+export type CancelInvoiceApiArg = {
+  id: string;
+};
+export type GetInvoicePdfApiResponse = /** status 200 The file */ Blob;
+export type GetInvoicePdfApiArg = {
+  id: string;
+};
+export type GetInvoiceXmlApiResponse = /** status 200 The file */ Blob;
+export type GetInvoiceXmlApiArg = {
+  id: string;
 };
 export type GetRevenueApiResponse = /** status 200 Success */ Revenue;
 export type GetRevenueApiArg = {
@@ -593,6 +671,8 @@ export type SaleInput = {
   payMethod: 'cash' | 'transfer';
   source: 'manual' | 'voice';
   createdAt: string;
+  /** The owner issues the invoice, so automatic issuing skips the sale */
+  hasInvoiceDraft?: boolean;
 };
 export type SaleBatch = {
   sales: SaleInput[];
@@ -624,6 +704,8 @@ export type Sale = {
   source: 'manual' | 'voice';
   status: 'completed' | 'voided';
   voidReason: string | null;
+  invoiceId?: string | null;
+  invoiceStatus?: ('draft' | 'pending' | 'issued' | 'rejected' | 'cancelled' | null) | null;
   createdAt: string;
 };
 export type SaleList = {
@@ -631,6 +713,115 @@ export type SaleList = {
 };
 export type VoidRequest = {
   reason: string;
+};
+export type SignaturePackage = {
+  id: string;
+  monthCount: number;
+  priceVnd: number;
+  /** The certificate authority's own price */
+  listPriceVnd: number;
+  isOffered: boolean;
+};
+export type SignaturePackageList = {
+  packages: SignaturePackage[];
+};
+export type SignatureRequest = {
+  id: string;
+  shopId: string;
+  legalName: string;
+  taxCode: string;
+  /** Masked, except for the last 4 digits */
+  idNumber: string;
+  package: string;
+  monthCount: number;
+  priceVnd: number;
+  status: 'submitted' | 'verifying' | 'active' | 'rejected';
+  statusHistory: {
+    status: 'submitted' | 'verifying' | 'active' | 'rejected';
+    at: string;
+  }[];
+  rejectionReason: string | null;
+  validUntil: string | null;
+  createdAt: string;
+};
+export type SignatureInput = {
+  legalName: string;
+  taxCode: string;
+  idNumber: string;
+  /** An id from GET /signature-packages */
+  package: string;
+};
+export type InvoiceLine = {
+  name: string;
+  unit: string | null;
+  qty: number;
+  /** On a VAT invoice: without VAT, with up to 4 decimals */
+  unitPriceVnd: number;
+  discountVnd: number;
+  amountVnd: number;
+  vatRate: VatRate | (any | null);
+  vatVnd: number;
+};
+export type InvoiceSummary = {
+  id: string;
+  shopId: string;
+  saleId: string;
+  status: 'pending' | 'issued' | 'rejected' | 'cancelled';
+  form: 'sales' | 'vat';
+  series: string;
+  /** Null until the invoice is issued */
+  number: string | null;
+  authorityCode: string | null;
+  errorMessage: string | null;
+  pdfUrl: string | null;
+  buyerName: string | null;
+  buyerTaxCode: string | null;
+  buyerAddress: string | null;
+  amountVnd: number;
+  vatVnd: number;
+  totalVnd: number;
+  /** Only on an adjustment invoice */
+  adjustmentReason?: 'cancellation' | 'return';
+  issuedAt: string | null;
+  createdAt: string;
+};
+export type Invoice = {
+  id: string;
+  shopId: string;
+  saleId: string;
+  status: 'pending' | 'issued' | 'rejected' | 'cancelled';
+  form: 'sales' | 'vat';
+  series: string;
+  /** Null until the invoice is issued */
+  number: string | null;
+  authorityCode: string | null;
+  errorMessage: string | null;
+  pdfUrl: string | null;
+  buyerName: string | null;
+  buyerTaxCode: string | null;
+  buyerAddress: string | null;
+  amountVnd: number;
+  vatVnd: number;
+  totalVnd: number;
+  /** Only on an adjustment invoice */
+  adjustmentReason?: 'cancellation' | 'return';
+  issuedAt: string | null;
+  createdAt: string;
+  lines: InvoiceLine[];
+  adjustments: InvoiceSummary[];
+};
+export type InvoiceInput = {
+  saleId: string;
+  /** On a retry, omit it to keep the buyer, or send null to remove the buyer */
+  buyerName?: string | null;
+  buyerTaxCode?: string | null;
+  buyerAddress?: string | null;
+};
+export type InvoicePage = {
+  invoices: InvoiceSummary[];
+  nextCursor: number | null;
+  pendingCount: number;
+  rejectedCount: number;
 };
 export type Revenue = {
   buckets: {
@@ -875,6 +1066,7 @@ export type ChangedRecords = {
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
+  signatureRequests?: SignatureRequest[];
   outsideRevenues?: OutsideRevenue[];
   dailyTotals?: DailyTotals[];
   shopVouchers?: ShopVoucher[];
@@ -975,6 +1167,14 @@ export const {
   useListSalesQuery,
   useGetSaleQuery,
   useVoidSaleMutation,
+  useListSignaturePackagesQuery,
+  useRequestSignatureMutation,
+  useIssueInvoiceMutation,
+  useListInvoicesQuery,
+  useGetInvoiceQuery,
+  useCancelInvoiceMutation,
+  useGetInvoicePdfQuery,
+  useGetInvoiceXmlQuery,
   useGetRevenueQuery,
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
