@@ -1,0 +1,47 @@
+import { tokenize, type Reading, type Token } from './tokenize';
+
+export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
+  }
+}
+
+/** Phrases with their meanings. Toneless text can have several: "can" is both cân and can. */
+export class Lexicon<Value> {
+  private readonly entriesByFirstWord = new Map<string, { phrase: Token[]; value: Value }[]>();
+
+  /** Each row holds a meaning and its comma-separated phrases. */
+  constructor(rows: (readonly [Value, string])[]) {
+    for (const [value, phrases] of rows) {
+      for (const phrase of phrases.split(',').map(text => tokenize(text))) {
+        appendToGroup(this.entriesByFirstWord, phrase[0]?.plain ?? '', { phrase, value });
+      }
+    }
+  }
+
+  read(tokens: Token[], start: number): Reading<Value>[] {
+    const isSpoken = ({ word, plain }: Token, offset: number): boolean => {
+      const token = tokens[start + offset];
+      return token?.isToneless ? token.plain === plain : token?.word === word;
+    };
+    return (this.entriesByFirstWord.get(tokens[start]?.plain ?? ' ') ?? [])
+      .filter(({ phrase }) => phrase.every(isSpoken))
+      .map(({ phrase, value }) => ({ value, end: start + phrase.length, cost: 0 }));
+  }
+
+  /** Returns the end index of each phrase that begins at `start`. */
+  findEnds(tokens: Token[], start: number): number[] {
+    return this.read(tokens, start).map(reading => reading.end);
+  }
+
+  hasPhraseAt(tokens: Token[], start: number): boolean {
+    return this.read(tokens, start).length > 0;
+  }
+}
+
+export function createWordList(phrases: string): Lexicon<true> {
+  return new Lexicon([[true, phrases]]);
+}

@@ -1,0 +1,125 @@
+import { appendToGroup, Lexicon } from './Lexicon';
+import { createNumberKey, extractTerms, type Term } from './nameTerms';
+import { getSoundClass, transcribeForeignWord } from './sounds';
+import { isCapitalized, tokenize, type Spelling } from './tokenize';
+import { parseItemUnit, standardUnitRows, standardUnits, type Unit } from './units';
+
+export interface CatalogItem {
+  id: string;
+  name: string;
+  unit: string;
+  sellPriceVnd: number;
+  sellingUnits: { unit: string; sellPriceVnd: number }[];
+}
+
+export interface Alias {
+  phrase: string;
+  itemId: string;
+}
+
+/** An item in one of the units in which it is sold. */
+export interface Variant {
+  item: CatalogItem;
+  unitName: string;
+  unit: Unit;
+  priceVnd: number;
+}
+
+/** An item's own name, or an alias of it. */
+export interface CatalogName {
+  terms: Term[];
+  /** The base unit comes first. */
+  variants: Variant[];
+  isAlias: boolean;
+ /** Sold by the glass, bowl or portion. */
+ isMadeToOrder: boolean;
+}
+
+export interface Catalog {
+  namesByKey: Map<string, CatalogName[]>;
+  /** Term keys by their letters without diacritics or spaces, and size keys by their bare number. */
+  keysBySpelling: Map<string, string[][]>;
+  soundsByClass: Map<string, { sound: string; keys: string[] }[]>;
+  units: Lexicon<Unit>;
+  /** True when the owner types names without diacritics. */
+  isToneless: boolean;
+}
+
+const SERVING_UNIT_IDS = ['ly', 'tô', 'phần'];
+const TONELESS_NAME_SHARE = 0.9;
+/** A smaller bare number after a name is a quantity, not a size. */
+const MIN_BARE_SIZE = 20;
+
+function indexSpelling(catalog: Catalog, terms: Term[]): void {
+  const keys = terms.map(term => term.key);
+  appendToGroup(catalog.keysBySpelling, terms.map(term => term.token.plain).join(''), keys);
+  if (terms.some(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
+    const [firstSounds = [], secondSounds = ['']] = terms.map(term => transcribeForeignWord(term.token.plain));
+    for (const sound of firstSounds.flatMap(first => secondSounds.map(second => first + second))) {
+      appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound, keys });
+    }
+  }
+}
+
+/** Recognizers join and split brand names freely: Chin-su and Chinsu, Sài Gòn and Saigon. */
+function canJoin(first: Term, second: Term): boolean {
+  const areBothNames = (first.isForeign || isCapitalized(first.token)) && (second.isForeign || isCapitalized(second.token));
+  return first.role === 'word' && second.role === 'word' && (areBothNames || second.token.prefix === '-');
+}
+
+function indexName(catalog: Catalog, name: CatalogName, indexedPairs: Set<string>): void {
+  name.terms.forEach((term, index) => {
+    const names = catalog.namesByKey.get(term.key);
+    const { value } = term.token;
+    if (!names && value === undefined) {
+      indexSpelling(catalog, [term]);
+    } else if (!names && term.size && value !== undefined && (value >= MIN_BARE_SIZE || !Number.isInteger(value))) {
+      appendToGroup(catalog.keysBySpelling, createNumberKey(value), [term.key]);
+    }
+    if (names?.at(-1) !== name) {
+      appendToGroup(catalog.namesByKey, term.key, name);
+    }
+    const nextTerm = name.terms[index + 1];
+    if (nextTerm && canJoin(term, nextTerm) && !indexedPairs.has(`${term.key} ${nextTerm.key}`)) {
+      indexedPairs.add(`${term.key} ${nextTerm.key}`);
+      indexSpelling(catalog, [term, nextTerm]);
+    }
+  });
+}
+
+/** Indexes a shop's items and aliases, in time proportional to their number. */
+export function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Catalog {
+  const unitsByName = new Map<string, Unit>();
+  const spellings = new Map<string, Spelling>();
+  const createVariants = (item: CatalogItem): Variant[] =>
+    [item, ...item.sellingUnits].map(({ unit: unitName, sellPriceVnd }) => {
+      const unit = unitsByName.get(unitName) ?? parseItemUnit(unitName);
+      unitsByName.set(unitName, unit);
+      return { item, unitName, unit, priceVnd: sellPriceVnd };
+    });
+  const createName = (text: string, item: CatalogItem, isAlias: boolean): CatalogName => {
+    const variants = createVariants(item);
+    const isMadeToOrder = variants.some(({ unit }) => SERVING_UNIT_IDS.includes(unit.id));
+    return { terms: extractTerms(tokenize(text, spellings)), variants, isAlias, isMadeToOrder };
+  };
+
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  const itemNames = items.map(item => createName(item.name, item, false));
+  const aliasNames = aliases.flatMap(({ phrase, itemId }) => {
+    const item = itemsById.get(itemId);
+    return item ? [createName(phrase, item, true)] : [];
+  });
+  const ownUnitRows = [...unitsByName.values()].filter(unit => !standardUnitRows.some(([{ id }]) => id === unit.id)).map(unit => [unit, unit.id] as const);
+  const catalog: Catalog = {
+    namesByKey: new Map(),
+    keysBySpelling: new Map(),
+    soundsByClass: new Map(),
+    units: ownUnitRows.length > 0 ? new Lexicon([...standardUnitRows, ...ownUnitRows]) : standardUnits,
+    isToneless: itemNames.filter(name => name.terms[0]?.token.isToneless).length >= items.length * TONELESS_NAME_SHARE,
+  };
+  const indexedPairs = new Set<string>();
+  for (const name of [...itemNames, ...aliasNames]) {
+    indexName(catalog, name, indexedPairs);
+  }
+  return catalog;
+}

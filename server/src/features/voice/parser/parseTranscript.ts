@@ -1,0 +1,39 @@
+import { convertFromThousandths, convertToThousandths, limits } from '@tiemloc/domain';
+import type { VoiceLine } from '../schemas';
+import { applyCommands } from './applyCommands';
+import type { Catalog } from './catalog';
+import type { Phrase } from './PhraseReader';
+import { removeSmallTalk } from './removeSmallTalk';
+import { splitSegments } from './splitSegments';
+import { suggestVariants } from './suggestVariants';
+import { joinTokens, tokenize } from './tokenize';
+
+function createLine(phrase: Phrase, catalog: Catalog): VoiceLine {
+  const spokenName = joinTokens(phrase.nameTokens).slice(0, limits.nameLength);
+  const [candidate] = phrase.candidates;
+  // "hành mười nghìn" buys loose goods by value, so the price per kilogram does not apply.
+  const isSoldByValue = phrase.priceVnd !== undefined && phrase.quantity?.amount === undefined && candidate?.variant.unit.kind === 'measure';
+  if (candidate && phrase.candidates.length === 1 && !isSoldByValue) {
+    const { item, unitName, priceVnd } = candidate.variant;
+    return { itemId: item.id, name: item.name, unit: unitName, qty: candidate.qty, unitPriceVnd: priceVnd, spokenName, suggestions: [] };
+  }
+  return {
+    itemId: null,
+    name: spokenName.replace(/^./, letter => letter.toUpperCase()).slice(0, limits.nameLength),
+    unit: null,
+    qty: phrase.quantity?.amount ?? 1,
+    unitPriceVnd: phrase.priceVnd ?? 0,
+    spokenName,
+    suggestions: suggestVariants(phrase, catalog).map(({ item, unitName }) => ({ itemId: item.id, unit: unitName })),
+  };
+}
+
+/** Turns a spoken order into lines, in spoken order. docs/voice.md describes the stages. */
+export function parseTranscript(transcript: string, catalog: Catalog): VoiceLine[] {
+  const tokens = tokenize(transcript.normalize('NFC'));
+  const segments = removeSmallTalk(splitSegments(tokens, catalog));
+  return applyCommands(segments, catalog)
+    .map(phrase => createLine(phrase, catalog))
+    .map(line => ({ ...line, qty: convertFromThousandths(convertToThousandths(line.qty)) }))
+    .filter(line => line.qty > 0 && line.qty <= limits.qty);
+}

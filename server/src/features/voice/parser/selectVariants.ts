@@ -1,0 +1,65 @@
+import type { Variant } from './catalog';
+import { convertQuantity, type Conversion } from './convertQuantity';
+import { getMatchStrength, isComplete } from './matchStrength';
+import type { NameMatch } from './NameMatcher';
+import type { Quantity } from './quantities';
+
+export interface Candidate extends Conversion {
+  variant: Variant;
+  match: NameMatch;
+  isStrong: boolean;
+}
+
+function listCandidates(match: NameMatch, quantity: Quantity | undefined): Candidate[] {
+  const strength = getMatchStrength(match);
+  const hasConflictingUnits = match.unit && quantity?.unit && match.unit.id !== quantity.unit.id;
+  if (strength === 'none' || hasConflictingUnits) {
+    return [];
+  }
+  return match.name.variants.flatMap(variant => {
+    const conversion = convertQuantity(quantity, variant, match);
+    const hasUnitEvidence = quantity?.unit ? quantity.unit.id === variant.unit.id : match.name.isMadeToOrder;
+ const isSupported = strength === 'strong' || hasUnitEvidence;
+    return conversion && isSupported ? [{ ...conversion, variant, match, isStrong: strength === 'strong' }] : [];
+  });
+}
+
+function keepLowest(candidates: Candidate[], getRank: (candidate: Candidate) => number): Candidate[] {
+  const lowestRank = candidates.reduce((lowest, candidate) => Math.min(lowest, getRank(candidate)), Infinity);
+  return candidates.filter(candidate => getRank(candidate) === lowestRank);
+}
+
+function getSize({ match }: Candidate): number | undefined {
+  return match.name.terms.find(term => term.size)?.size?.amount;
+}
+
+/** "Coca" is "Coca 320ml" rather than "Coca Zero 320ml". A longer name in another size stays a candidate. */
+function preferCompleteNames(candidates: Candidate[]): Candidate[] {
+  const completeSizes = new Set(candidates.filter(({ match }) => isComplete(match)).map(getSize));
+  if (completeSizes.size === 0) {
+    return candidates;
+  }
+  const hasOtherSize = (size: number | undefined): boolean => size !== undefined && !completeSizes.has(size) && !completeSizes.has(undefined);
+  return candidates.filter(candidate => isComplete(candidate.match) || hasOtherSize(getSize(candidate)));
+}
+
+/** Prices order the sizes even when the names state none. */
+function applySizeRank(candidates: Candidate[]): Candidate[] {
+  const sizeRank = candidates[0]?.match.sizeRank;
+  const productNames = new Set(candidates.map(({ match }) => match.name.terms.flatMap(term => (term.role === 'word' ? term.key : [])).join()));
+  if (!sizeRank || productNames.size > 1) {
+    return candidates;
+  }
+  return keepLowest(candidates, ({ variant }) => (sizeRank === 'largest' ? -variant.priceVnd : variant.priceVnd));
+}
+
+/** Narrows the names that fit a span to the best variants. One result is a match; several are an ambiguity. */
+export function selectVariants(matches: NameMatch[], quantity: Quantity | undefined): Candidate[] {
+  let candidates = matches.flatMap(match => listCandidates(match, quantity));
+  candidates = keepLowest(candidates, ({ isStrong }) => (isStrong ? 0 : 1));
+  candidates = keepLowest(candidates, ({ cost }) => cost);
+  candidates = keepLowest(candidates, ({ match }) => (match.name.isAlias ? 0 : 1));
+  candidates = keepLowest(candidates, ({ match }) => match.cost);
+  candidates = [...new Map(candidates.map(candidate => [candidate.variant, candidate])).values()];
+  return preferCompleteNames(applySizeRank(candidates));
+}
