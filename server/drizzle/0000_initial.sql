@@ -356,6 +356,14 @@ CREATE TABLE "outside_revenues" (
 	CONSTRAINT "outside_revenues_shop_id_quarter_pk" PRIMARY KEY("shop_id","quarter")
 );
 --> statement-breakpoint
+CREATE TABLE "voice_aliases" (
+	"shop_id" uuid NOT NULL,
+	"phrase" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "voice_aliases_shop_id_phrase_pk" PRIMARY KEY("shop_id","phrase")
+);
+--> statement-breakpoint
 CREATE TABLE "shop_vouchers" (
 	"shop_id" uuid NOT NULL,
 	"voucher_id" uuid NOT NULL,
@@ -405,6 +413,7 @@ ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_shops_id_f
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_ticket_id_tickets_shop_id_id_fk" FOREIGN KEY ("shop_id","ticket_id") REFERENCES "public"."tickets"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_revenues" ADD CONSTRAINT "outside_revenues_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_aliases" ADD CONSTRAINT "voice_aliases_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -21,6 +21,7 @@ import { registerStockRoutes } from './features/stock/routes';
 import { registerTaxRoutes } from './features/tax/routes';
 import { registerSupportRoutes } from './features/support/routes';
 import { registerVoucherRoutes } from './features/vouchers/routes';
+import { registerVoiceRoutes } from './features/voice/routes';
 import { createHttpApp, type App } from './http/createHttpApp';
 
 export function createApp(dependencies: Dependencies): App {
@@ -45,6 +46,7 @@ export function registerRoutes(app: App): void {
   registerCalendarRoutes(app);
   registerFortuneRoutes(app);
   registerPrayerRoutes(app);
+  registerVoiceRoutes(app);
   registerChangeRoutes(app);
   registerOperationsRoutes(app);
   registerSupportRoutes(app);

@@ -217,6 +217,20 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.prayerBookmarkInput,
       }),
     }),
+    parseVoiceOrder: build.mutation<ParseVoiceOrderApiResponse, ParseVoiceOrderApiArg>({
+      query: queryArg => ({
+        url: `/voice/parse`,
+        method: 'POST',
+        body: queryArg.voiceTranscript,
+      }),
+    }),
+    saveVoiceAlias: build.mutation<SaveVoiceAliasApiResponse, SaveVoiceAliasApiArg>({
+      query: queryArg => ({
+        url: `/voice/aliases`,
+        method: 'PUT',
+        body: queryArg.voiceAlias,
+      }),
+    }),
     getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
       query: queryArg => ({
         url: `/changes`,
@@ -466,6 +480,14 @@ export type SavePrayerBookmarkApiArg = {
     | 'vu-lan'
     | 'trung-thu';
   prayerBookmarkInput: PrayerBookmarkInput;
+};
+export type ParseVoiceOrderApiResponse = /** status 200 Success */ VoiceOrder;
+export type ParseVoiceOrderApiArg = {
+  voiceTranscript: VoiceTranscript;
+};
+export type SaveVoiceAliasApiResponse = /** status 200 Success */ VoiceAlias;
+export type SaveVoiceAliasApiArg = {
+  voiceAlias: VoiceAlias;
 };
 export type GetChangesApiResponse = /** status 200 Success */ ChangePage;
 export type GetChangesApiArg = {
@@ -950,6 +972,33 @@ export type PrayerBookmark = {
 export type PrayerBookmarkInput = {
   isBookmarked: boolean;
 };
+export type VoiceSuggestion = {
+  itemId: string;
+  unit: string;
+};
+export type VoiceLine = {
+  /** Null when no item or several items fit */
+  itemId: string | null;
+  name: string;
+  /** The item's base unit or one of its selling units */
+  unit: string | null;
+  qty: number;
+  /** For an unmatched line, the spoken price or 0 */
+  unitPriceVnd: number;
+  /** The words of the transcript that name the item */
+  spokenName: string;
+  suggestions: VoiceSuggestion[];
+};
+export type VoiceOrder = {
+  lines: VoiceLine[];
+};
+export type VoiceTranscript = {
+  transcript: string;
+};
+export type VoiceAlias = {
+  phrase: string;
+  itemId: string;
+};
 export type Ticket = {
   id: string;
   /** Absent only on a device, until the ticket has synced */
@@ -1186,6 +1235,8 @@ export const {
   useDeleteCalendarEventMutation,
   useDrawFortuneMutation,
   useSavePrayerBookmarkMutation,
+  useParseVoiceOrderMutation,
+  useSaveVoiceAliasMutation,
   useGetChangesQuery,
   useCreateTicketMutation,
   useSendTicketMessageMutation,

@@ -1,7 +1,16 @@
 import { expect, test } from 'vitest';
 import { evaluateCaseSet, readCaseSet } from '../../../test/voiceCases';
 
-const CASE_SET_NAMES = ['development', 'northern-grocery', 'pharmacy', 'stationery', 'hardware', 'vegetables', 'cafe', 'holdout'];
+const CASE_SET_NAMES = [
+  'development',
+  'northern-grocery',
+  'pharmacy',
+  'stationery',
+  'hardware',
+  'vegetables',
+  'cafe',
+  'holdout',
+];
 
 const resultsBySet = CASE_SET_NAMES.map(name => ({ name, results: evaluateCaseSet(readCaseSet(name)) }));
 

@@ -6,7 +6,11 @@ import { parseTranscript } from './parser/parseTranscript';
 import type { VoiceOrder } from './schemas';
 import { voiceAliases } from './tables';
 
-export async function parseVoiceOrder({ database }: Dependencies, shopId: string, transcript: string): Promise<VoiceOrder> {
+export async function parseVoiceOrder(
+  { database }: Dependencies,
+  shopId: string,
+  transcript: string,
+): Promise<VoiceOrder> {
   const { id, name, unit, sellPriceVnd, sellingUnits } = items;
   const [shopItems, aliases] = await Promise.all([
     database

@@ -8,7 +8,11 @@ import { voiceAliases } from './tables';
 const MAX_ALIASES_PER_SHOP = 2000;
 
 /** The latest correction of a phrase wins. Beyond the limit, the oldest aliases are deleted. */
-export function saveVoiceAlias({ database, clock }: Dependencies, shopId: string, { phrase, itemId }: VoiceAlias): Promise<VoiceAlias> {
+export function saveVoiceAlias(
+  { database, clock }: Dependencies,
+  shopId: string,
+  { phrase, itemId }: VoiceAlias,
+): Promise<VoiceAlias> {
   return runShopTransaction(database, shopId, async ({ transaction }) => {
     const item = await getShopItem(transaction, shopId, itemId);
     const alias = { phrase: phrase.toLowerCase(), itemId: item.id };

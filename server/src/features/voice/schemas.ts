@@ -4,7 +4,9 @@ import { createTextSchema, idSchema } from '../../http/schemas';
 
 export const MAX_TRANSCRIPT_LENGTH = 1000;
 
-export const voiceTranscriptSchema = z.object({ transcript: z.string().max(MAX_TRANSCRIPT_LENGTH) }).openapi('VoiceTranscript');
+export const voiceTranscriptSchema = z
+  .object({ transcript: z.string().max(MAX_TRANSCRIPT_LENGTH) })
+  .openapi('VoiceTranscript');
 
 const voiceSuggestionSchema = z.object({ itemId: z.string(), unit: z.string() }).openapi('VoiceSuggestion');
 
@@ -22,7 +24,9 @@ const voiceLineSchema = z
 
 export const voiceOrderSchema = z.object({ lines: z.array(voiceLineSchema) }).openapi('VoiceOrder');
 
-export const voiceAliasSchema = z.object({ phrase: createTextSchema(limits.nameLength), itemId: idSchema }).openapi('VoiceAlias');
+export const voiceAliasSchema = z
+  .object({ phrase: createTextSchema(limits.nameLength), itemId: idSchema })
+  .openapi('VoiceAlias');
 
 export type VoiceLine = z.infer<typeof voiceLineSchema>;
 export type VoiceOrder = z.infer<typeof voiceOrderSchema>;

@@ -17,7 +17,15 @@ test('"two rice five kilo" is 2 × Rice 5kg', async () => {
   const { id } = await createTestItem(client, { name: 'Rice 5kg', unit: 'bag', sellPriceVnd: 110_000 });
 
   expect(await parseLines(client, 'two rice five kilo')).toEqual([
-    { itemId: id, name: 'Rice 5kg', unit: 'bag', qty: 2, unitPriceVnd: 110_000, spokenName: 'rice five kilo', suggestions: [] },
+    {
+      itemId: id,
+      name: 'Rice 5kg',
+      unit: 'bag',
+      qty: 2,
+      unitPriceVnd: 110_000,
+      spokenName: 'rice five kilo',
+      suggestions: [],
+    },
   ]);
 });
 

@@ -15,7 +15,7 @@ export interface NameMatch {
   /** Spoken inside the name: "Pepsi chai lớn". */
   unit?: Unit;
   sizeRank?: 'largest' | 'smallest';
- hasClassifier?: boolean;
+  hasClassifier?: boolean;
 }
 
 const REORDERING_COST = 0.3;
@@ -38,7 +38,9 @@ function consumeKeys(match: NameMatch, { value: keys, end, cost }: Reading<strin
 }
 
 function startsWithBrand({ terms: [first, second] }: CatalogName): boolean {
-  return first?.isBrand === true || first?.role === 'number' || second?.role === 'number' || second?.isProperNoun === true;
+  return (
+    first?.isBrand === true || first?.role === 'number' || second?.role === 'number' || second?.isProperNoun === true
+  );
 }
 
 /** Finds the catalog names that the tokens of one transcript spell. */
@@ -66,7 +68,13 @@ export class NameMatcher {
     for (const match of pendingMatches) {
       // Different readings can consume the same terms. Following only the cheapest keeps the search polynomial.
       const costs = visitedMatches.get(match.name) ?? new Map<string, number>();
-      const state = [match.end, match.termIndexes.length, match.termIndexes.at(-1), match.unit?.id, match.sizeRank].join();
+      const state = [
+        match.end,
+        match.termIndexes.length,
+        match.termIndexes.at(-1),
+        match.unit?.id,
+        match.sizeRank,
+      ].join();
       if (match.cost < (costs.get(state) ?? Infinity)) {
         visitedMatches.set(match.name, costs.set(state, match.cost));
         appendToGroup(matchesByEnd, match.end, match);
@@ -78,7 +86,9 @@ export class NameMatcher {
 
   private startMatches(start: number, cost: number): NameMatch[] {
     return (this.keyReadings[start] ?? []).flatMap(reading =>
-      (this.catalog.namesByKey.get(reading.value[0] ?? '') ?? []).flatMap(name => consumeKeys({ name, termIndexes: [], end: start, cost }, reading) ?? []),
+      (this.catalog.namesByKey.get(reading.value[0] ?? '') ?? []).flatMap(
+        name => consumeKeys({ name, termIndexes: [], end: start, cost }, reading) ?? [],
+      ),
     );
   }
 
@@ -88,9 +98,23 @@ export class NameMatcher {
     const origins = [match, ...connectiveWords.findEnds(tokens, match.end).map(end => ({ ...match, end, cost }))];
     return origins.flatMap(origin => [
       ...(this.keyReadings[origin.end] ?? []).flatMap(reading => consumeKeys(origin, reading) ?? []),
-      ...(origin.name.isMadeToOrder ? servingNotes.findEnds(tokens, origin.end) : []).map(end => ({ ...origin, end, cost })),
-...(origin.unit ? [] : catalog.units.read(tokens, origin.end)).map(({ value, end }) => ({ ...origin, unit: value, end, cost })),
-      ...(origin.sizeRank ? [] : sizeAdjectives.read(tokens, origin.end)).map(({ value, end }) => ({ ...origin, sizeRank: value, end, cost })),
+      ...(origin.name.isMadeToOrder ? servingNotes.findEnds(tokens, origin.end) : []).map(end => ({
+        ...origin,
+        end,
+        cost,
+      })),
+      ...(origin.unit ? [] : catalog.units.read(tokens, origin.end)).map(({ value, end }) => ({
+        ...origin,
+        unit: value,
+        end,
+        cost,
+      })),
+      ...(origin.sizeRank ? [] : sizeAdjectives.read(tokens, origin.end)).map(({ value, end }) => ({
+        ...origin,
+        sizeRank: value,
+        end,
+        cost,
+      })),
     ]);
   }
 }

@@ -11,8 +11,8 @@ export interface Phrase {
   nameTokens: Token[];
   quantity?: Quantity;
   /** For a phrase without a name, the words of its quantity. They can turn out to be a size. */
- quantityTokens?: Token[];
- priceVnd?: number;
+  quantityTokens?: Token[];
+  priceVnd?: number;
   candidates: Candidate[];
 }
 
@@ -38,6 +38,7 @@ const costs = {
   numberInFreeText: 1.5,
   quantityInFreeText: 3,
   markerInFreeText: 0.3,
+  unitInFreeText: 0.5,
   missingName: 1.6,
   missingQuantity: 0.6,
   trailingQuantity: 0.05,
@@ -72,7 +73,9 @@ export class PhraseReader {
     const phrases = [undefined, ...leadingQuantities].flatMap(leading =>
       (this.nameSpans[leading?.end ?? start] ?? []).flatMap(span => this.readNamedPhrases(span, leading)),
     );
-    return [...phrases, ...this.readPurchasesByValue(start), ...this.readFragments(start, leadingQuantities)].flatMap(phrase => [phrase, ...this.appendPrices(phrase)]);
+    return [...phrases, ...this.readPurchasesByValue(start), ...this.readFragments(start, leadingQuantities)].flatMap(
+      phrase => [phrase, ...this.appendPrices(phrase)],
+    );
   }
 
   private listOrderQuantities(start: number): Reading<Quantity>[] {
@@ -80,7 +83,9 @@ export class PhraseReader {
   }
 
   private calculateWordCost(index: number): number {
-    const counted = (this.quantities[index] ?? []).filter(({ value, cost }) => value.amount !== undefined && cost === 0);
+    const counted = (this.quantities[index] ?? []).filter(
+      ({ value, cost }) => value.amount !== undefined && cost === 0,
+    );
     if (counted.length > 0) {
       const hasCountUnit = counted.some(({ value }) => value.unit && !isSize(value));
       return costs.freeTextWord + (hasCountUnit ? costs.quantityInFreeText : costs.numberInFreeText);
@@ -88,11 +93,20 @@ export class PhraseReader {
     return costs.freeTextWord + (readMarkers(this.tokens, index).length > 0 ? costs.markerInFreeText : 0);
   }
 
+  /** The unit after a number rarely begins a name, and that of a size almost never: "2 lít" is not two of "lít". */
+  private calculateUnitAsNameCost(start: number): number {
+    const quantity = this.quantities[start - 1]?.find(
+      ({ value, end }) => value.amount !== undefined && value.unit && end === start + 1,
+    );
+    if (!quantity) {
+      return 0;
+    }
+    return isSize(quantity.value) ? costs.quantityInFreeText : costs.unitInFreeText;
+  }
+
   private listNameSpans(start: number, matchesByEnd: Map<number, NameMatch[]>): NameSpan[] {
-    // The unit of a size is no name: "2 lít" is not two of "lít".
-    const followsNumber = (this.quantities[start - 1] ?? []).some(({ value, end }) => isSize(value) && end === start + 1 && value.unit?.kind !== 'piece');
     const spans: NameSpan[] = [];
-    let freeTextCost = followsNumber ? costs.freeText + costs.quantityInFreeText : costs.freeText;
+    let freeTextCost = costs.freeText + this.calculateUnitAsNameCost(start);
     for (const [offset, token] of this.tokens.slice(start, start + MAX_FREE_TEXT_LENGTH).entries()) {
       if (isPunctuation(token)) {
         break;
@@ -106,12 +120,21 @@ export class PhraseReader {
 
   private readNamedPhrases(span: NameSpan, leading: Reading<Quantity> | undefined): PhraseReading[] {
     const canTrail = leading?.value.amount === undefined;
-    const trailingQuantities = canTrail ? this.listOrderQuantities(span.end).filter(({ value, cost }) => value.amount !== undefined && (value.unit !== undefined || cost === 0) && (!leading || value.unit?.id === leading.value.unit?.id)) : [];
+    const trailingQuantities = canTrail
+      ? this.listOrderQuantities(span.end).filter(
+          ({ value, cost }) =>
+            value.amount !== undefined &&
+            (value.unit !== undefined || cost === 0) &&
+            (!leading || value.unit?.id === leading.value.unit?.id),
+        )
+      : [];
     return [undefined, ...trailingQuantities].map(trailing => {
       const quantity = trailing ?? leading;
       const candidates = selectVariants(span.matches, quantity?.value);
       const [best] = candidates;
-      const nameCost = best ? (candidates.length > 1 ? costs.ambiguousName : costs.matchedName) + best.cost + best.match.cost : span.freeTextCost;
+      const nameCost = best
+        ? (candidates.length > 1 ? costs.ambiguousName : costs.matchedName) + best.cost + best.match.cost
+        : span.freeTextCost;
       return {
         value: { nameTokens: this.tokens.slice(span.start, span.end), quantity: quantity?.value, candidates },
         end: trailing?.end ?? span.end,
@@ -151,10 +174,17 @@ export class PhraseReader {
       .flatMap(container =>
         (this.quantities[container.end] ?? [])
           .filter(({ value }) => isSize(value))
-          .map(size => createFragment({ quantity: container.value, nameTokens: this.tokens.slice(container.end, size.end) }, { ...size, cost: costs.freeTextWord })),
+          .map(size =>
+            createFragment(
+              { quantity: container.value, nameTokens: this.tokens.slice(container.end, size.end) },
+              { ...size, cost: costs.freeTextWord },
+            ),
+          ),
       );
     return [
-      ...quantities.map(quantity => createFragment({ quantity: quantity.value, quantityTokens: this.tokens.slice(start, quantity.end) }, quantity)),
+      ...quantities.map(quantity =>
+        createFragment({ quantity: quantity.value, quantityTokens: this.tokens.slice(start, quantity.end) }, quantity),
+      ),
       ...(this.prices[start] ?? []).map(price => createFragment({ priceVnd: price.value }, price)),
       ...sizedContainers,
     ];

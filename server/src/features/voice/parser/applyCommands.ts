@@ -5,7 +5,9 @@ import type { Phrase } from './PhraseReader';
 import { isPhrase, type Segment } from './splitSegments';
 
 function hasSameItem(line: Phrase, reference: Phrase): boolean {
-  return line.candidates.some(({ variant }) => reference.candidates.some(candidate => candidate.variant.item === variant.item));
+  return line.candidates.some(({ variant }) =>
+    reference.candidates.some(candidate => candidate.variant.item === variant.item),
+  );
 }
 
 function containsName(line: Phrase, { nameTokens }: Phrase): boolean {
@@ -34,7 +36,8 @@ class Order {
   }
 
   correct(correction: Phrase): void {
-    const namedIndex = correction.candidates.length === 1 ? this.lines.findLastIndex(line => hasSameItem(line, correction)) : -1;
+    const namedIndex =
+      correction.candidates.length === 1 ? this.lines.findLastIndex(line => hasSameItem(line, correction)) : -1;
     this.latestIndex = namedIndex === -1 ? this.latestIndex : namedIndex;
     const line = this.lines[this.latestIndex];
     if (line) {
@@ -73,7 +76,8 @@ class Order {
 function applyPhrase(order: Order, command: Marker | undefined, phrase: Phrase): void {
   const amount = phrase.quantity?.amount;
   // "à không lấy X" cancels X when it is in the order, and otherwise asks for X instead.
-  const retractsLine = command === 'retraction' && amount === undefined && findNamedLineIndex(order.lines, phrase) !== -1;
+  const retractsLine =
+    command === 'retraction' && amount === undefined && findNamedLineIndex(order.lines, phrase) !== -1;
   if (command === 'correction' || (command === 'retraction' && !retractsLine)) {
     order.correct(phrase);
   } else if (command === 'cancellation' || command === 'reduction' || retractsLine) {

@@ -31,8 +31,8 @@ export interface CatalogName {
   /** The base unit comes first. */
   variants: Variant[];
   isAlias: boolean;
- /** Sold by the glass, bowl or portion. */
- isMadeToOrder: boolean;
+  /** Sold by the glass, bowl or portion. */
+  isMadeToOrder: boolean;
 }
 
 export interface Catalog {
@@ -63,7 +63,8 @@ function indexSpelling(catalog: Catalog, terms: Term[]): void {
 
 /** Recognizers join and split brand names freely: Chin-su and Chinsu, Sài Gòn and Saigon. */
 function canJoin(first: Term, second: Term): boolean {
-  const areBothNames = (first.isForeign || isCapitalized(first.token)) && (second.isForeign || isCapitalized(second.token));
+  const areBothNames =
+    (first.isForeign || isCapitalized(first.token)) && (second.isForeign || isCapitalized(second.token));
   return first.role === 'word' && second.role === 'word' && (areBothNames || second.token.prefix === '-');
 }
 
@@ -109,7 +110,9 @@ export function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Cata
     const item = itemsById.get(itemId);
     return item ? [createName(phrase, item, true)] : [];
   });
-  const ownUnitRows = [...unitsByName.values()].filter(unit => !standardUnitRows.some(([{ id }]) => id === unit.id)).map(unit => [unit, unit.id] as const);
+  const ownUnitRows = [...unitsByName.values()]
+    .filter(unit => !standardUnitRows.some(([{ id }]) => id === unit.id))
+    .map(unit => [unit, unit.id] as const);
   const catalog: Catalog = {
     namesByKey: new Map(),
     keysBySpelling: new Map(),

@@ -11,7 +11,10 @@ export interface Conversion {
 }
 
 const costs = { exact: 0, unspoken: 0.1, interchangeable: 0.3, unspokenBulk: 0.4, converted: 0.9 };
-const PIECES_PER_GROUP = new Map([['chục', 10], ['tá', 12]]);
+const PIECES_PER_GROUP = new Map([
+  ['chục', 10],
+  ['tá', 12],
+]);
 
 /** "hai ký đường" is two bags of "Đường 1kg". */
 function convertToPackages(amount: number, unitId: string, { name }: NameMatch): Conversion | undefined {
@@ -21,7 +24,11 @@ function convertToPackages(amount: number, unitId: string, { name }: NameMatch):
 }
 
 /** Returns undefined when the spoken unit rules the variant out: a thùng is never a lon. */
-export function convertQuantity(quantity: Quantity | undefined, variant: Variant, match: NameMatch): Conversion | undefined {
+export function convertQuantity(
+  quantity: Quantity | undefined,
+  variant: Variant,
+  match: NameMatch,
+): Conversion | undefined {
   const amount = quantity?.amount ?? 1;
   const unit = quantity?.unit ?? match.unit;
   const isBaseUnit = variant === match.name.variants[0];

@@ -5,15 +5,19 @@ import { genericHeads } from './synonyms';
 /** A weak match needs the spoken unit as further evidence. */
 export type MatchStrength = 'strong' | 'weak' | 'none';
 
-
-
 /** True when every word and number of the name was spoken. "Coca" completes "Coca-Cola". */
 export function isComplete({ name, termIndexes }: NameMatch): boolean {
-  return name.terms.every((term, index) => termIndexes.includes(index) || term.role === 'size' || term.role === 'packaging' || term.token.prefix === '-');
+  return name.terms.every(
+    (term, index) =>
+      termIndexes.includes(index) || term.role === 'size' || term.role === 'packaging' || term.token.prefix === '-',
+  );
 }
 
 function hasAdjacentPair({ name, termIndexes }: NameMatch, isEligible: (term: Term) => boolean): boolean {
-  return termIndexes.some((termIndex, position) => termIndexes[position + 1] === termIndex + 1 && name.terms.slice(termIndex, termIndex + 2).every(isEligible));
+  return termIndexes.some(
+    (termIndex, position) =>
+      termIndexes[position + 1] === termIndex + 1 && name.terms.slice(termIndex, termIndex + 2).every(isEligible),
+  );
 }
 
 function includesBrand(match: NameMatch): boolean {
@@ -39,13 +43,19 @@ export function getMatchStrength(match: NameMatch): MatchStrength {
     return 'strong';
   }
   if (match.hasClassifier) {
- return 'none';
- }
- const [head, second] = name.terms;
+    return 'none';
+  }
+  const [head, second] = name.terms;
   if (termIndexes[0] !== 0) {
     return hasAdjacentPair(match, term => term.role === 'word') ? 'weak' : 'none';
   }
-  const splitsCompound = head !== undefined && genericHeads.hasPhraseAt([head.token], 0) && second?.role === 'word' && !second.isForeign && !second.isProperNoun && !termIndexes.includes(1);
+  const splitsCompound =
+    head !== undefined &&
+    genericHeads.hasPhraseAt([head.token], 0) &&
+    second?.role === 'word' &&
+    !second.isForeign &&
+    !second.isProperNoun &&
+    !termIndexes.includes(1);
   if (!splitsCompound) {
     return 'strong';
   }

@@ -23,7 +23,9 @@ function listCorrectedNames(original: Token[], correction: Token[]): Token[][] {
 
 /** In "hai túi Omo 800g, à không, 3 ký" the second quantity is a size. */
 function replaceSize(original: Phrase, { quantity, quantityTokens }: Phrase, catalog: Catalog): Phrase | undefined {
-  const hasSpokenSize = original.candidates.some(({ match }) => match.termIndexes.some(index => match.name.terms[index]?.size));
+  const hasSpokenSize = original.candidates.some(({ match }) =>
+    match.termIndexes.some(index => match.name.terms[index]?.size),
+  );
   if (!hasSpokenSize || !quantity?.unit || !quantityTokens) {
     return undefined;
   }

@@ -33,9 +33,11 @@ const MIN_BRAND_LENGTH = 3;
 function markBrands(terms: Term[]): Term[] {
   const hasProperNoun = terms.some((term, index) => index > 0 && term.isProperNoun);
   terms.forEach((term, index) => {
-    const isSingleProperNoun = term.isProperNoun && index > 1 && !terms[index - 1]?.isProperNoun && !terms[index + 1]?.isProperNoun;
+    const isSingleProperNoun =
+      term.isProperNoun && index > 1 && !terms[index - 1]?.isProperNoun && !terms[index + 1]?.isProperNoun;
     const isForeignName = term.isForeign && (term.isProperNoun || !hasProperNoun);
-    term.isBrand = term.token.text.length >= MIN_BRAND_LENGTH && (isForeignName || isSingleProperNoun || term.role === 'number');
+    term.isBrand =
+      term.token.text.length >= MIN_BRAND_LENGTH && (isForeignName || isSingleProperNoun || term.role === 'number');
   });
   return terms;
 }
@@ -45,9 +47,12 @@ export function extractTerms(nameTokens: Token[]): Term[] {
   const tokens = nameTokens.filter(token => !isPunctuation(token));
   const terms: Term[] = [];
   // Capitals mark proper nouns only in a name that also has lowercase words.
-  const hasLowercaseWord = tokens.some(token => token.value === undefined && token.prefix !== '' && !isCapitalized(token));
+  const hasLowercaseWord = tokens.some(
+    token => token.value === undefined && token.prefix !== '' && !isCapitalized(token),
+  );
   const isPackagingAt = (index: number): boolean =>
-    index > 0 && standardUnits.read(tokens, index).some(({ value }) => value.kind === 'bulk' || value.kind === 'container');
+    index > 0 &&
+    standardUnits.read(tokens, index).some(({ value }) => value.kind === 'bulk' || value.kind === 'container');
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) {
@@ -60,7 +65,9 @@ export function extractTerms(nameTokens: Token[]): Term[] {
       terms.push(term);
       continue;
     }
-    const sizeUnit = standardUnits.read(tokens, index + 1).findLast(({ value }) => value.kind === 'measure' || value.kind === 'rating');
+    const sizeUnit = standardUnits
+      .read(tokens, index + 1)
+      .findLast(({ value }) => value.kind === 'measure' || value.kind === 'rating');
     if (sizeUnit) {
       const size = { amount: token.value * sizeUnit.value.scale, unit: sizeUnit.value };
       terms.push({ ...createTerm(token, 'size', createSizeKey(size)), size });

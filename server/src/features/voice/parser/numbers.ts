@@ -7,10 +7,22 @@ function createNumberLexicon(firstValue: number, step: number, phrases: string):
   return new Lexicon(phrases.split('|').map((words, index) => [firstValue + index * step, words]));
 }
 
-const digits = createNumberLexicon(1, 1, 'một,one|hai,two|ba,three|bốn,four|năm,five|sáu,six|bảy,bẩy,seven|tám,eight|chín,nine');
+const digits = createNumberLexicon(
+  1,
+  1,
+  'một,one|hai,two|ba,three|bốn,four|năm,five|sáu,six|bảy,bẩy,seven|tám,eight|chín,nine',
+);
 /** Forms that occur only after tens. */
-const finalDigits = new Lexicon([[1, 'mốt'], [4, 'tư'], [5, 'lăm, nhăm']]);
-const teens = createNumberLexicon(10, 1, 'ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen');
+const finalDigits = new Lexicon([
+  [1, 'mốt'],
+  [4, 'tư'],
+  [5, 'lăm, nhăm'],
+]);
+const teens = createNumberLexicon(
+  10,
+  1,
+  'ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen',
+);
 const tens = createNumberLexicon(10, 10, 'mười|hăm,twenty|băm,thirty|forty|fifty|sixty|seventy|eighty|ninety');
 const tensWords = createWordList('mươi, chục');
 const hundredWords = createWordList('trăm, hundred');
@@ -50,7 +62,9 @@ function readBelowHundred(tokens: Token[], start: number): NumberReading[] {
   const firstDigits = digits.read(tokens, start);
   const wholeTens = [
     ...tens.read(tokens, start),
-    ...firstDigits.flatMap(digit => tensWords.findEnds(tokens, digit.end).map(end => ({ value: digit.value * 10, end, cost: 0 }))),
+    ...firstDigits.flatMap(digit =>
+      tensWords.findEnds(tokens, digit.end).map(end => ({ value: digit.value * 10, end, cost: 0 })),
+    ),
   ];
   const contractedTens = firstDigits
     .filter(digit => digit.value > 1)
@@ -58,7 +72,9 @@ function readBelowHundred(tokens: Token[], start: number): NumberReading[] {
       ...addReadings({ ...digit, value: digit.value * 10 }, finalDigits.read(tokens, digit.end)),
       ...addReadings({ ...digit, value: digit.value * 10, cost: CONTRACTION_COST }, digits.read(tokens, digit.end)),
     ]);
-  const compounds = wholeTens.flatMap(ten => addReadings(ten, [...digits.read(tokens, ten.end), ...finalDigits.read(tokens, ten.end)]));
+  const compounds = wholeTens.flatMap(ten =>
+    addReadings(ten, [...digits.read(tokens, ten.end), ...finalDigits.read(tokens, ten.end)]),
+  );
   return [...firstDigits, ...teens.read(tokens, start), ...wholeTens, ...compounds, ...contractedTens];
 }
 
@@ -74,7 +90,9 @@ function readHundreds(tokens: Token[], start: number): NumberReading[] {
         ...halfSuffixes.findEnds(tokens, hundred.end).map(end => ({ value: hundred.value + 50, end, cost: 0 })),
         ...addReadings(hundred, remainders),
         ...addReadings(hundred, readFinalDigits(tokens, hundred.end), digitScale),
-        ...zeroTensWords.findEnds(tokens, hundred.end).flatMap(end => addReadings(hundred, [...readBelowHundred(tokens, end), ...finalDigits.read(tokens, end)])),
+        ...zeroTensWords
+          .findEnds(tokens, hundred.end)
+          .flatMap(end => addReadings(hundred, [...readBelowHundred(tokens, end), ...finalDigits.read(tokens, end)])),
       ];
     });
 }
@@ -91,7 +109,11 @@ export function readNumbers(tokens: Token[], start: number): NumberReading[] {
   if (numberIdioms.hasPhraseAt(tokens, start)) {
     return [];
   }
-  const integers = [...readWrittenNumber(tokens, start), ...readBelowHundred(tokens, start), ...readHundreds(tokens, start)];
+  const integers = [
+    ...readWrittenNumber(tokens, start),
+    ...readBelowHundred(tokens, start),
+    ...readHundreds(tokens, start),
+  ];
   const zeros = zeroWords.findEnds(tokens, start).map(end => ({ value: 0, end, cost: 0 }));
   const decimals = [...integers, ...zeros].flatMap(integer => readDecimals(tokens, integer));
   return [...integers, ...decimals, ...fractions.read(tokens, start)];
@@ -118,6 +140,9 @@ export function readDigitSequences(tokens: Token[], start: number): NumberReadin
 /** "ba số năm" is 555. */
 export function readRepeatedDigits(tokens: Token[], start: number): NumberReading[] {
   return readFinalDigits(tokens, start).flatMap(count =>
-    digitWords.findEnds(tokens, count.end).flatMap(end => readFinalDigits(tokens, end)).map(digit => ({ ...digit, value: Number(String(digit.value).repeat(count.value)) })),
+    digitWords
+      .findEnds(tokens, count.end)
+      .flatMap(end => readFinalDigits(tokens, end))
+      .map(digit => ({ ...digit, value: Number(String(digit.value).repeat(count.value)) })),
   );
 }

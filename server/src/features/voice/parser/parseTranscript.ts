@@ -12,10 +12,21 @@ function createLine(phrase: Phrase, catalog: Catalog): VoiceLine {
   const spokenName = joinTokens(phrase.nameTokens).slice(0, limits.nameLength);
   const [candidate] = phrase.candidates;
   // "hành mười nghìn" buys loose goods by value, so the price per kilogram does not apply.
-  const isSoldByValue = phrase.priceVnd !== undefined && phrase.quantity?.amount === undefined && candidate?.variant.unit.kind === 'measure';
+  const isSoldByValue =
+    phrase.priceVnd !== undefined &&
+    phrase.quantity?.amount === undefined &&
+    candidate?.variant.unit.kind === 'measure';
   if (candidate && phrase.candidates.length === 1 && !isSoldByValue) {
     const { item, unitName, priceVnd } = candidate.variant;
-    return { itemId: item.id, name: item.name, unit: unitName, qty: candidate.qty, unitPriceVnd: priceVnd, spokenName, suggestions: [] };
+    return {
+      itemId: item.id,
+      name: item.name,
+      unit: unitName,
+      qty: candidate.qty,
+      unitPriceVnd: priceVnd,
+      spokenName,
+      suggestions: [],
+    };
   }
   return {
     itemId: null,

@@ -4,7 +4,10 @@ import { halfSuffixes, readFinalDigits, readNumbers } from './numbers';
 import type { Reading, Token } from './tokenize';
 import type { Unit } from './units';
 
-const multipliers = new Lexicon([[1000, 'nghìn, ngàn, ngìn, k, thousand'], [1_000_000, 'triệu, tr, million']]);
+const multipliers = new Lexicon([
+  [1000, 'nghìn, ngàn, ngìn, k, thousand'],
+  [1_000_000, 'triệu, tr, million'],
+]);
 const currencyWords = createWordList('đồng, đ, vnd, vnđ, dong');
 const priceWords = createWordList('giá, giá là, với giá, tính, bán, hết, for, at');
 const perWords = createWordList('mỗi, một, 1, per, a');
@@ -22,21 +25,43 @@ function readScaledAmounts(tokens: Token[], count: Reading<number>): Reading<num
     const remainders = [
       { value: 0, end, cost: 0 },
       ...halfSuffixes.findEnds(tokens, end).map(halfEnd => ({ value: scale / 2, end: halfEnd, cost: 0 })),
-      ...readFinalDigits(tokens, end).map(digit => ({ ...digit, value: (digit.value * scale) / 10, cost: ELLIPSIS_COST / 2 })),
+      ...readFinalDigits(tokens, end).map(digit => ({
+        ...digit,
+        value: (digit.value * scale) / 10,
+        cost: ELLIPSIS_COST / 2,
+      })),
       ...readNumbers(tokens, end)
         .filter(remainder => remainder.value >= 10 && remainder.value < 1000)
-        .flatMap(remainder => [remainder.end, ...multipliers.findEnds(tokens, remainder.end)].map(remainderEnd => ({ value: (remainder.value * scale) / 1000, end: remainderEnd, cost: ELLIPSIS_COST / 2 }))),
+        .flatMap(remainder =>
+          [remainder.end, ...multipliers.findEnds(tokens, remainder.end)].map(remainderEnd => ({
+            value: (remainder.value * scale) / 1000,
+            end: remainderEnd,
+            cost: ELLIPSIS_COST / 2,
+          })),
+        ),
     ];
-    return remainders.map(remainder => ({ value: count.value * scale + remainder.value, end: remainder.end, cost: count.cost + remainder.cost }));
+    return remainders.map(remainder => ({
+      value: count.value * scale + remainder.value,
+      end: remainder.end,
+      cost: count.cost + remainder.cost,
+    }));
   });
 }
 
 function readAmounts(tokens: Token[], start: number): Reading<number>[] {
-  const counts = [...readNumbers(tokens, start), ...bareTens.read(tokens, start).map(ten => ({ ...ten, cost: ELLIPSIS_COST }))];
-  const impliedThousandCost = tokens[start]?.value === undefined ? IMPLIED_THOUSAND_COSTS.words : IMPLIED_THOUSAND_COSTS.digits;
- const unscaledAmounts = counts
+  const counts = [
+    ...readNumbers(tokens, start),
+    ...bareTens.read(tokens, start).map(ten => ({ ...ten, cost: ELLIPSIS_COST })),
+  ];
+  const impliedThousandCost =
+    tokens[start]?.value === undefined ? IMPLIED_THOUSAND_COSTS.words : IMPLIED_THOUSAND_COSTS.digits;
+  const unscaledAmounts = counts
     .filter(count => count.value >= MIN_IMPLIED_THOUSANDS)
-    .map(count => count.value >= 1000 || currencyWords.hasPhraseAt(tokens, count.end) ? count : { ...count, value: count.value * 1000, cost: count.cost + impliedThousandCost });
+    .map(count =>
+      count.value >= 1000 || currencyWords.hasPhraseAt(tokens, count.end)
+        ? count
+        : { ...count, value: count.value * 1000, cost: count.cost + impliedThousandCost },
+    );
   const impliedOne = { value: 1, end: start, cost: ELLIPSIS_COST };
   return [...unscaledAmounts, ...[...counts, impliedOne].flatMap(count => readScaledAmounts(tokens, count))]
     .flatMap(amount => [amount, ...currencyWords.findEnds(tokens, amount.end).map(end => ({ ...amount, end }))])

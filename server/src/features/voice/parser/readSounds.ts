@@ -1,6 +1,6 @@
 import type { Catalog } from './catalog';
 import { calculateSoundDistance, getSoundClass, transcribeForeignWord, transcribeSyllable } from './sounds';
-import { isForeignWord,  type Reading, type Token } from './tokenize';
+import { isForeignWord, type Reading, type Token } from './tokenize';
 
 const MAX_SYLLABLE_COUNT = 6;
 const MAX_LENGTH_DIFFERENCE = 4;

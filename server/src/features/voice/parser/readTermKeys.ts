@@ -20,10 +20,16 @@ function readSpelling(catalog: Catalog, spelling: string, end: number, cost: num
 /** A word in another tone is another word, unless the transcript or the catalog is toneless. */
 function readWord(token: Token, end: number, catalog: Catalog): KeyReading[] {
   const ignoresTones = token.isToneless || catalog.isToneless;
-  const singulars = isForeignWord(token) ? [token.plain.replace(/s$/, ''), token.plain.replace(/es$/, ''), `${token.plain}s`] : [];
+  const singulars = isForeignWord(token)
+    ? [token.plain.replace(/s$/, ''), token.plain.replace(/es$/, ''), `${token.plain}s`]
+    : [];
   return [
-    ...readSpelling(catalog, token.plain, end, 0).filter(({ value }) => ignoresTones || value.length > 1 || value[0] === token.word),
-    ...singulars.filter(spelling => spelling !== token.plain).flatMap(spelling => readSpelling(catalog, spelling, end, RESPELLING_COST)),
+    ...readSpelling(catalog, token.plain, end, 0).filter(
+      ({ value }) => ignoresTones || value.length > 1 || value[0] === token.word,
+    ),
+    ...singulars
+      .filter(spelling => spelling !== token.plain)
+      .flatMap(spelling => readSpelling(catalog, spelling, end, RESPELLING_COST)),
   ];
 }
 
@@ -32,8 +38,14 @@ function readJoinedWords(tokens: Token[], start: number, catalog: Catalog): KeyR
   const words = tokens.slice(start, start + MAX_JOINED_WORD_COUNT).map(token => token.plain);
   return words
     .slice(1)
-    .flatMap((_word, index) => readSpelling(catalog, words.slice(0, index + 2).join(''), start + index + 2, RESPELLING_COST))
-    .filter(({ value: [key = '', ...otherKeys] }) => otherKeys.length === 0 && catalog.namesByKey.get(key)?.[0]?.terms.some(term => term.key === key && term.isForeign));
+    .flatMap((_word, index) =>
+      readSpelling(catalog, words.slice(0, index + 2).join(''), start + index + 2, RESPELLING_COST),
+    )
+    .filter(
+      ({ value: [key = '', ...otherKeys] }) =>
+        otherKeys.length === 0 &&
+        catalog.namesByKey.get(key)?.[0]?.terms.some(term => term.key === key && term.isForeign),
+    );
 }
 
 /** "ét tê" for ST. */
@@ -41,20 +53,38 @@ function readLetters(tokens: Token[], start: number, catalog: Catalog, previousL
   if (previousLetters.length >= MAX_JOINED_WORD_COUNT) {
     return [];
   }
-  return letterNames.read(tokens, start).flatMap(({ value, end }) => [
-    ...readSpelling(catalog, previousLetters + value, end, SYNONYM_COST).filter(reading => reading.value.join('') === previousLetters + value),
-    ...readLetters(tokens, end, catalog, previousLetters + value),
-  ]);
+  return letterNames
+    .read(tokens, start)
+    .flatMap(({ value, end }) => [
+      ...readSpelling(catalog, previousLetters + value, end, SYNONYM_COST).filter(
+        reading => reading.value.join('') === previousLetters + value,
+      ),
+      ...readLetters(tokens, end, catalog, previousLetters + value),
+    ]);
 }
 
 function readNumberKeys(tokens: Token[], start: number, catalog: Catalog): KeyReading[] {
-  const numbers = [...readNumbers(tokens, start), ...readDigitSequences(tokens, start), ...readRepeatedDigits(tokens, start), ...englishNumberSounds.read(tokens, start)];
-  const sizes = readQuantities(tokens, start, catalog.units).filter(({ value }) => isSize(value) || value.unit?.kind === 'measure');
+  const numbers = [
+    ...readNumbers(tokens, start),
+    ...readDigitSequences(tokens, start),
+    ...readRepeatedDigits(tokens, start),
+    ...englishNumberSounds.read(tokens, start),
+  ];
+  const sizes = readQuantities(tokens, start, catalog.units).filter(
+    ({ value }) => isSize(value) || value.unit?.kind === 'measure',
+  );
   return [
-    ...numbers.flatMap(({ value, end }) => [{ value: [createNumberKey(value)], end, cost: 0 }, ...readSpelling(catalog, createNumberKey(value), end, RESPELLING_COST)]),
+    ...numbers.flatMap(({ value, end }) => [
+      { value: [createNumberKey(value)], end, cost: 0 },
+      ...readSpelling(catalog, createNumberKey(value), end, RESPELLING_COST),
+    ]),
     ...sizes.map(({ value, end }) => ({ value: [createSizeKey(value)], end, cost: 0 })),
     // The name may omit the unit that the speaker adds: "Đinh 5" and "đinh năm phân".
-    ...sizes.map(({ value, end }) => ({ value: [createNumberKey((value.amount ?? 1) / (value.unit?.scale ?? 1))], end, cost: 1 })),
+    ...sizes.map(({ value, end }) => ({
+      value: [createNumberKey((value.amount ?? 1) / (value.unit?.scale ?? 1))],
+      end,
+      cost: 1,
+    })),
   ];
 }
 
@@ -62,7 +92,9 @@ function readSynonyms(tokens: Token[], start: number, catalog: Catalog): KeyRead
   const convertToKey = (word: string): string => (catalog.isToneless ? createSearchKey(word) : word);
   return synonyms
     .read(tokens, start)
-    .flatMap(({ value: phrases, end }) => phrases.map(words => ({ value: words.map(convertToKey), end, cost: SYNONYM_COST })));
+    .flatMap(({ value: phrases, end }) =>
+      phrases.map(words => ({ value: words.map(convertToKey), end, cost: SYNONYM_COST })),
+    );
 }
 
 /** Returns every sequence of catalog term keys that the tokens at `start` can stand for. */

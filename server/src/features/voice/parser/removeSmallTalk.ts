@@ -29,6 +29,8 @@ export function removeSmallTalk(segments: Segment[]): Segment[] {
   }
   const hasSmallTalk = segments.includes('smallTalk');
   return clauses.flatMap(clause =>
-    clause.filter(segment => segment !== 'smallTalk' && !(isPhrase(segment) && isConversational(segment, clause, hasSmallTalk))),
+    clause.filter(
+      segment => segment !== 'smallTalk' && !(isPhrase(segment) && isConversational(segment, clause, hasSmallTalk)),
+    ),
   );
 }

@@ -19,7 +19,7 @@ function listCandidates(match: NameMatch, quantity: Quantity | undefined): Candi
   return match.name.variants.flatMap(variant => {
     const conversion = convertQuantity(quantity, variant, match);
     const hasUnitEvidence = quantity?.unit ? quantity.unit.id === variant.unit.id : match.name.isMadeToOrder;
- const isSupported = strength === 'strong' || hasUnitEvidence;
+    const isSupported = strength === 'strong' || hasUnitEvidence;
     return conversion && isSupported ? [{ ...conversion, variant, match, isStrong: strength === 'strong' }] : [];
   });
 }
@@ -39,14 +39,17 @@ function preferCompleteNames(candidates: Candidate[]): Candidate[] {
   if (completeSizes.size === 0) {
     return candidates;
   }
-  const hasOtherSize = (size: number | undefined): boolean => size !== undefined && !completeSizes.has(size) && !completeSizes.has(undefined);
+  const hasOtherSize = (size: number | undefined): boolean =>
+    size !== undefined && !completeSizes.has(size) && !completeSizes.has(undefined);
   return candidates.filter(candidate => isComplete(candidate.match) || hasOtherSize(getSize(candidate)));
 }
 
 /** Prices order the sizes even when the names state none. */
 function applySizeRank(candidates: Candidate[]): Candidate[] {
   const sizeRank = candidates[0]?.match.sizeRank;
-  const productNames = new Set(candidates.map(({ match }) => match.name.terms.flatMap(term => (term.role === 'word' ? term.key : [])).join()));
+  const productNames = new Set(
+    candidates.map(({ match }) => match.name.terms.flatMap(term => (term.role === 'word' ? term.key : [])).join()),
+  );
   if (!sizeRank || productNames.size > 1) {
     return candidates;
   }

@@ -15,7 +15,15 @@ interface Path {
   previous?: Path;
 }
 
-const costs = { unitAfterName: 1, freeTextAfterName: 1, fragmentAfterName: 6, amountAfterFragment: 3, nameAfterFragment: 0.3, smallTalkWordDiscount: 0.15, skippedToken: 12 };
+const costs = {
+  unitAfterName: 1,
+  freeTextAfterName: 1,
+  fragmentAfterName: 6,
+  amountAfterFragment: 3,
+  nameAfterFragment: 0.3,
+  smallTalkWordDiscount: 0.15,
+  skippedToken: 12,
+};
 
 export function isPhrase(segment: Segment | undefined): segment is Phrase {
   return typeof segment === 'object';
@@ -29,13 +37,13 @@ function getTransitionCost(state: State, { value, hasLeadingQuantity }: PhraseRe
   if (state === 'open' || state === 'inSmallTalk') {
     return 0;
   }
-  
- const isMatched = value.candidates.length > 0;
+
+  const isMatched = value.candidates.length > 0;
   const hasAmount = value.quantity?.amount !== undefined;
   if (state === 'afterFragment') {
- return hasAmount ? costs.amountAfterFragment : costs.nameAfterFragment;
- }
- if (value.nameTokens.length === 0) {
+    return hasAmount ? costs.amountAfterFragment : costs.nameAfterFragment;
+  }
+  if (value.nameTokens.length === 0) {
     return state === 'afterParticle' && (hasAmount || value.priceVnd !== undefined) ? 0 : costs.fragmentAfterName;
   }
   if (!hasLeadingQuantity) {
@@ -52,9 +60,9 @@ function getStateAfterPhrase({ value, endsWithName }: PhraseReading): State {
     return 'afterFragment';
   }
   if (!endsWithName) {
- return 'open';
- }
- return value.candidates.some(({ match }) => isBareHead(match)) ? 'afterBareHead' : 'afterName';
+    return 'open';
+  }
+  return value.candidates.some(({ match }) => isBareHead(match)) ? 'afterBareHead' : 'afterName';
 }
 
 function getStateAfterMarker(state: State, marker: Marker): State {
@@ -82,14 +90,21 @@ export function splitSegments(tokens: Token[], catalog: Catalog): Segment[] {
     const markers = readMarkers(tokens, start);
     for (const [state, path] of pathsByIndex[start] ?? []) {
       for (const phrase of phrases) {
-        
-        extendPath(path, phrase.value, phrase.end, getStateAfterPhrase(phrase), phrase.cost + getTransitionCost(state, phrase));
+        extendPath(
+          path,
+          phrase.value,
+          phrase.end,
+          getStateAfterPhrase(phrase),
+          phrase.cost + getTransitionCost(state, phrase),
+        );
       }
-      const allowedMarkers = state === 'afterBareHead' ? markers.filter(marker => !canContinueName(tokens, start, marker)) : markers;
- for (const { value, end, cost } of allowedMarkers) {
+      const allowedMarkers =
+        state === 'afterBareHead' ? markers.filter(marker => !canContinueName(tokens, start, marker)) : markers;
+      for (const { value, end, cost } of allowedMarkers) {
         extendPath(path, value, end, getStateAfterMarker(state, value), cost);
       }
-      const wordCost = state === 'inSmallTalk' ? reader.getWordCost(start) - costs.smallTalkWordDiscount : costs.skippedToken;
+      const wordCost =
+        state === 'inSmallTalk' ? reader.getWordCost(start) - costs.smallTalkWordDiscount : costs.skippedToken;
       extendPath(path, 'smallTalk', start + 1, 'inSmallTalk', wordCost);
     }
   }

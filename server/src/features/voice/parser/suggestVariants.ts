@@ -32,5 +32,7 @@ export function suggestVariants(phrase: Phrase, catalog: Catalog): Variant[] {
   }
   return findSimilarNames(phrase, catalog)
     .slice(0, MAX_SUGGESTION_COUNT)
-    .flatMap(({ variants }) => variants.find(({ unit }) => unit.id === phrase.quantity?.unit?.id) ?? variants.slice(0, 1));
+    .flatMap(
+      ({ variants }) => variants.find(({ unit }) => unit.id === phrase.quantity?.unit?.id) ?? variants.slice(0, 1),
+    );
 }

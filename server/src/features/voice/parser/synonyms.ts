@@ -26,7 +26,10 @@ const SYNONYM_GROUPS = `
 
 /** Each phrase maps to the word sequences of its group. */
 export const synonyms = new Lexicon(
-  SYNONYM_GROUPS.split('|').map(group => [group.split(',').map(phrase => tokenize(phrase).map(token => token.word)), group]),
+  SYNONYM_GROUPS.split('|').map(group => [
+    group.split(',').map(phrase => tokenize(phrase).map(token => token.word)),
+    group,
+  ]),
 );
 
 /** Spoken before a brand even when the item's name is the brand alone: "bột giặt Omo". */
@@ -38,13 +41,17 @@ export const categoryWords = createWordList(`
 export const classifierWords = createWordList('củ, quả, trái, cây, con, cái, the');
 
 /** Instructions for a drink or dish that is made to order. */
-export const servingNotes = createWordList('ít đường, không đường, ít ngọt, ít sữa, nhiều sữa, ít đá, nhiều đá, không đá, không cay, không hành');
+export const servingNotes = createWordList(
+  'ít đường, không đường, ít ngọt, ít sữa, nhiều sữa, ít đá, nhiều đá, không đá, không cay, không hành',
+);
 
 /** First words that say little without the second: "nước chanh" is not "Nước rửa chén hương chanh". */
 export const genericHeads = createWordList('nước, bánh, dầu, bột, kem, giấy, băng, máy, cà, tương, dây, bóng');
 
 /** Spoken inside a name without changing it. */
-export const connectiveWords = createWordList('loại, hiệu, của, vị, hương, mùi, màu, số, size, cỡ, phi, nhãn, hãng, bằng');
+export const connectiveWords = createWordList(
+  'loại, hiệu, của, vị, hương, mùi, màu, số, size, cỡ, phi, nhãn, hãng, bằng',
+);
 
 export const sizeAdjectives = new Lexicon<'largest' | 'smallest'>([
   ['largest', 'lớn, to, bự, đại, big, large'],
@@ -53,11 +60,36 @@ export const sizeAdjectives = new Lexicon<'largest' | 'smallest'>([
 
 export const letterNames = new Lexicon(
   Object.entries({
-    a: 'a, ây', b: 'bê, bi, bờ', c: 'xê, sê, xi, cờ', d: 'đê, dê, đi', e: 'e, ê', f: 'ép, ép phờ', g: 'gờ, giê, gi, rê', h: 'hát, hắt, hờ',
-    i: 'i', k: 'ca, ka', l: 'lờ, e lờ, eo', m: 'mờ, em, em mờ', n: 'nờ, en, en nờ', o: 'o, ô', p: 'pê, pi, bê, pờ', q: 'quy', r: 'rờ, e rờ',
-    s: 'ét, ết, ét sì, ét xì, sờ', t: 'tê, ti, tờ', u: 'u', v: 'vê, vi', x: 'ích, ít, ích xì', z: 'dét',
+    a: 'a, ây',
+    b: 'bê, bi, bờ',
+    c: 'xê, sê, xi, cờ',
+    d: 'đê, dê, đi',
+    e: 'e, ê',
+    f: 'ép, ép phờ',
+    g: 'gờ, giê, gi, rê',
+    h: 'hát, hắt, hờ',
+    i: 'i',
+    k: 'ca, ka',
+    l: 'lờ, e lờ, eo',
+    m: 'mờ, em, em mờ',
+    n: 'nờ, en, en nờ',
+    o: 'o, ô',
+    p: 'pê, pi, bê, pờ',
+    q: 'quy',
+    r: 'rờ, e rờ',
+    s: 'ét, ết, ét sì, ét xì, sờ',
+    t: 'tê, ti, tờ',
+    u: 'u',
+    v: 'vê, vi',
+    x: 'ích, ít, ích xì',
+    z: 'dét',
   }),
 );
 
 /** English numbers in brand names, as a Vietnamese recognizer writes them. */
-export const englishNumberSounds = new Lexicon([[1, 'oăn, oan, goăn, quan, uăn'], [2, 'tu'], [3, 'tri, thờ ri'], [7, 'se vần, xe vờn, sê vần']]);
+export const englishNumberSounds = new Lexicon([
+  [1, 'oăn, oan, goăn, quan, uăn'],
+  [2, 'tu'],
+  [3, 'tri, thờ ri'],
+  [7, 'se vần, xe vờn, sê vần'],
+]);

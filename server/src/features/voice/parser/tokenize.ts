@@ -27,7 +27,8 @@ export type Spelling = Pick<Token, 'word' | 'plain' | 'value'>;
 const TOKEN_PATTERN = /\d+(?:[.,]\d+)*(?:\/\d+)?|\p{L}[\p{L}\p{M}]*|[,.;?!&]/gu;
 const TONE_MARK = /[\u0300\u0301\u0303\u0309\u0323]/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}((\.\d{3})+|(,\d{3})*,\d00)$/;
-const SYLLABLE = /^(ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx])?(uye|uya|[iy]eu|uo[iu]|oa[iy]|uay|a[iouy]?|e[ou]?|i[aeu]?|o[aei]?|u[aeiouy]?|ye?)(n[gh]?|ch?|[mpt])?$/;
+const SYLLABLE =
+  /^(ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx])?(uye|uya|[iy]eu|uo[iu]|oa[iy]|uay|a[iouy]?|e[ou]?|i[aeu]?|o[aei]?|u[aeiouy]?|ye?)(n[gh]?|ch?|[mpt])?$/;
 
 function parseDigits(text: string): number | undefined {
   const [numerator = '', denominator = '1'] = text.split('/');

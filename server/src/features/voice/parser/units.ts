@@ -22,7 +22,10 @@ function defineUnits(kind: Unit['kind'], units: string): UnitRow[] {
 }
 
 export const standardUnitRows: UnitRow[] = [
-  ...defineUnits('bulk', 'thùng, két, kiện, case, cases, crate, crates | lốc, lóc, block, six pack | dây | vỉ, vĩ, strip, strips | khay, tray, trays | ram, gram giấy, ream, reams'),
+  ...defineUnits(
+    'bulk',
+    'thùng, két, kiện, case, cases, crate, crates | lốc, lóc, block, six pack | dây | vỉ, vĩ, strip, strips | khay, tray, trays | ram, gram giấy, ream, reams',
+  ),
   ...defineUnits(
     'container',
     `gói, bịch, bọc, túi, pack, packs, packet, packets, bag, bags | bao, sack, sacks | lon, can of, cans, tin, tins | chai, bottle, bottles |
@@ -43,7 +46,10 @@ export const standardUnitRows: UnitRow[] = [
   defineMeasure('l', 1, 'l, lít, lit, liter, liters, litre, litres'),
   defineMeasure('l', 0.001, 'ml, mi li lít, mi li, mili, mililít, mờ lờ, cc'),
   defineMeasure('m', 1, 'm, mét, meter, meters, metre, metres'),
-  ...defineUnits('rating', 'mg, mi li gam, miligam | mm, li, mi li mét | cm, phân, xăng ti mét | w, oát, watt | v, vôn | inch | trang, pages | độ'),
+  ...defineUnits(
+    'rating',
+    'mg, mi li gam, miligam | mm, li, mi li mét | cm, phân, xăng ti mét | w, oát, watt | v, vôn | inch | trang, pages | độ',
+  ),
 ];
 
 export const standardUnits = new Lexicon(standardUnitRows);
@@ -66,13 +72,16 @@ export function areInterchangeable(spokenUnit: Unit, itemUnit: Unit): boolean {
     return itemUnit.kind === 'container';
   }
   const isInstantCup = spokenUnit.id === 'hộp' && ['ly', 'tô'].includes(itemUnit.id);
- return isInstantCup || interchangeableUnits.some(ids => ids.includes(spokenUnit.id) && ids.includes(itemUnit.id));
+  return isInstantCup || interchangeableUnits.some(ids => ids.includes(spokenUnit.id) && ids.includes(itemUnit.id));
 }
 
 /** Interprets the unit that the owner typed for an item. An unknown one counts as a container. */
 export function parseItemUnit(text: string): Unit {
   const tokens = tokenize(text);
   const units = standardUnits.read(tokens, 0).map(reading => reading.value);
-  const [exactUnit] = standardUnits.read(tokens.map(token => ({ ...token, isToneless: false })), 0);
+  const [exactUnit] = standardUnits.read(
+    tokens.map(token => ({ ...token, isToneless: false })),
+    0,
+  );
   return exactUnit?.value ?? units[0] ?? { id: text.toLowerCase(), kind: 'container', scale: 1 };
 }
