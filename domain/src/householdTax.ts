@@ -2,7 +2,7 @@ import { countDaysBetween, type BusinessDate } from './businessDate';
 import { scaleRoundHalfUp } from './money';
 import { findQuarterNumber, getPeriodRange, getYear, listQuarters, type TaxPeriod } from './taxPeriod';
 import type { ActivityGroup, TaxRegime } from './taxProfile';
-import { sumPeriodRevenue, type RevenueRecords } from './taxRevenue';
+import { sumPeriodRevenue, type TotalsByQuarter } from './taxRevenue';
 import { findYearRules, type TaxRules, type TaxYearRules } from './taxRules';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
@@ -11,7 +11,7 @@ const THRESHOLD_WARNING_PERCENT = 80;
 export interface TaxContext {
   rules: TaxRules;
   shop: { taxRegime: TaxRegime; activityGroup: ActivityGroup };
-  records: RevenueRecords;
+  totalsByQuarter: TotalsByQuarter;
   today: BusinessDate;
 }
 
@@ -36,36 +36,45 @@ export interface TaxEstimate {
 }
 
 /** The revenue of a year from 1 January through a quarter. Quarter 0 gives 0. */
-function sumRevenueThrough(records: RevenueRecords, year: number, quarterNumber: number): number {
+function sumRevenueThrough(totalsByQuarter: TotalsByQuarter, year: number, quarterNumber: number): number {
   const quarters = listQuarters(year).slice(0, quarterNumber);
-  return quarters.reduce((sumVnd, quarter) => sumVnd + sumPeriodRevenue(records, quarter).revenueVnd, 0);
+  return quarters.reduce((sumVnd, quarter) => sumVnd + sumPeriodRevenue(totalsByQuarter, quarter).revenueVnd, 0);
 }
 
 /** Returns the number of the first quarter that needs a return, or null while the year is exempt. */
 export function findFirstFilingQuarter(
-  { records, today }: TaxContext,
+  { totalsByQuarter, today }: TaxContext,
   { exemptThresholdVnd }: TaxYearRules,
   year: number,
 ): number | null {
-  const exceedsThreshold = sumRevenueThrough(records, year, 4) > exemptThresholdVnd;
-  if (sumRevenueThrough(records, year - 1, 4) > exemptThresholdVnd) {
+  const exceedsThreshold = sumRevenueThrough(totalsByQuarter, year, 4) > exemptThresholdVnd;
+  if (sumRevenueThrough(totalsByQuarter, year - 1, 4) > exemptThresholdVnd) {
     // Such a shop files from quarter 1, and is exempt only once the year has ended below the threshold.
     return exceedsThreshold || year >= getYear(today) ? 1 : null;
   }
-  const crossingQuarter = [1, 2, 3, 4].find(number => sumRevenueThrough(records, year, number) > exemptThresholdVnd);
+  const crossingQuarter = [1, 2, 3, 4].find(
+    number => sumRevenueThrough(totalsByQuarter, year, number) > exemptThresholdVnd,
+  );
   return exceedsThreshold ? (crossingQuarter ?? null) : null;
 }
 
-export function isTaxedOnProfit({ records }: TaxContext, yearRules: TaxYearRules, year: number): boolean {
-  return sumRevenueThrough(records, year - 1, 4) > yearRules.revenueMethodCeilingVnd;
+export function isTaxedOnProfit({ totalsByQuarter }: TaxContext, yearRules: TaxYearRules, year: number): boolean {
+  return sumRevenueThrough(totalsByQuarter, year - 1, 4) > yearRules.revenueMethodCeilingVnd;
 }
 
-/** Returns the tax accrued from 1 January through a quarter, as amounts that can be subtracted. */
-function calculateAccruedTax(context: TaxContext, yearRules: TaxYearRules, year: number, quarterNumber: number) {
+type AccruedTax = Record<'vatBaseVnd' | 'vatVnd' | 'possibleVatVnd' | 'pitBaseVnd' | 'pitVnd' | 'reductionVnd', number>;
+
+/** Returns the tax accrued from 1 January through a quarter. */
+function calculateAccruedTax(
+  context: TaxContext,
+  yearRules: TaxYearRules,
+  year: number,
+  quarterNumber: number,
+): AccruedTax {
   const { vatBasisPoints, pitBasisPoints } = yearRules.rates[context.shop.activityGroup];
   const firstFilingQuarter = findFirstFilingQuarter(context, yearRules, year);
   const sumTaxedRevenue = (throughQuarter: number): number =>
-    firstFilingQuarter === null ? 0 : Math.max(0, sumRevenueThrough(context.records, year, throughQuarter));
+    firstFilingQuarter === null ? 0 : Math.max(0, sumRevenueThrough(context.totalsByQuarter, year, throughQuarter));
 
   const revenueVnd = sumTaxedRevenue(quarterNumber);
   const earlierRevenueVnd = sumTaxedRevenue(Math.min(quarterNumber, (firstFilingQuarter ?? 1) - 1));
@@ -98,7 +107,7 @@ export function estimateHouseholdTax(context: TaxContext, period: TaxPeriod): Ta
   const lastQuarter = quarterNumber ?? 4;
   const start = calculateAccruedTax(context, yearRules, year, (quarterNumber ?? 1) - 1);
   const end = calculateAccruedTax(context, yearRules, year, lastQuarter);
-  const getIncrease = (field: keyof typeof end): number => end[field] - start[field];
+  const getIncrease = (field: keyof AccruedTax): number => end[field] - start[field];
 
   const firstFilingQuarter = findFirstFilingQuarter(context, yearRules, year);
   const isExempt = firstFilingQuarter === null || lastQuarter < firstFilingQuarter;

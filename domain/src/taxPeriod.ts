@@ -30,8 +30,9 @@ export function listQuarters(year: number): TaxPeriod[] {
   return [1, 2, 3, 4].map(quarterNumber => `${year}-Q${quarterNumber}`);
 }
 
-export function isQuarterInPeriod(quarter: TaxPeriod, period: TaxPeriod): boolean {
-  return quarter.startsWith(period);
+/** Returns a year's four quarters, or the quarter itself. */
+export function listPeriodQuarters(period: TaxPeriod): TaxPeriod[] {
+  return findQuarterNumber(period) === null ? listQuarters(getYear(period)) : [period];
 }
 
 export function getPeriodRange(period: TaxPeriod): DateRange {

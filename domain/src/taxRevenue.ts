@@ -1,7 +1,7 @@
 import type { BusinessDate } from './businessDate';
 import type { Totals } from './dailyTotals';
 import { calculateSum } from './money';
-import { getPeriodRange, isQuarterInPeriod, type TaxPeriod } from './taxPeriod';
+import { getQuarter, listPeriodQuarters, type TaxPeriod } from './taxPeriod';
 
 export interface RevenueRecords {
   dailyTotals: readonly (Pick<Totals, 'salesVnd' | 'vatVnd'> & { id: BusinessDate })[];
@@ -9,25 +9,44 @@ export interface RevenueRecords {
   outsideRevenues: readonly { id: TaxPeriod; revenueVnd: number }[];
 }
 
-export interface PeriodRevenue {
+interface QuarterTotals {
   salesVnd: number;
   outsideVnd: number;
-  /** salesVnd plus outsideVnd. */
-  revenueVnd: number;
   /** The VAT included in the prices of salesVnd. A household does not owe it. */
   collectedVatVnd: number;
 }
 
-export function sumPeriodRevenue(records: RevenueRecords, period: TaxPeriod): PeriodRevenue {
-  const { from, to } = getPeriodRange(period);
-  const days = records.dailyTotals.filter(day => day.id >= from && day.id <= to);
-  const outsideRevenues = records.outsideRevenues.filter(outside => isQuarterInPeriod(outside.id, period));
-  const salesVnd = calculateSum(days.map(day => day.salesVnd));
-  const outsideVnd = calculateSum(outsideRevenues.map(outside => outside.revenueVnd));
+/** A quarter without revenue may be absent. */
+export type TotalsByQuarter = Partial<Record<TaxPeriod, QuarterTotals>>;
+
+export interface PeriodRevenue extends QuarterTotals {
+  /** salesVnd plus outsideVnd. */
+  revenueVnd: number;
+}
+
+export function sumTotalsByQuarter({ dailyTotals, outsideRevenues }: RevenueRecords): TotalsByQuarter {
+  const totalsByQuarter: TotalsByQuarter = {};
+  const getTotals = (quarter: TaxPeriod): QuarterTotals =>
+    (totalsByQuarter[quarter] ??= { salesVnd: 0, outsideVnd: 0, collectedVatVnd: 0 });
+  for (const day of dailyTotals) {
+    const totals = getTotals(getQuarter(day.id));
+    totals.salesVnd += day.salesVnd;
+    totals.collectedVatVnd += day.vatVnd;
+  }
+  for (const outside of outsideRevenues) {
+    getTotals(outside.id).outsideVnd += outside.revenueVnd;
+  }
+  return totalsByQuarter;
+}
+
+export function sumPeriodRevenue(totalsByQuarter: TotalsByQuarter, period: TaxPeriod): PeriodRevenue {
+  const quarters = listPeriodQuarters(period);
+  const sumField = (field: keyof QuarterTotals): number =>
+    calculateSum(quarters.map(quarter => totalsByQuarter[quarter]?.[field] ?? 0));
   return {
-    salesVnd,
-    outsideVnd,
-    revenueVnd: salesVnd + outsideVnd,
-    collectedVatVnd: calculateSum(days.map(day => day.vatVnd)),
+    salesVnd: sumField('salesVnd'),
+    outsideVnd: sumField('outsideVnd'),
+    revenueVnd: sumField('salesVnd') + sumField('outsideVnd'),
+    collectedVatVnd: sumField('collectedVatVnd'),
   };
 }

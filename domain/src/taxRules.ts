@@ -4,6 +4,11 @@ import type { ActivityGroup } from './taxProfile';
 export const taxServiceTypes = ['declaration', 'finalization'] as const;
 export type TaxServiceType = (typeof taxServiceTypes)[number];
 
+export const TAX_REQUEST_NOTE_LENGTH = 500;
+
+export const bookFormats = ['xlsx', 'pdf'] as const;
+export type BookFormat = (typeof bookFormats)[number];
+
 export const filingKinds = [
   'revenueNotice',
   'householdReturn',
@@ -39,13 +44,18 @@ export interface TaxYearRules {
   legalReferences: string[];
 }
 
+export interface TaxServicePackage {
+  type: TaxServiceType;
+  priceVnd: number;
+}
+
 /** Published by the server and cached on the phone. */
 export interface TaxRules {
   /** Oldest first. */
   years: TaxYearRules[];
   /** Public holidays and their days in lieu that can postpone a deadline. */
   nonWorkingDates: BusinessDate[];
-  packages: { type: TaxServiceType; priceVnd: number }[];
+  packages: TaxServicePackage[];
 }
 
 /** Returns undefined for a year before the first rules. */

@@ -356,6 +356,15 @@ CREATE TABLE "outside_revenues" (
 	CONSTRAINT "outside_revenues_shop_id_quarter_pk" PRIMARY KEY("shop_id","quarter")
 );
 --> statement-breakpoint
+CREATE TABLE "tax_service_requests" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"period" text NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	CONSTRAINT "tax_service_requests_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "voice_aliases" (
 	"shop_id" uuid NOT NULL,
 	"phrase" text NOT NULL,
@@ -413,6 +422,7 @@ ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_shops_id_f
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_shop_id_ticket_id_tickets_shop_id_id_fk" FOREIGN KEY ("shop_id","ticket_id") REFERENCES "public"."tickets"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_revenues" ADD CONSTRAINT "outside_revenues_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_service_requests" ADD CONSTRAINT "tax_service_requests_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voice_aliases" ADD CONSTRAINT "voice_aliases_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

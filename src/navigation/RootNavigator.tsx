@@ -20,6 +20,7 @@ import { StartupScreen } from '../view/screens/startup/StartupScreen';
 import { NewTicketScreen } from '../view/screens/support/NewTicketScreen';
 import { SupportScreen } from '../view/screens/support/SupportScreen';
 import { TicketScreen } from '../view/screens/support/TicketScreen';
+import { TaxRequestScreen } from '../view/screens/tax/TaxRequestScreen';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+              <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />

@@ -6,7 +6,9 @@ import type { ReactElement } from 'react';
 import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
 import { MoreScreen } from '../view/screens/more/MoreScreen';
+import { RevenueScreen } from '../view/screens/revenue/RevenueScreen';
 import { SellScreen } from '../view/screens/sell/SellScreen';
+import { TaxHelpScreen } from '../view/screens/tax/TaxHelpScreen';
 import { FloatingTabBar, type TabButton } from './FloatingTabBar';
 import type { TabParamList } from './routes';
 
@@ -28,6 +30,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Sell" component={SellScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Revenue" component={RevenueScreen} />
+      <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />
     </Tab.Navigator>
   );
 }

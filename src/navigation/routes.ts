@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { TaxServicePackage } from '@tiemloc/domain';
 
 export type TabParamList = {
   Home: undefined;
   Sell: undefined;
   More: undefined;
+  Revenue: undefined;
+  TaxHelp: undefined;
 };
 
 export type RootParamList = {
@@ -20,6 +23,7 @@ export type RootParamList = {
   Outbox: undefined;
   Settings: undefined;
   ShopProfile: undefined;
+  TaxRequest: TaxServicePackage;
   Support: undefined;
   Ticket: { ticketId: string };
   NewTicket: { orderId?: string; subject?: string };

@@ -1,3 +1,4 @@
+export * from './chartColors';
 export * from './colors';
 export * from './counterColors';
 export * from './elevation';

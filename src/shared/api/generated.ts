@@ -164,6 +164,30 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.outsideRevenueInput,
       }),
     }),
+    getTaxSummary: build.query<GetTaxSummaryApiResponse, GetTaxSummaryApiArg>({
+      query: queryArg => ({
+        url: `/tax/summary`,
+        params: {
+          period: queryArg.period,
+        },
+      }),
+    }),
+    exportRevenueBook: build.query<ExportRevenueBookApiResponse, ExportRevenueBookApiArg>({
+      query: queryArg => ({
+        url: `/tax/book`,
+        params: {
+          period: queryArg.period,
+          format: queryArg.format,
+        },
+      }),
+    }),
+    requestTaxService: build.mutation<RequestTaxServiceApiResponse, RequestTaxServiceApiArg>({
+      query: queryArg => ({
+        url: `/tax/service-requests`,
+        method: 'POST',
+        body: queryArg.taxServiceRequestInput,
+      }),
+    }),
     searchCatalog: build.query<SearchCatalogApiResponse, SearchCatalogApiArg>({
       query: queryArg => ({
         url: `/catalog`,
@@ -430,6 +454,19 @@ export type SaveOutsideRevenueApiResponse = /** status 200 Success */ OutsideRev
 export type SaveOutsideRevenueApiArg = {
   quarter: string;
   outsideRevenueInput: OutsideRevenueInput;
+};
+export type GetTaxSummaryApiResponse = /** status 200 Success */ TaxSummary;
+export type GetTaxSummaryApiArg = {
+  period: string;
+};
+export type ExportRevenueBookApiResponse = /** status 200 The file */ Blob;
+export type ExportRevenueBookApiArg = {
+  period: string;
+  format: 'xlsx' | 'pdf';
+};
+export type RequestTaxServiceApiResponse = /** status 200 Success */ TaxServiceRequest;
+export type RequestTaxServiceApiArg = {
+  taxServiceRequestInput: TaxServiceRequestInput;
 };
 export type SearchCatalogApiResponse = /** status 200 Success */ CatalogPage;
 export type SearchCatalogApiArg = {
@@ -903,6 +940,42 @@ export type OutsideRevenue = {
 export type OutsideRevenueInput = {
   revenueVnd: number;
 };
+export type TaxSummary = {
+  period: string;
+  salesVnd: number;
+  outsideVnd: number;
+  revenueVnd: number;
+  /** The VAT included in sale prices, which a household does not owe */
+  collectedVatVnd: number;
+  /** Null for a company and for a year without rules */
+  estimate: {
+    isExempt: boolean;
+    vatBaseVnd: number;
+    vatVnd: number;
+    possibleVatVnd: number;
+    /** Null when personal income tax is assessed on profit */
+    pit: {
+      baseVnd: number;
+      beforeReductionVnd: number;
+      reductionVnd: number;
+      payableVnd: number;
+    } | null;
+    totalVnd: number;
+  } | null;
+};
+export type TaxServiceRequest = {
+  id: string;
+  shopId: string;
+  type: 'declaration' | 'finalization';
+  period: string;
+  ticketId: string;
+};
+export type TaxServiceRequestInput = {
+  id: string;
+  type: 'declaration' | 'finalization';
+  period: string;
+  note?: string;
+};
 export type CatalogProduct = {
   id: string;
   supplierId: string;
@@ -1227,6 +1300,9 @@ export const {
   useGetRevenueQuery,
   useGetTaxRulesQuery,
   useSaveOutsideRevenueMutation,
+  useGetTaxSummaryQuery,
+  useExportRevenueBookQuery,
+  useRequestTaxServiceMutation,
   useSearchCatalogQuery,
   useGetCatalogOverviewQuery,
   useListCatalogOffersQuery,

@@ -1,4 +1,5 @@
-import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { taxServiceTypes } from '@tiemloc/domain';
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
 
@@ -11,4 +12,16 @@ export const outsideRevenues = pgTable(
     revenueVnd: safeInteger('revenue_vnd').notNull(),
   },
   table => [primaryKey({ columns: [table.shopId, table.quarter] })],
+);
+
+export const taxServiceRequests = pgTable(
+  'tax_service_requests',
+  {
+    shopId: shopIdColumn(),
+    id: uuid('id').notNull(),
+    type: text('type', { enum: taxServiceTypes }).notNull(),
+    period: text('period').notNull(),
+    ticketId: uuid('ticket_id').notNull(),
+  },
+  table => [primaryKey({ columns: [table.shopId, table.id] })],
 );

@@ -8,6 +8,7 @@ export { default as more } from './more.json';
 export { default as orders } from './orders.json';
 export { default as outbox } from './outbox.json';
 export { default as products } from './products.json';
+export { default as revenue } from './revenue.json';
 export { default as rewards } from './rewards.json';
 export { default as sales } from './sales.json';
 export { default as scanner } from './scanner.json';

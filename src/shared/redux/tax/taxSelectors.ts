@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { listUpcomingTaxDeadlines, type TaxContext, type TaxDeadline } from '@tiemloc/domain';
+import { listUpcomingTaxDeadlines, sumTotalsByQuarter, type TaxContext, type TaxDeadline } from '@tiemloc/domain';
 import { shallowEqual } from 'react-redux';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import { selectToday } from '../device/deviceSlice';
@@ -16,8 +16,19 @@ export const selectTaxContext = createSelector(
     selectToday,
   ],
   (rules, shop, dailyTotals, outsideRevenues, today): TaxContext | null =>
-    rules && shop ? { rules, shop, records: { dailyTotals, outsideRevenues }, today } : null,
+    rules && shop
+      ? { rules, shop, totalsByQuarter: sumTotalsByQuarter({ dailyTotals, outsideRevenues }), today }
+      : null,
 );
+
+/** For screens that open only after the rules are cached. */
+export function getTaxContext(state: RootState): TaxContext {
+  const context = selectTaxContext(state);
+  if (!context) {
+    throw new Error('The tax rules are not cached');
+  }
+  return context;
+}
 
 function haveSameDeadlines(first: TaxDeadline[], second: TaxDeadline[]): boolean {
   return first.length === second.length && first.every((deadline, index) => shallowEqual(deadline, second[index]));

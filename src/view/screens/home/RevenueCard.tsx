@@ -18,6 +18,7 @@ export function RevenueCard(): ReactElement {
   const { salesVnd, saleCount } = useAppSelector(state => selectDailyTotals(state, today));
   const yesterdayVnd = useAppSelector(state => selectDailyTotals(state, addDays(today, -1)).salesVnd);
   const isAhead = salesVnd > yesterdayVnd;
+  const openRevenue = (): void => navigation.navigate('Tabs', { screen: 'Revenue' });
 
   return (
     <SummaryCard>
@@ -25,7 +26,7 @@ export function RevenueCard(): ReactElement {
         <Text weight="bold" color="gold" fill>
           {t('home.revenueToday')}
         </Text>
-        <Touchable onPress={() => navigation.navigate('Sales')} style={styles.salesLink}>
+        <Touchable onPress={() => navigation.navigate('Sales')} style={styles.link}>
           <Text weight="semibold" color="onPrimaryMuted">
             {t('sales.count', { count: saleCount })}
           </Text>
@@ -45,14 +46,23 @@ export function RevenueCard(): ReactElement {
             ? t('home.aheadOfYesterday', { amount: formatVnd(salesVnd - yesterdayVnd) })
             : t('home.yesterday', { amount: formatVnd(yesterdayVnd) })}
         </Text>
+        <Touchable aria-label={t('revenue.openDetails')} onPress={openRevenue} style={styles.link}>
+          <Text weight="semibold" color="onPrimaryMuted">
+            {t('revenue.details')}
+          </Text>
+          <Icon icon={ChevronRight} size={18} color="onPrimaryMuted" />
+        </Touchable>
       </Row>
-      <WeekBars today={today} />
+      {/* A larger target for the link above. Screen readers read the bars instead. */}
+      <Touchable role="none" accessible={false} tabIndex={-1} onPress={openRevenue}>
+        <WeekBars today={today} />
+      </Touchable>
     </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  salesLink: {
+  link: {
     alignItems: 'center',
     flexDirection: 'row',
     marginVertical: -14,

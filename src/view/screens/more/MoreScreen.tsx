@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -34,6 +36,16 @@ export function MoreScreen(): ReactElement {
             leading={<IconBadge icon={History} tone="info" />}
             title={t('sales.title')}
             onPress={() => navigation.navigate('Sales')}
+          />
+          <ListRow
+            leading={<IconBadge icon={ChartColumn} tone="success" />}
+            title={t('revenue.title')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Revenue' })}
+          />
+          <ListRow
+            leading={<IconBadge icon={Landmark} />}
+            title={t('tax.title')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'TaxHelp' })}
           />
         </RowGroup>
         <RowGroup title={t('more.appGroup')}>
