@@ -3,6 +3,7 @@ import type { GradientView } from './design-system';
 import type { BarcodeScanner } from './services/barcodeScanner/BarcodeScanner';
 import type { Clock } from './services/clock/Clock';
 import type { CrashReporter } from './services/crashReporter/CrashReporter';
+import type { DeviceInfo } from './services/deviceInfo/DeviceInfo';
 import type { FileSharing } from './services/fileSharing/FileSharing';
 import type { Haptics } from './services/haptics/Haptics';
 import type { ImagePicker } from './services/imagePicker/ImagePicker';
@@ -18,6 +19,7 @@ export interface Dependencies {
   barcodeScanner: BarcodeScanner;
   clock: Clock;
   crashReporter: CrashReporter;
+  deviceInfo: DeviceInfo;
   fileSharing: FileSharing;
   GradientView: GradientView;
   haptics: Haptics;

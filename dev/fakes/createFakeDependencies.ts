@@ -28,6 +28,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     httpAdapter: networkMonitor.wrapAdapter(environment.httpAdapter),
     barcodeScanner: new FakeBarcodeScanner(),
     clock: new FakeClock(),
+    deviceInfo: { appVersion: '1.0 (1)', model: 'Demo A05', system: 'Android 14' },
     fileSharing: new FakeFileSharing(),
     GradientView: FakeGradientView,
     haptics: { trigger: () => undefined },

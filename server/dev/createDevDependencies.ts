@@ -1,6 +1,12 @@
 import { pino } from 'pino';
 import { connectDatabase } from '../src/database/database';
-import { defaultDailyCodeLimits, systemClock, type Dependencies, type Settings } from '../src/dependencies';
+import {
+  DEFAULT_DELETION_WINDOW_DAYS,
+  defaultDailyCodeLimits,
+  systemClock,
+  type Dependencies,
+  type Settings,
+} from '../src/dependencies';
 import { FakeInvoiceIssuer } from '../test/FakeInvoiceIssuer';
 import { FakeSmsSender } from './FakeSmsSender';
 
@@ -13,6 +19,7 @@ export const devSettings: Settings = {
   secret: 'development-only-secret',
   trustedProxyCount: 0,
   dailyCodeLimits: defaultDailyCodeLimits,
+  deletionWindowDays: DEFAULT_DELETION_WINDOW_DAYS,
 };
 
 /** The one place where fakes replace the production adapters. Tests and benchmarks override single dependencies. */

@@ -427,6 +427,7 @@ ALTER TABLE "voice_aliases" ADD CONSTRAINT "voice_aliases_shop_id_shops_id_fk" F
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_vouchers" ADD CONSTRAINT "shop_vouchers_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_deletion_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "catalog_products_barcode_index" ON "catalog_products" USING btree ("barcode");--> statement-breakpoint
 CREATE INDEX "catalog_products_popularity_index" ON "catalog_products" USING btree ("popularity","id","name_key") WHERE active;--> statement-breakpoint
 CREATE INDEX "catalog_products_category_index" ON "catalog_products" USING btree ("category","popularity","id") WHERE active;--> statement-breakpoint

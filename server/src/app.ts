@@ -1,4 +1,5 @@
 import type { Dependencies } from './dependencies';
+import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogOperationsRoutes } from './features/catalog/operationsRoutes';
 import { registerCatalogRoutes } from './features/catalog/routes';
@@ -33,6 +34,7 @@ export function createApp(dependencies: Dependencies): App {
 export function registerRoutes(app: App): void {
   registerHealthRoutes(app);
   registerAuthRoutes(app);
+  registerAccountRoutes(app);
   registerShopRoutes(app);
   registerItemRoutes(app);
   registerStockRoutes(app);

@@ -1,5 +1,6 @@
 import { normalizeTaxCode } from '@tiemloc/domain';
 import { z } from 'zod';
+import { DEFAULT_DELETION_WINDOW_DAYS } from './dependencies';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
@@ -23,6 +24,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
+  DELETION_WINDOW_DAYS: z.coerce.number().int().min(1).max(365).default(DEFAULT_DELETION_WINDOW_DAYS),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   SMPP_URL: z.url({ protocol: /^s?smpp$/, error: 'Expected an smpp:// or ssmpp:// URL' }),
   SMPP_SYSTEM_ID: z.string(),

@@ -33,6 +33,7 @@ const dependencies: Dependencies = {
     secret: environment.SERVER_SECRET,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     dailyCodeLimits: defaultDailyCodeLimits,
+    deletionWindowDays: environment.DELETION_WINDOW_DAYS,
   },
   smsSender,
   invoiceIssuer: new GatewayInvoiceIssuer({

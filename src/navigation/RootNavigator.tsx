@@ -11,6 +11,7 @@ import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
+import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../view/screens/settings/SettingsScreen';
 import { ShopProfileScreen } from '../view/screens/settings/ShopProfileScreen';
 import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="DisplayPartner" component={DisplayPartnerScreen} />
               <Stack.Screen name="DisplayApplication" component={DisplayApplicationScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
               <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
             </>
           )}

@@ -22,6 +22,7 @@ export type RootParamList = {
   SaleDetail: { saleId: string };
   Outbox: undefined;
   Settings: undefined;
+  DeleteAccount: undefined;
   ShopProfile: undefined;
   TaxRequest: TaxServicePackage;
   Support: undefined;

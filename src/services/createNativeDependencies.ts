@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { visionCameraScanner } from './barcodeScanner/visionCameraScanner';
 import { systemClock } from './clock/Clock';
 import { createSentryCrashReporter } from './crashReporter/createSentryCrashReporter';
+import { readNativeDeviceInfo } from './deviceInfo/readNativeDeviceInfo';
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
 import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
@@ -22,6 +23,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     barcodeScanner: visionCameraScanner,
     clock: systemClock,
     crashReporter: createSentryCrashReporter(sentryDsn),
+    deviceInfo: readNativeDeviceInfo(),
     fileSharing: nativeFileSharing,
     GradientView: NativeGradientView,
     haptics: nativeHaptics,

@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
+import { registerDeletionCommands } from './commands/deletions';
 import { registerOrderCommands } from './commands/orders';
 import { registerDisplayApplicationCommands } from './commands/displayApplications';
 import { registerInvoiceCommands } from './commands/invoices';
@@ -35,6 +36,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerAuditLogCommands(program, context);
   registerSignatureCommands(program, context);
   registerInvoiceCommands(program, context);
+  registerDeletionCommands(program, context);
   registerTicketCommands(program, context);
   registerDisplayApplicationCommands(program, context);
   registerVoucherCommands(program, context);

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies';
+import { deleteDueAccounts } from '../features/account/deleteDueAccounts';
 import { deleteExpiredAuthRecords } from '../features/auth/deleteExpiredAuthRecords';
 import { startAutomaticInvoices, type AutomaticInvoicesPayload } from '../features/invoices/automaticInvoices';
 import { submitInvoice, type SubmitInvoicePayload } from '../features/invoices/submitInvoice';
@@ -7,6 +8,7 @@ import { submitInvoice, type SubmitInvoicePayload } from '../features/invoices/s
 export interface JobPayloads {
   startAutomaticInvoices: AutomaticInvoicesPayload;
   submitInvoice: SubmitInvoicePayload;
+  deleteDueAccounts: Record<string, never>;
   deleteExpiredAuthRecords: Record<string, never>;
 }
 
@@ -21,5 +23,6 @@ export type JobHandler<Name extends JobName> = (
 export const jobHandlers: { [Name in JobName]: JobHandler<Name> } = {
   startAutomaticInvoices,
   submitInvoice,
+  deleteDueAccounts,
   deleteExpiredAuthRecords,
 };

@@ -16,11 +16,17 @@ const decodeBody: AxiosResponseTransformer = (data: ArrayBuffer, headers, status
 };
 
 /** For routes that return a file, which the generated endpoints cannot read. Rejects with a RequestError, as they do. */
-export function downloadFile(name: string, url: string, params?: object): AppThunk<Promise<FileContent>> {
+export function downloadFile(
+  name: string,
+  url: string,
+  params?: object,
+  timeoutMs?: number,
+): AppThunk<Promise<FileContent>> {
   return async (_dispatch, _getState, { apiClient }) => {
     const { data, error } = await apiClient.request({
       url,
       params,
+      timeout: timeoutMs,
       responseType: 'arraybuffer',
       transformResponse: decodeBody,
     });

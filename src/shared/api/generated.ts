@@ -28,6 +28,15 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
     }),
+    exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+      query: () => ({ url: `/account/export` }),
+    }),
+    getDeletionPolicy: build.query<GetDeletionPolicyApiResponse, GetDeletionPolicyApiArg>({
+      query: () => ({ url: `/account/deletion-policy` }),
+    }),
+    requestAccountDeletion: build.mutation<RequestAccountDeletionApiResponse, RequestAccountDeletionApiArg>({
+      query: () => ({ url: `/account/deletion`, method: 'POST' }),
+    }),
     createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
       query: queryArg => ({
         url: `/shop`,
@@ -366,6 +375,12 @@ export type RefreshTokensApiArg = {
 };
 export type SignOutApiResponse = /** status 200 Success */ EmptyResponse;
 export type SignOutApiArg = void;
+export type ExportAccountApiResponse = /** status 200 The file */ Blob;
+export type ExportAccountApiArg = void;
+export type GetDeletionPolicyApiResponse = /** status 200 Success */ DeletionPolicy;
+export type GetDeletionPolicyApiArg = void;
+export type RequestAccountDeletionApiResponse = /** status 200 Success */ EmptyResponse;
+export type RequestAccountDeletionApiArg = void;
 export type CreateShopApiResponse = /** status 200 Success */ Shop;
 export type CreateShopApiArg = {
   shopInput: ShopInput;
@@ -639,6 +654,9 @@ export type Tokens = {
 };
 export type RefreshRequest = {
   refreshToken: string;
+};
+export type DeletionPolicy = {
+  windowDays: number;
 };
 export type ShopInput = {
   name: string;
@@ -1278,6 +1296,9 @@ export const {
   useVerifyCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useExportAccountQuery,
+  useGetDeletionPolicyQuery,
+  useRequestAccountDeletionMutation,
   useCreateShopMutation,
   useGetShopQuery,
   useUpdateShopMutation,

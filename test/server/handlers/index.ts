@@ -1,4 +1,5 @@
 import type { Handlers } from '../types';
+import { accountDataHandlers } from './accountDataHandlers';
 import { accountHandlers } from './accountHandlers';
 import { calendarHandlers } from './calendarHandlers';
 import { catalogHandlers } from './catalogHandlers';
@@ -10,6 +11,7 @@ import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
 
 export const handlers: Handlers = {
+  ...accountDataHandlers,
   ...accountHandlers,
   ...calendarHandlers,
   ...catalogHandlers,

@@ -1,15 +1,20 @@
+import { isNotNull } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns';
 
-export const users = pgTable('users', {
-  id: uuid('id').primaryKey().defaultRandom(),
-  phone: text('phone').notNull().unique(),
-  displayName: text('display_name').notNull().default(''),
-  /** Determines the receipt prefix of the next device. */
-  signInCount: integer('sign_in_count').notNull(),
-  createdAt: instant('created_at').notNull(),
-  deletionRequestedAt: instant('deletion_requested_at'),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    phone: text('phone').notNull().unique(),
+    displayName: text('display_name').notNull().default(''),
+    /** Determines the receipt prefix of the next device. */
+    signInCount: integer('sign_in_count').notNull(),
+    createdAt: instant('created_at').notNull(),
+    deletionRequestedAt: instant('deletion_requested_at'),
+  },
+  table => [index('users_deletion_index').on(table.deletionRequestedAt).where(isNotNull(table.deletionRequestedAt))],
+);
 
 export const signInCodes = pgTable('sign_in_codes', {
   phone: text('phone').primaryKey(),

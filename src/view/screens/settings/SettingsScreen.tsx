@@ -7,6 +7,7 @@ import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { AccountGroup } from './AccountGroup';
 import { SignOutButton } from './SignOutButton';
 
 const languages = ['vi', 'en'] as const;
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
             onChange={theme => dispatch(settingsChanged({ theme }))}
           />
         </Card>
+        <AccountGroup />
         <SignOutButton />
       </ScreenContent>
     </Screen>

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +5,11 @@ import { Button, ConfirmDialog, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signOut } from '../../../shared/redux/session/signOut';
+import { UnsyncedDialog } from './UnsyncedDialog';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [unsyncedCount, setUnsyncedCount] = useState(0);
@@ -19,11 +17,6 @@ export function SignOutButton(): ReactElement {
     setUnsyncedCount(await dispatch(signOut()));
     setIsConfirming(false);
   }, showToast);
-
-  function openOutbox(): void {
-    setUnsyncedCount(0);
-    navigation.navigate('Outbox');
-  }
 
   return (
     <>
@@ -42,14 +35,10 @@ export function SignOutButton(): ReactElement {
         />
       )}
       {unsyncedCount > 0 && (
-        <ConfirmDialog
-          icon={CloudOff}
-          title={t('outbox.unsyncedCount', { count: unsyncedCount })}
+        <UnsyncedDialog
+          count={unsyncedCount}
           message={t('settings.signOutBlocked')}
-          confirmLabel={t('outbox.view')}
-          cancelLabel={t('common.close')}
-          onConfirm={openOutbox}
-          onCancel={() => setUnsyncedCount(0)}
+          onClose={() => setUnsyncedCount(0)}
         />
       )}
     </>

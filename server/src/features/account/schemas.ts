@@ -1,0 +1,20 @@
+import { z } from '@hono/zod-openapi';
+
+export const deletionPolicySchema = z.object({ windowDays: z.int() }).openapi('DeletionPolicy');
+
+const deletionRequestSchema = z
+  .object({
+    userId: z.string(),
+    phone: z.string(),
+    shopName: z.string().nullable(),
+    requestedAt: z.iso.datetime(),
+    dueAt: z.iso.datetime(),
+  })
+  .openapi('DeletionRequest');
+
+export const deletionRequestListSchema = z
+  .object({ requests: z.array(deletionRequestSchema) })
+  .openapi('DeletionRequestList');
+
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+export type DeletionRequestList = z.infer<typeof deletionRequestListSchema>;
