@@ -4,6 +4,7 @@ import type { CliContext, CliProcess } from './CliContext';
 import { registerAgentCommands } from './commands/agents';
 import { registerAuditLogCommands } from './commands/auditLog';
 import { registerDeletionCommands } from './commands/deletions';
+import { registerCatalogCommands } from './commands/catalog';
 import { registerOrderCommands } from './commands/orders';
 import { registerDisplayApplicationCommands } from './commands/displayApplications';
 import { registerInvoiceCommands } from './commands/invoices';
@@ -37,6 +38,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerSignatureCommands(program, context);
   registerInvoiceCommands(program, context);
   registerDeletionCommands(program, context);
+  registerCatalogCommands(program, context);
   registerTicketCommands(program, context);
   registerDisplayApplicationCommands(program, context);
   registerVoucherCommands(program, context);

@@ -1,4 +1,5 @@
 import type { CatalogProduct } from '../../../src/shared/api/generated';
+import { getProductSearchText } from '../../../src/shared/redux/catalog/catalogSelectors';
 import { createSearchIndex } from '../../../src/shared/search/createSearchIndex';
 import type { InMemoryServer } from '../InMemoryServer';
 import { HttpError, type Handlers } from '../types';
@@ -19,8 +20,11 @@ function listOffers(server: InMemoryServer, barcode: string | null): CatalogProd
 
 export const catalogHandlers = {
   searchCatalog({ q = '', category, cursor }, { server }) {
-    const products = listActiveProducts(server).filter(product => !category || product.category === category);
-    const matches = createSearchIndex(products, product => `${product.name} ${product.supplierName}`).search(q);
+    const offers = listOffers(server, q);
+    const products = (offers.length > 0 ? offers : listActiveProducts(server)).filter(
+      product => !category || product.category === category,
+    );
+    const matches = createSearchIndex(products, getProductSearchText).search(q);
     const endIndex = Number(cursor ?? 0) + PAGE_SIZE;
     return {
       products: matches.slice(endIndex - PAGE_SIZE, endIndex),
@@ -35,8 +39,6 @@ export const catalogHandlers = {
       supplierCount: new Set(products.map(product => product.supplierId)).size,
     };
   },
-
-  listCatalogOffers: ({ barcode }, { server }) => ({ products: listOffers(server, barcode) }),
 
   getCatalogProduct({ id }, { server }) {
     const product = server.catalogProducts.get(id);

@@ -39,7 +39,7 @@ test('an unknown product gives 404', async () => {
 });
 
 test('a barcode lookup lists the active offers, cheapest first', async () => {
-  expect((await client.get(`/catalog/offers?barcode=${barcode}`)).body).toMatchObject({
+  expect((await client.get(`/catalog?q=${barcode}`)).body).toMatchObject({
     products: [{ priceVnd: 7000 }, { priceVnd: 8000 }, { priceVnd: 9000 }],
   });
 });

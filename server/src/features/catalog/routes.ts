@@ -3,22 +3,15 @@ import type { App } from '../../http/createHttpApp';
 import { describeJsonResponses } from '../../http/routeParts';
 import { idParamsSchema } from '../../http/schemas';
 import { shopAccess } from '../auth/authenticate';
-import { findOffers, getProductDetail } from './findProducts';
+import { getProductDetail } from './findProducts';
 import { getCatalogOverview } from './getCatalogOverview';
-import {
-  catalogOverviewSchema,
-  catalogPageSchema,
-  catalogQuerySchema,
-  offersQuerySchema,
-  productDetailSchema,
-  productListSchema,
-} from './schemas';
+import { catalogOverviewSchema, catalogPageSchema, catalogQuerySchema, productDetailSchema } from './schemas';
 import { searchCatalog } from './searchCatalog';
 
 export const searchCatalogRoute = createRoute({
   ...shopAccess,
   operationId: 'searchCatalog',
-  summary: 'Lists active products, filtered by a search over product and supplier names and by category',
+  summary: 'Lists active products, filtered by category and by q: a barcode, or words of product and supplier names',
   method: 'get',
   path: '/catalog',
   request: { query: catalogQuerySchema },
@@ -32,16 +25,6 @@ const getOverviewRoute = createRoute({
   method: 'get',
   path: '/catalog/overview',
   responses: describeJsonResponses(catalogOverviewSchema),
-});
-
-const listOffersRoute = createRoute({
-  ...shopAccess,
-  operationId: 'listCatalogOffers',
-  summary: 'Lists the active products with a barcode, cheapest first',
-  method: 'get',
-  path: '/catalog/offers',
-  request: { query: offersQuerySchema },
-  responses: describeJsonResponses(productListSchema),
 });
 
 const getProductRoute = createRoute({
@@ -62,11 +45,6 @@ export function registerCatalogRoutes(app: App): void {
   app.openapi(getOverviewRoute, async context =>
     context.json(await getCatalogOverview(context.var.dependencies.database), 200),
   );
-
-  app.openapi(listOffersRoute, async context => {
-    const { database } = context.var.dependencies;
-    return context.json({ products: await findOffers(database, context.req.valid('query').barcode) }, 200);
-  });
 
   app.openapi(getProductRoute, async context =>
     context.json(await getProductDetail(context.var.dependencies.database, context.req.valid('param').id), 200),

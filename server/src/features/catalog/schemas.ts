@@ -89,8 +89,6 @@ export const catalogPageSchema = z
   .object({ products: z.array(catalogProductSchema), nextCursor: z.string().nullable() })
   .openapi('CatalogPage');
 
-export const offersQuerySchema = z.object({ barcode: createTextSchema(limits.barcodeLength) });
-
 const categorySchema = z.object({ name: z.string(), imageUrl: z.string().nullable() }).openapi('CatalogCategory');
 
 export const catalogOverviewSchema = z

@@ -2,7 +2,7 @@ import { createSearchKey } from '@tiemloc/domain';
 import { and, desc, eq, like, notLike, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { formatCursor, parseCursor, type CatalogCursor } from './catalogCursor';
-import { selectProducts } from './findProducts';
+import { findOffers, selectProducts } from './findProducts';
 import type { CatalogPage, CatalogProduct, CatalogQuery } from './schemas';
 import { createWordQuery } from './searchColumns';
 import { catalogProducts } from './tables';
@@ -10,6 +10,8 @@ import { catalogProducts } from './tables';
 const PAGE_SIZE = 20;
 /** With this many matches, scanning in popularity order fills a page sooner than sorting all matches. */
 const MAX_SORTED_MATCHES = 600;
+
+const BARCODE_PATTERN = /^\d{8,14}$/;
 
 const popularityOrder = [desc(catalogProducts.popularity), desc(catalogProducts.id)];
 
@@ -64,7 +66,7 @@ function selectPage(database: Queryable, ids: SQL, limit: number): Promise<Catal
 }
 
 /** Lists active products: names that start with `q`, then other matches, each by descending popularity. */
-export async function searchCatalog(database: Queryable, query: CatalogQuery): Promise<CatalogPage> {
+async function searchNames(database: Queryable, query: CatalogQuery): Promise<CatalogPage> {
   const cursor = query.cursor ? parseCursor(query.cursor) : undefined;
   // One more than a page shows whether another page follows.
   const search = { searchKey: createSearchKey(query.q ?? ''), category: query.category, cursor, limit: PAGE_SIZE + 1 };
@@ -82,4 +84,14 @@ export async function searchCatalog(database: Queryable, query: CatalogQuery): P
     products: products.slice(0, PAGE_SIZE),
     nextCursor: lastProduct ? formatCursor({ ...lastProduct, matchKind }) : null,
   };
+}
+
+/** A `q` that is a known barcode lists that barcode's offers, cheapest first. */
+export async function searchCatalog(database: Queryable, query: CatalogQuery): Promise<CatalogPage> {
+  const barcode = BARCODE_PATTERN.exec(query.q?.trim() ?? '')?.[0];
+  const offers = barcode ? await findOffers(database, barcode) : [];
+  if (offers.length === 0) {
+    return searchNames(database, query);
+  }
+  return { products: offers.filter(offer => !query.category || offer.category === query.category), nextCursor: null };
 }

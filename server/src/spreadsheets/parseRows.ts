@@ -1,0 +1,89 @@
+import type { z } from 'zod';
+import type { CellParser } from './cellParsers';
+import type { Table } from './findTable';
+import { findUsualWidth, isBlank, type Cell } from './Sheet';
+import { CellError } from './spreadsheetErrors';
+
+export interface RowError {
+  rowNumber: number;
+  /** The column's header as the file spells it. Null when the error concerns the whole row. */
+  column: string | null;
+  code: string;
+  message: string;
+}
+
+export interface ParsedRow<Value> {
+  rowNumber: number;
+  value: Value;
+}
+
+export interface ParsedRows<Value> {
+  rows: ParsedRow<Value>[];
+  rowErrors: RowError[];
+}
+
+export interface RowFormat<Field extends string, Value> {
+  columns: Record<Field, { parse: CellParser }>;
+  /** Receives the parsed cells by field. A blank cell is undefined. */
+  schema: z.ZodType<Value>;
+}
+
+type RowResult<Value> = { value: Value } | { errors: Omit<RowError, 'rowNumber'>[] };
+
+function parseRow<Field extends string, Value>(
+  cells: readonly Cell[],
+  { headers, columnIndexByField }: Table<Field>,
+  { columns, schema }: RowFormat<Field, Value>,
+): RowResult<Value> {
+  const getHeader = (field: Field): string | null => headers[columnIndexByField[field] ?? -1] ?? null;
+  const values: Partial<Record<Field, unknown>> = {};
+  for (const field of Object.keys(columns) as Field[]) {
+    const cell = cells[columnIndexByField[field] ?? -1] ?? '';
+    try {
+      values[field] = isBlank(cell) ? undefined : columns[field].parse(cell);
+    } catch (error) {
+      if (!(error instanceof CellError)) {
+        throw error;
+      }
+      return { errors: [{ column: getHeader(field), code: error.code, message: error.message }] };
+    }
+  }
+  const result = schema.safeParse(values);
+  if (result.success) {
+    return { value: result.data };
+  }
+  return {
+    errors: result.error.issues.map(({ path, message }) => {
+      const field = path[0] as Field;
+      return values[field] === undefined
+        ? { column: getHeader(field), code: 'missing_value', message: 'The cell is empty' }
+        : { column: getHeader(field), code: 'invalid_value', message };
+    }),
+  };
+}
+
+const extraCellsError = {
+  column: null,
+  code: 'extra_cells',
+  message: 'The row has more cells than the header; put quotes around a value that contains the delimiter',
+};
+
+/** Every row of the table yields either a value or at least one error. */
+export function parseRows<Field extends string, Value>(
+  table: Table<Field>,
+  format: RowFormat<Field, Value>,
+): ParsedRows<Value> {
+  const parsedRows: ParsedRows<Value> = { rows: [], rowErrors: [] };
+  // A delimiter at the end of every row is harmless. One inside a value shifts the cells after it.
+  const maxWidth = Math.max(table.headers.length, findUsualWidth(table.rows.map(row => row.cells)));
+  for (const { rowNumber, cells } of table.rows) {
+    const hasExtraCells = cells.length > maxWidth || !cells.slice(table.headers.length).every(isBlank);
+    const result = hasExtraCells ? { errors: [extraCellsError] } : parseRow(cells, table, format);
+    if ('value' in result) {
+      parsedRows.rows.push({ rowNumber, value: result.value });
+    } else {
+      parsedRows.rowErrors.push(...result.errors.map(error => ({ rowNumber, ...error })));
+    }
+  }
+  return parsedRows;
+}
