@@ -17,6 +17,7 @@ import { ShopProfileScreen } from '../view/screens/settings/ShopProfileScreen';
 import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
 import { RenewSessionScreen } from '../view/screens/signIn/RenewSessionScreen';
 import { SignInScreen } from '../view/screens/signIn/SignInScreen';
+import { CatalogProductScreen } from '../view/screens/source/CatalogProductScreen';
 import { StartupScreen } from '../view/screens/startup/StartupScreen';
 import { NewTicketScreen } from '../view/screens/support/NewTicketScreen';
 import { SupportScreen } from '../view/screens/support/SupportScreen';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
               <Stack.Screen name="Products" component={ProductsScreen} />
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+              <Stack.Screen name="CatalogProduct" component={CatalogProductScreen} />
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
               <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
@@ -9,6 +10,7 @@ import { MoreScreen } from '../view/screens/more/MoreScreen';
 import { RevenueScreen } from '../view/screens/revenue/RevenueScreen';
 import { SellScreen } from '../view/screens/sell/SellScreen';
 import { TaxHelpScreen } from '../view/screens/tax/TaxHelpScreen';
+import { SourceScreen } from '../view/screens/source/SourceScreen';
 import { FloatingTabBar, type TabButton } from './FloatingTabBar';
 import type { TabParamList } from './routes';
 
@@ -17,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 /** A screen below that has no button keeps the tab bar visible, with the last button active. */
 const tabButtons: TabButton[] = [
   { name: 'Home', labelKey: 'home.tab', icon: Store },
+  { name: 'Source', labelKey: 'source.tab', icon: Truck },
   { name: 'Sell', labelKey: 'sell.tab', icon: ShoppingBasket },
   { name: 'More', labelKey: 'more.tab', icon: LayoutGrid },
 ];
@@ -28,6 +31,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Source" component={SourceScreen} />
       <Tab.Screen name="Sell" component={SellScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
       <Tab.Screen name="Revenue" component={RevenueScreen} />

@@ -4,6 +4,7 @@ import type { TaxServicePackage } from '@tiemloc/domain';
 
 export type TabParamList = {
   Home: undefined;
+  Source: undefined;
   Sell: undefined;
   More: undefined;
   Revenue: undefined;
@@ -18,6 +19,7 @@ export type RootParamList = {
   Products: undefined;
   /** Without `itemId` the form creates an item, starting from `name`. */
   ProductForm: { itemId?: string; name?: string };
+  CatalogProduct: { productId: string };
   Sales: undefined;
   SaleDetail: { saleId: string };
   Outbox: undefined;

@@ -210,14 +210,6 @@ const injectedRtkApi = api.injectEndpoints({
     getCatalogOverview: build.query<GetCatalogOverviewApiResponse, GetCatalogOverviewApiArg>({
       query: () => ({ url: `/catalog/overview` }),
     }),
-    listCatalogOffers: build.query<ListCatalogOffersApiResponse, ListCatalogOffersApiArg>({
-      query: queryArg => ({
-        url: `/catalog/offers`,
-        params: {
-          barcode: queryArg.barcode,
-        },
-      }),
-    }),
     getCatalogProduct: build.query<GetCatalogProductApiResponse, GetCatalogProductApiArg>({
       query: queryArg => ({
         url: `/catalog/products/${encodeURIComponent(String(queryArg.id))}`,
@@ -491,10 +483,6 @@ export type SearchCatalogApiArg = {
 };
 export type GetCatalogOverviewApiResponse = /** status 200 Success */ CatalogOverview;
 export type GetCatalogOverviewApiArg = void;
-export type ListCatalogOffersApiResponse = /** status 200 Success */ CatalogProductList;
-export type ListCatalogOffersApiArg = {
-  barcode: string;
-};
 export type GetCatalogProductApiResponse = /** status 200 Success */ CatalogProductDetail;
 export type GetCatalogProductApiArg = {
   id: string;
@@ -1024,9 +1012,6 @@ export type CatalogOverview = {
   categories: CatalogCategory[];
   supplierCount: number;
 };
-export type CatalogProductList = {
-  products: CatalogProduct[];
-};
 export type CatalogProductDetail = {
   product: CatalogProduct;
   otherOffers: CatalogProduct[];
@@ -1286,6 +1271,9 @@ export type Checkout = {
   voucherSupplierId?: string | null;
   expectedTotalVnd?: number;
 };
+export type CatalogProductList = {
+  products: CatalogProduct[];
+};
 export type StockTarget = {
   itemId: string;
   factor: number;
@@ -1326,7 +1314,6 @@ export const {
   useRequestTaxServiceMutation,
   useSearchCatalogQuery,
   useGetCatalogOverviewQuery,
-  useListCatalogOffersQuery,
   useGetCatalogProductQuery,
   useSaveCalendarEventMutation,
   useDeleteCalendarEventMutation,

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { syncSlice } from '../sync/syncSlice';
+import { catalogSlice } from './catalog/catalogSlice';
 import { saleCompletionSlice } from './counter/saleCompletionSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { localReducer } from './localReducer';
@@ -8,9 +9,18 @@ import { signedOut } from './session/sessionActions';
 import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './settings/settingsSlice';
 
-const reduceSlices = combineSlices(baseApi, deviceSlice, saleCompletionSlice, sessionSlice, settingsSlice, syncSlice, {
-  local: localReducer,
-});
+const reduceSlices = combineSlices(
+  baseApi,
+  catalogSlice,
+  deviceSlice,
+  saleCompletionSlice,
+  sessionSlice,
+  settingsSlice,
+  syncSlice,
+  {
+    local: localReducer,
+  },
+);
 
 export type RootState = ReturnType<typeof reduceSlices>;
 

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../../dependencies';
+import { CatalogStorage } from '../redux/catalog/CatalogStorage';
 import { JsonStorage } from './JsonStorage';
 import type { OutboxEntry } from './OutboxEntry';
 import { createRecordKey, type ServerRecord } from './records';
@@ -38,11 +39,13 @@ function prefixLocalSlices(localSlices: LocalSlices): Record<string, unknown> {
 /** One shop's data on the device. */
 export class ShopStorage {
   readonly sales: SaleArchive;
+  readonly catalog: CatalogStorage;
   private readonly storage: JsonStorage;
 
   constructor(openStorage: Dependencies['openStorage'], shopId: string) {
     this.storage = new JsonStorage(openStorage(`shop-${shopId}`));
     this.sales = new SaleArchive(new JsonStorage(openStorage(`shop-${shopId}-sales`)));
+    this.catalog = new CatalogStorage(new JsonStorage(openStorage(`shop-${shopId}-catalog`)));
   }
 
   /** Reads everything but synced sales. A failed read throws, and nothing is written. */
@@ -104,5 +107,6 @@ export class ShopStorage {
   async clear(): Promise<void> {
     await this.storage.clear();
     await this.sales.clear();
+    await this.catalog.clear();
   }
 }

@@ -18,6 +18,7 @@ export { default as shop } from './shop.json';
 export { default as signIn } from './signIn.json';
 export { default as signature } from './signature.json';
 export { default as source } from './source.json';
+export { default as spreadsheets } from './spreadsheets.json';
 export { default as startup } from './startup.json';
 export { default as support } from './support.json';
 export { default as tax } from './tax.json';

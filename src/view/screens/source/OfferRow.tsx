@@ -1,0 +1,38 @@
+import { formatVnd } from '@tiemloc/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, spacing, StatusPill, Text, Touchable } from '../../../design-system';
+import type { CatalogProduct } from '../../../shared/api/generated';
+import { SupplierName } from '../../elements/SupplierName';
+import { describeMinimum, describePack } from './productTexts';
+import { UnitPrice } from './UnitPrice';
+
+interface OfferRowProps {
+  offer: CatalogProduct;
+  /** The product on the screen, with which the price is compared. */
+  product: CatalogProduct;
+  onPress: () => void;
+}
+
+export function OfferRow({ offer, product, onPress }: OfferRowProps): ReactElement {
+  const { t } = useTranslation();
+  const savingVnd = offer.unit === product.unit ? product.priceVnd - offer.priceVnd : 0;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Column fill>
+        <SupplierName name={offer.supplierName} isVerified={offer.supplierVerified} variant="label" />
+        <Text color="textSecondary">{describePack(t, offer)}</Text>
+        <Text color="textSecondary">{describeMinimum(t, offer)}</Text>
+      </Column>
+      <Column align="flex-end" gap="xs">
+        <UnitPrice product={offer} variant="subtitle" />
+        {savingVnd > 0 && <StatusPill tone="success" label={t('source.cheaperBy', { amount: formatVnd(savingVnd) })} />}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+});
