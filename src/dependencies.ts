@@ -10,6 +10,7 @@ import type { ImagePicker } from './services/imagePicker/ImagePicker';
 import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage';
 import type { NetworkMonitor } from './services/network/NetworkMonitor';
 import type { PushGateway } from './services/push/PushGateway';
+import type { SpeechRecognizer } from './services/speech/SpeechRecognizer';
 import type { TokenStorage } from './services/tokenStorage/TokenStorage';
 
 /** Everything that touches the device or the network. An entry point creates these and passes them to App. */
@@ -27,5 +28,6 @@ export interface Dependencies {
   networkMonitor: NetworkMonitor;
   openStorage: (databaseName: string) => KeyValueStorage;
   pushGateway: PushGateway;
+  speechRecognizer: SpeechRecognizer;
   tokenStorage: TokenStorage;
 }

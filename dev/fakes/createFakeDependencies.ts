@@ -7,6 +7,7 @@ import { FakeGradientView } from './FakeGradientView';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePushGateway } from './FakePushGateway';
+import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 
 type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' | 'crashReporter'>;
 
@@ -18,6 +19,7 @@ export interface FakeDependencies extends Dependencies {
   imagePicker: FakeImagePicker;
   networkMonitor: FakeNetwork;
   pushGateway: FakePushGateway;
+  speechRecognizer: FakeSpeechRecognizer;
 }
 
 /** A fake for every device capability, shared by the browser preview and Jest. */
@@ -35,6 +37,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     imagePicker: new FakeImagePicker(),
     networkMonitor,
     pushGateway: new FakePushGateway(),
+    speechRecognizer: new FakeSpeechRecognizer(),
     tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),
   };
 }

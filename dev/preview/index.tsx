@@ -7,6 +7,7 @@ import { WebSocketPushGateway } from '../../src/services/push/WebSocketPushGatew
 import { DevApp } from '../DevApp';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
 import { ScannerSection } from '../panel/ScannerSection';
+import { SpeechSection } from '../panel/SpeechSection';
 
 declare global {
   interface Window {
@@ -34,6 +35,7 @@ function PreviewApp(): ReactElement {
   return (
     <DevApp dependencies={dependencies}>
       <ScannerSection barcodeScanner={dependencies.barcodeScanner} />
+      <SpeechSection speechRecognizer={dependencies.speechRecognizer} />
     </DevApp>
   );
 }

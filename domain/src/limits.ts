@@ -8,6 +8,7 @@ export const limits = {
   categoryLength: 100,
   addressLength: 400,
   reasonLength: 500,
+  transcriptLength: 1000,
   barcodeLength: 64,
   barcodesPerUnit: 20,
   sellingUnitsPerItem: 10,

@@ -13,6 +13,7 @@ import { nativeHaptics } from './haptics/nativeHaptics';
 import { nativeImagePicker } from './imagePicker/nativeImagePicker';
 import { createNetInfoMonitor } from './network/createNetInfoMonitor';
 import { WebSocketPushGateway } from './push/WebSocketPushGateway';
+import { nativeSpeechRecognizer } from './speech/nativeSpeechRecognizer';
 import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
 
 /** Only the phone's entry points import this module. */
@@ -31,6 +32,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     networkMonitor: createNetInfoMonitor(apiUrl),
     openStorage: createAsyncStorage,
     pushGateway: new WebSocketPushGateway(apiUrl),
+    speechRecognizer: nativeSpeechRecognizer,
     tokenStorage: keychainTokenStorage,
   };
 }

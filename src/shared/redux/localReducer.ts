@@ -5,9 +5,10 @@ import { shopOpened } from './session/sessionActions';
 import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
 import { ticketDraftsSlice } from './support/ticketDraftsSlice';
 import { taxRulesSlice } from './tax/taxRulesSlice';
+import { voiceSlice } from './voice/voiceSlice';
 
 /** Slices that stay on this device and survive a restart, such as carts and drafts. Each is stored under one key. */
-const reduceSlices = combineSlices(counterSlice, sourcingCartSlice, taxRulesSlice, ticketDraftsSlice);
+const reduceSlices = combineSlices(counterSlice, sourcingCartSlice, taxRulesSlice, ticketDraftsSlice, voiceSlice);
 
 export type LocalState = ReturnType<typeof reduceSlices>;
 

@@ -9,6 +9,7 @@ import { itemHandlers } from './itemHandlers';
 import { saleHandlers } from './saleHandlers';
 import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
+import { voiceHandlers } from './voiceHandlers';
 
 export const handlers: Handlers = {
   ...accountDataHandlers,
@@ -21,4 +22,5 @@ export const handlers: Handlers = {
   ...saleHandlers,
   ...taxHandlers,
   ...supportHandlers,
+  ...voiceHandlers,
 };

@@ -2,10 +2,8 @@ import { z } from '@hono/zod-openapi';
 import { limits } from '@tiemloc/domain';
 import { createTextSchema, idSchema } from '../../http/schemas';
 
-export const MAX_TRANSCRIPT_LENGTH = 1000;
-
 export const voiceTranscriptSchema = z
-  .object({ transcript: z.string().max(MAX_TRANSCRIPT_LENGTH) })
+  .object({ transcript: z.string().max(limits.transcriptLength) })
   .openapi('VoiceTranscript');
 
 const voiceSuggestionSchema = z.object({ itemId: z.string(), unit: z.string() }).openapi('VoiceSuggestion');

@@ -22,3 +22,4 @@ export { default as spreadsheets } from './spreadsheets.json';
 export { default as startup } from './startup.json';
 export { default as support } from './support.json';
 export { default as tax } from './tax.json';
+export { default as voice } from './voice.json';

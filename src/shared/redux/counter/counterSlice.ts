@@ -65,6 +65,9 @@ export const counterSlice = createSlice({
         state.cart = resumed.cart;
       }
     },
+    cartSourceChanged(state, { payload: source }: PayloadAction<Cart['source']>) {
+      state.cart &&= { ...state.cart, source };
+    },
     cartCleared(state) {
       state.cart = null;
     },
@@ -94,6 +97,7 @@ export const {
   saleDiscountChanged,
   cartSaved,
   savedCartResumed,
+  cartSourceChanged,
   cartCleared,
   rejectedSaleReopened,
   receiptNumberReserved,

@@ -3,7 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, Header } from '../../../design-system';
+import { Button, Chip, ChipRow, Column, Header, Row } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item, SellingUnit } from '../../../shared/api/generated';
@@ -16,6 +16,8 @@ import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
 import { Screen } from '../../elements/Screen';
 import { ScreenToolbar } from '../../elements/ScreenContent';
 import { SyncNotice } from '../../elements/SyncNotice';
+import { MicrophoneHint } from '../voice/MicrophoneHint';
+import { VoiceOrderButton } from '../voice/VoiceOrderButton';
 import { Checkout } from './Checkout';
 import { FreeTextLineSheet } from './FreeTextLineSheet';
 import { ItemGrid } from './ItemGrid';
@@ -59,7 +61,13 @@ export function SellScreen(): ReactElement {
       <SellHeader />
       <ScreenToolbar>
         <SyncNotice />
-        <SellSearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} />
+        <Row gap="sm">
+          <Column fill>
+            <SellSearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} />
+          </Column>
+          <VoiceOrderButton />
+        </Row>
+        <MicrophoneHint />
         <ChipRow>
           <SavedCartsChip />
           {items.length > 0 && (

@@ -19,8 +19,8 @@ function findNamedLineIndex(lines: Phrase[], reference: Phrase): number {
   if (reference.nameTokens.length === 0) {
     return lines.length - 1;
   }
-  const index = lines.findLastIndex(line => hasSameItem(line, reference));
-  return index === -1 ? lines.findLastIndex(line => containsName(line, reference)) : index;
+  const index = lines.map(line => hasSameItem(line, reference)).lastIndexOf(true);
+  return index === -1 ? lines.map(line => containsName(line, reference)).lastIndexOf(true) : index;
 }
 
 /** The lines of an order while its corrections and cancellations are applied in spoken order. */
@@ -37,7 +37,7 @@ class Order {
 
   correct(correction: Phrase): void {
     const namedIndex =
-      correction.candidates.length === 1 ? this.lines.findLastIndex(line => hasSameItem(line, correction)) : -1;
+      correction.candidates.length === 1 ? this.lines.map(line => hasSameItem(line, correction)).lastIndexOf(true) : -1;
     this.latestIndex = namedIndex === -1 ? this.latestIndex : namedIndex;
     const line = this.lines[this.latestIndex];
     if (line) {

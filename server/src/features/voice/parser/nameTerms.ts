@@ -67,7 +67,8 @@ export function extractTerms(nameTokens: Token[]): Term[] {
     }
     const sizeUnit = standardUnits
       .read(tokens, index + 1)
-      .findLast(({ value }) => value.kind === 'measure' || value.kind === 'rating');
+      .filter(({ value }) => value.kind === 'measure' || value.kind === 'rating')
+      .at(-1);
     if (sizeUnit) {
       const size = { amount: token.value * sizeUnit.value.scale, unit: sizeUnit.value };
       terms.push({ ...createTerm(token, 'size', createSizeKey(size)), size });

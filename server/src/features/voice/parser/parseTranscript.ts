@@ -1,5 +1,4 @@
 import { convertFromThousandths, convertToThousandths, limits } from '@tiemloc/domain';
-import type { VoiceLine } from '../schemas';
 import { applyCommands } from './applyCommands';
 import type { Catalog } from './catalog';
 import type { Phrase } from './PhraseReader';
@@ -8,7 +7,17 @@ import { splitSegments } from './splitSegments';
 import { suggestVariants } from './suggestVariants';
 import { joinTokens, tokenize } from './tokenize';
 
-function createLine(phrase: Phrase, catalog: Catalog): VoiceLine {
+export interface ParsedLine {
+  itemId: string | null;
+  name: string;
+  unit: string | null;
+  qty: number;
+  unitPriceVnd: number;
+  spokenName: string;
+  suggestions: { itemId: string; unit: string }[];
+}
+
+function createLine(phrase: Phrase, catalog: Catalog): ParsedLine {
   const spokenName = joinTokens(phrase.nameTokens).slice(0, limits.nameLength);
   const [candidate] = phrase.candidates;
   // "hành mười nghìn" buys loose goods by value, so the price per kilogram does not apply.
@@ -40,7 +49,7 @@ function createLine(phrase: Phrase, catalog: Catalog): VoiceLine {
 }
 
 /** Turns a spoken order into lines, in spoken order. docs/voice.md describes the stages. */
-export function parseTranscript(transcript: string, catalog: Catalog): VoiceLine[] {
+export function parseTranscript(transcript: string, catalog: Catalog): ParsedLine[] {
   const tokens = tokenize(transcript.normalize('NFC'));
   const segments = removeSmallTalk(splitSegments(tokens, catalog));
   return applyCommands(segments, catalog)
