@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import type { Dependencies } from '../src/dependencies';
 import type { FakeDependencies } from './fakes/createFakeDependencies';
 import { DeviceSection } from './panel/DeviceSection';
+import { OrderSection } from './panel/OrderSection';
 import { PushSection } from './panel/PushSection';
 import { SmsCodeSection } from './panel/SmsCodeSection';
 import { TicketSection } from './panel/TicketSection';
@@ -29,6 +30,7 @@ export function DevApp({ dependencies, children }: PropsWithChildren<DevAppProps
         <ScrollView style={[styles.panel, !isWide && styles.drawer]} contentContainerStyle={styles.sections}>
           <SmsCodeSection apiUrl={dependencies.apiUrl} />
           <DeviceSection {...dependencies} onRestart={() => setRestartCount(restartCount + 1)} />
+          <OrderSection apiUrl={dependencies.apiUrl} />
           <TicketSection apiUrl={dependencies.apiUrl} />
           <PushSection pushGateway={dependencies.pushGateway} />
           {children}

@@ -1,13 +1,13 @@
 import { InMemoryServer } from '../../test/server/InMemoryServer';
 import { realBackend, type Backend } from '../support/apiClient';
 
-const server = new InMemoryServer();
+export const inMemoryServer = new InMemoryServer();
 
 /** Contract tests run against both, so that Jest's in-memory server cannot drift from the real one. */
 export const backends: Record<string, Backend> = {
   'real server': realBackend,
   'in-memory server': {
-    adapter: server.adapter,
-    readSmsCode: phone => Promise.resolve(server.codesByPhone.get(phone) ?? ''),
+    adapter: inMemoryServer.adapter,
+    readSmsCode: phone => Promise.resolve(inMemoryServer.codesByPhone.get(phone) ?? ''),
   },
 };

@@ -6,9 +6,13 @@ import { useAppSelector } from '../shared/redux/hooks';
 import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
 import { DisplayApplicationScreen } from '../view/screens/displayPartner/DisplayApplicationScreen';
 import { DisplayPartnerScreen } from '../view/screens/displayPartner/DisplayPartnerScreen';
+import { PurchaseOrderScreen } from '../view/screens/orders/PurchaseOrderScreen';
+import { PurchaseOrdersScreen } from '../view/screens/orders/PurchaseOrdersScreen';
 import { OutboxScreen } from '../view/screens/outbox/OutboxScreen';
 import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
+import { StampHistoryScreen } from '../view/screens/rewards/StampHistoryScreen';
+import { VouchersScreen } from '../view/screens/rewards/VouchersScreen';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
 import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
@@ -18,6 +22,7 @@ import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
 import { RenewSessionScreen } from '../view/screens/signIn/RenewSessionScreen';
 import { SignInScreen } from '../view/screens/signIn/SignInScreen';
 import { CatalogProductScreen } from '../view/screens/source/CatalogProductScreen';
+import { SourcingCartScreen } from '../view/screens/sourcingCart/SourcingCartScreen';
 import { StartupScreen } from '../view/screens/startup/StartupScreen';
 import { NewTicketScreen } from '../view/screens/support/NewTicketScreen';
 import { SupportScreen } from '../view/screens/support/SupportScreen';
@@ -63,6 +68,11 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />
               <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+              <Stack.Screen name="SourcingCart" component={SourcingCartScreen} />
+              <Stack.Screen name="PurchaseOrders" component={PurchaseOrdersScreen} />
+              <Stack.Screen name="PurchaseOrder" component={PurchaseOrderScreen} />
+              <Stack.Screen name="Vouchers" component={VouchersScreen} />
+              <Stack.Screen name="StampHistory" component={StampHistoryScreen} />
               <Stack.Screen name="DisplayPartner" component={DisplayPartnerScreen} />
               <Stack.Screen name="DisplayApplication" component={DisplayApplicationScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

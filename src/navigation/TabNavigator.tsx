@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Gift from 'lucide-react-native/icons/gift';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
@@ -8,6 +9,7 @@ import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
 import { MoreScreen } from '../view/screens/more/MoreScreen';
 import { RevenueScreen } from '../view/screens/revenue/RevenueScreen';
+import { RewardsScreen } from '../view/screens/rewards/RewardsScreen';
 import { SellScreen } from '../view/screens/sell/SellScreen';
 import { TaxHelpScreen } from '../view/screens/tax/TaxHelpScreen';
 import { SourceScreen } from '../view/screens/source/SourceScreen';
@@ -21,6 +23,7 @@ const tabButtons: TabButton[] = [
   { name: 'Home', labelKey: 'home.tab', icon: Store },
   { name: 'Source', labelKey: 'source.tab', icon: Truck },
   { name: 'Sell', labelKey: 'sell.tab', icon: ShoppingBasket },
+  { name: 'Rewards', labelKey: 'rewards.tab', icon: Gift },
   { name: 'More', labelKey: 'more.tab', icon: LayoutGrid },
 ];
 
@@ -33,6 +36,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Source" component={SourceScreen} />
       <Tab.Screen name="Sell" component={SellScreen} />
+      <Tab.Screen name="Rewards" component={RewardsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
       <Tab.Screen name="Revenue" component={RevenueScreen} />
       <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />

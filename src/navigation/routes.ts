@@ -6,6 +6,7 @@ export type TabParamList = {
   Home: undefined;
   Source: undefined;
   Sell: undefined;
+  Rewards: undefined;
   More: undefined;
   Revenue: undefined;
   TaxHelp: undefined;
@@ -30,6 +31,11 @@ export type RootParamList = {
   Support: undefined;
   Ticket: { ticketId: string };
   NewTicket: { orderId?: string; subject?: string };
+  SourcingCart: undefined;
+  PurchaseOrders: undefined;
+  PurchaseOrder: { orderId: string };
+  Vouchers: undefined;
+  StampHistory: undefined;
   DisplayPartner: undefined;
   DisplayApplication: undefined;
 };

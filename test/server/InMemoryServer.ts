@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import type { CatalogProduct } from '../../src/shared/api/generated';
+import type { CatalogProduct, Voucher } from '../../src/shared/api/generated';
 import { handlers } from './handlers';
 import { matchRoute } from './matchRoute';
 import { HttpError, type EndpointName, type RequestContext, type User } from './types';
@@ -24,6 +24,7 @@ function encodeBody(request: InternalAxiosRequestConfig, body: unknown): Pick<Ax
 export class InMemoryServer {
   readonly clock = new FakeClock();
   readonly catalogProducts = new Map<string, CatalogProduct>();
+  readonly vouchersByCode = new Map<string, Voucher>();
   readonly codesByPhone = new Map<string, string>();
   readonly usersByPhone = new Map<string, User>();
   readonly usersByAccessToken = new Map<string, User>();

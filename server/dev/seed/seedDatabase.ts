@@ -3,11 +3,13 @@ import { seedAgent } from './seedAgent';
 import { seedCatalog } from './seedCatalog';
 import { seedInvoices } from './seedInvoices';
 import { seedItems } from './seedItems';
+import { seedOrders } from './seedOrders';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
 import { seedSignaturePackages } from './seedSignaturePackages';
 import { seedStock } from './seedStock';
 import { seedTickets } from './seedTickets';
+import { seedVouchers } from './seedVouchers';
 
 /** Runs on every start, so each step is idempotent. A feature adds its own file and one line here. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
@@ -20,4 +22,6 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedSignaturePackages(dependencies);
   await seedInvoices(dependencies, shopId);
   await seedStock(dependencies, shopId);
+  await seedVouchers(dependencies, shopId);
+  await seedOrders(dependencies, shopId);
 }

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { LocalSlices } from '../sync/ShopStorage';
+import { checkoutSlice } from './checkout/checkoutSlice';
 import { counterSlice } from './counter/counterSlice';
 import { shopOpened } from './session/sessionActions';
 import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
@@ -8,7 +9,14 @@ import { taxRulesSlice } from './tax/taxRulesSlice';
 import { voiceSlice } from './voice/voiceSlice';
 
 /** Slices that stay on this device and survive a restart, such as carts and drafts. Each is stored under one key. */
-const reduceSlices = combineSlices(counterSlice, sourcingCartSlice, taxRulesSlice, ticketDraftsSlice, voiceSlice);
+const reduceSlices = combineSlices(
+  checkoutSlice,
+  counterSlice,
+  sourcingCartSlice,
+  taxRulesSlice,
+  ticketDraftsSlice,
+  voiceSlice,
+);
 
 export type LocalState = ReturnType<typeof reduceSlices>;
 

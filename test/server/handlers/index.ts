@@ -4,12 +4,15 @@ import { accountHandlers } from './accountHandlers';
 import { calendarHandlers } from './calendarHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { changeHandlers } from './changeHandlers';
+import { checkoutHandlers } from './checkoutHandlers';
 import { displayPartnerHandlers } from './displayPartnerHandlers';
 import { itemHandlers } from './itemHandlers';
+import { orderHandlers } from './orderHandlers';
 import { saleHandlers } from './saleHandlers';
 import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
 import { voiceHandlers } from './voiceHandlers';
+import { voucherHandlers } from './voucherHandlers';
 
 export const handlers: Handlers = {
   ...accountDataHandlers,
@@ -17,6 +20,9 @@ export const handlers: Handlers = {
   ...calendarHandlers,
   ...catalogHandlers,
   ...changeHandlers,
+  ...checkoutHandlers,
+  ...orderHandlers,
+  ...voucherHandlers,
   ...displayPartnerHandlers,
   ...itemHandlers,
   ...saleHandlers,

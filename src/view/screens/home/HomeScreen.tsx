@@ -5,6 +5,7 @@ import { useShop } from '../../../hooks/useShop';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { SyncNotice } from '../../elements/SyncNotice';
+import { OpenOrdersCard } from '../orders/OpenOrdersCard';
 import { SupportButton } from '../support/SupportButton';
 import { FirstStepsCard } from './FirstStepsCard';
 import { ProductsCard } from './ProductsCard';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         <SyncNotice />
         <RevenueCard />
         <FirstStepsCard />
+        <OpenOrdersCard />
         <Row align="stretch">
           <TierCard />
           <ProductsCard />

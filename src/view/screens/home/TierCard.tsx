@@ -1,4 +1,5 @@
-import { getNextTier, minStampsByTier } from '@tiemloc/domain';
+import { useNavigation } from '@react-navigation/native';
+import { calculateTierProgress, getNextTier, minStampsByTier } from '@tiemloc/domain';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { HalfCard } from './HalfCard';
 
 export function TierCard(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { tier, stampCount, lifetimeStamps } = useShop();
   const nextTier = getNextTier(lifetimeStamps);
   const progressText = nextTier
@@ -16,9 +18,6 @@ export function TierCard(): ReactElement {
         tier: t(`shop.tiers.${nextTier}`),
       })
     : t('shop.highestTier');
-  const fraction = nextTier
-    ? (lifetimeStamps - minStampsByTier[tier]) / (minStampsByTier[nextTier] - minStampsByTier[tier])
-    : 1;
 
   return (
     <HalfCard
@@ -26,9 +25,10 @@ export function TierCard(): ReactElement {
       tone="primary"
       title={t(`shop.tierTitles.${tier}`)}
       subtitle={t('shop.stampCount', { count: stampCount })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
     >
       <Column gap="sm">
-        <ProgressBar label={progressText} fraction={fraction} />
+        <ProgressBar label={progressText} fraction={calculateTierProgress(lifetimeStamps)} />
         <Text variant="small" color="textSecondary">
           {progressText}
         </Text>

@@ -1,0 +1,41 @@
+import { findClaimViolation } from '@tiemloc/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, StatusPill, useToast } from '../../../design-system';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { Voucher } from '../../../shared/api/generated';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { claimVoucher } from '../../../shared/redux/rewards/claimVoucher';
+import { selectVoucherContext } from '../../../shared/redux/rewards/rewardSelectors';
+import { VoucherConditions } from './VoucherConditions';
+import { VoucherTicket } from './VoucherTicket';
+
+export function ClaimableVoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const context = useAppSelector(selectVoucherContext);
+  const isLocked = findClaimViolation(voucher, context)?.code === 'voucher_tier_too_low';
+  const claim = useAsyncAction(async () => {
+    await dispatch(claimVoucher(voucher.code));
+    showToast(t('rewards.claimed', { title: voucher.title }));
+  }, showToast);
+
+  const action = isLocked ? (
+    <StatusPill tone="warning" icon={Lock} label={t(`shop.tiers.${voucher.minTier}`)} />
+  ) : (
+    <Button
+      label={t('rewards.claim')}
+      aria-label={t('rewards.claimVoucher', { title: voucher.title })}
+      size="medium"
+      isLoading={claim.isRunning}
+      onPress={claim.run}
+    />
+  );
+  return (
+    <VoucherTicket voucher={voucher} isInactive={isLocked} action={action}>
+      <VoucherConditions voucher={voucher} />
+    </VoucherTicket>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Amount, Button, Column, Row, Text } from '../../../design-system';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { PurchaseOrder } from '../../../shared/api/generated';
+import { selectCheckoutTotals, selectInvalidLineCount } from '../../../shared/redux/checkout/checkoutSelectors';
+import { placeOrders } from '../../../shared/redux/checkout/placeOrders';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { ErrorNotice } from '../../elements/ErrorNotice';
+
+export function CheckoutBar({ onPlaced }: { onPlaced: (orders: PurchaseOrder[]) => void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { totalVnd } = useAppSelector(selectCheckoutTotals);
+  const invalidLineCount = useAppSelector(selectInvalidLineCount);
+  const checkout = useAsyncAction(async () => onPlaced(await dispatch(placeOrders())));
+
+  return (
+    <ActionBar>
+      <ErrorNotice message={checkout.errorMessage} />
+      <Row gap="sm" justify="space-between" wrap>
+        <Column accessible>
+          {invalidLineCount > 0 ? (
+            <Text weight="bold" color="danger">
+              {t('orders.cart.linesToFix', { count: invalidLineCount })}
+            </Text>
+          ) : (
+            <Text color="textSecondary">{t('orders.cart.total')}</Text>
+          )}
+          <Amount variant="amount" valueVnd={totalVnd} />
+        </Column>
+        <Button
+          label={t('orders.cart.placeOrder')}
+          isDisabled={invalidLineCount > 0}
+          isLoading={checkout.isRunning}
+          onPress={checkout.run}
+        />
+      </Row>
+    </ActionBar>
+  );
+}
