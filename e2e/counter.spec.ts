@@ -1,7 +1,10 @@
 import { getBusinessDate } from '@tiemloc/domain';
+import { QRPay } from 'vietnam-qr-pay';
+import { decodeEscPos } from '../dev/fakes/decodeEscPos';
 import type { SaleList, ShopItem } from '../src/shared/api/generated';
 import { createItem, createOwner, createPhoneNumber, type Owner } from './support/apiClient';
 import { expect, fill, findText, press, signIn, test } from './support/app';
+import { countConnectedComponents, decodeQrCode } from './support/raster';
 
 async function listTodaysTotals({ http }: Owner): Promise<number[]> {
   const { data } = await http.get<SaleList>('/sales', { params: { date: getBusinessDate(new Date()) } });
@@ -74,4 +77,85 @@ test('the cart survives a restart', async ({ page }) => {
   await press(page, 'Bán', 'tab');
 
   await expect(page.getByLabel('Xem đơn: 1 món, 110.000 ₫')).toBeVisible();
+});
+
+test('offline, a scanned case and can are paid by a transfer code that an independent decoder reads', async ({
+  page,
+  context,
+}) => {
+  const owner = await createOwner();
+  const bankAccount = { bankBin: '970422', accountNumber: '0000123456789', holderName: 'NGUYEN THI BA' };
+  await owner.http.patch('/shop', { bankAccount });
+  const sellingUnits = [{ unit: 'thùng', factor: 24, sellPriceVnd: 240_000, barcodes: ['8930000000028'] }];
+  const item = await createItem(owner, {
+    name: 'Bia',
+    unit: 'lon',
+    sellPriceVnd: 11_000,
+    barcodes: ['8930000000011'],
+    sellingUnits,
+    stock: 48,
+  });
+  await signIn(page, owner.phone);
+  await press(page, 'Bán', 'tab');
+  await expect(findText(page, 'Bia')).toBeVisible();
+  await context.setOffline(true);
+
+  await page.getByRole('searchbox').click();
+  await page.keyboard.type('8930000000028\n8930000000011\n');
+  await press(page, 'Thanh toán');
+  await press(page, 'Chuyển khoản', 'radio');
+
+  await expect
+    .poll(async () => new QRPay(decodeQrCode(await page.screenshot())))
+    .toMatchObject({
+      isValid: true,
+      amount: '251000',
+      consumer: { bankBin: '970422', bankNumber: '0000123456789' },
+      additionalData: { purpose: 'B0001' },
+    });
+  await press(page, 'Đã nhận tiền, xong đơn');
+  await context.setOffline(false);
+  await expect.poll(async () => (await owner.http.get<ShopItem>(`/items/${item.id}`)).data.stock).toBe(23);
+});
+
+test('a 58 mm printout is 384 dots wide and has every accent of "Nước mắm Đệ Nhị"', async ({ page }) => {
+  const owner = await createOwner();
+  await createItem(owner, { name: 'Nước mắm Đệ Nhị', stock: 1 });
+  await signIn(page, owner.phone);
+  await press(page, 'Bán', 'tab');
+  await press(page, /Nước mắm/);
+  await press(page, 'Thanh toán');
+  await press(page, 'Đã nhận tiền, xong đơn');
+  await press(page, 'In phiếu');
+  await press(page, 'Tìm máy in');
+  await press(page, 'PT-210');
+  await press(page, 'Quay lại');
+
+  await press(page, 'In phiếu');
+
+  await expect(findText(page, 'Đã gửi sang máy in PT-210')).toBeVisible();
+  const bytes = await page.evaluate(() => [...(window.fakes.printerTransport.jobs[0]?.bytes ?? [])]);
+  const { width, rows } = decodeEscPos(Uint8Array.from(bytes));
+  const [top, bottom] = await page
+    .getByTestId('paper')
+    .getByText('Nước mắm Đệ Nhị', { exact: true })
+    .evaluate((name, dotCount) => {
+      const paperBox = name.closest('[data-testid="paper"]')?.getBoundingClientRect() ?? new DOMRect();
+      const nameBox = name.getBoundingClientRect();
+      return [nameBox.top, nameBox.bottom].map(y => Math.round(((y - paperBox.top) * dotCount) / paperBox.width));
+    }, width);
+  expect(width).toBe(384);
+  console.log(
+    rows
+      .slice(top, bottom)
+      .map(r =>
+        r
+          .slice(8, 200)
+          .map(d => (d ? '#' : ' '))
+          .join(''),
+      )
+      .join('\n'),
+  ); // DEBUG
+  // 12 letters, and 7 detached marks: one on ớ, and two each on ắ, ệ and ị.
+  expect(countConnectedComponents(rows.slice(top, bottom))).toBe(19);
 });

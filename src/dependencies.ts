@@ -11,7 +11,9 @@ import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage
 import type { NetworkMonitor } from './services/network/NetworkMonitor';
 import type { PushGateway } from './services/push/PushGateway';
 import type { SpeechRecognizer } from './services/speech/SpeechRecognizer';
+import type { PrinterTransport } from './services/printer/PrinterTransport';
 import type { TokenStorage } from './services/tokenStorage/TokenStorage';
+import type { ViewCapture } from './services/viewCapture/ViewCapture';
 
 /** Everything that touches the device or the network. An entry point creates these and passes them to App. */
 export interface Dependencies {
@@ -29,5 +31,7 @@ export interface Dependencies {
   openStorage: (databaseName: string) => KeyValueStorage;
   pushGateway: PushGateway;
   speechRecognizer: SpeechRecognizer;
+  printerTransport: PrinterTransport;
   tokenStorage: TokenStorage;
+  viewCapture: ViewCapture;
 }

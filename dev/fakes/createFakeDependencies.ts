@@ -6,6 +6,8 @@ import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePrinterTransport } from './FakePrinterTransport';
+import { FakeViewCapture } from './FakeViewCapture';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 
@@ -18,6 +20,8 @@ export interface FakeDependencies extends Dependencies {
   fileSharing: FakeFileSharing;
   imagePicker: FakeImagePicker;
   networkMonitor: FakeNetwork;
+  printerTransport: FakePrinterTransport;
+  viewCapture: FakeViewCapture;
   pushGateway: FakePushGateway;
   speechRecognizer: FakeSpeechRecognizer;
 }
@@ -38,6 +42,8 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     networkMonitor,
     pushGateway: new FakePushGateway(),
     speechRecognizer: new FakeSpeechRecognizer(),
+    printerTransport: new FakePrinterTransport(),
+    viewCapture: new FakeViewCapture(),
     tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),
   };
 }

@@ -6,8 +6,10 @@ import { name as appName } from '../../app.json';
 import { WebSocketPushGateway } from '../../src/services/push/WebSocketPushGateway';
 import { DevApp } from '../DevApp';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
+import { PrinterSection } from '../panel/PrinterSection';
 import { ScannerSection } from '../panel/ScannerSection';
 import { SpeechSection } from '../panel/SpeechSection';
+import { drawElement } from './drawElement';
 
 declare global {
   interface Window {
@@ -28,6 +30,7 @@ window.fakes = dependencies;
 dependencies.pushGateway.wrapGateway(new WebSocketPushGateway(dependencies.apiUrl));
 dependencies.fileSharing.onFileShared = ({ name, mimeType, base64 }) =>
   Object.assign(document.createElement('a'), { download: name, href: `data:${mimeType};base64,${base64}` }).click();
+dependencies.viewCapture.drawView = drawElement;
 window.addEventListener('online', () => dependencies.networkMonitor.setOnline(true));
 window.addEventListener('offline', () => dependencies.networkMonitor.setOnline(false));
 
@@ -36,6 +39,7 @@ function PreviewApp(): ReactElement {
     <DevApp dependencies={dependencies}>
       <ScannerSection barcodeScanner={dependencies.barcodeScanner} />
       <SpeechSection speechRecognizer={dependencies.speechRecognizer} />
+      <PrinterSection printerTransport={dependencies.printerTransport} />
     </DevApp>
   );
 }

@@ -1,11 +1,15 @@
 import type { Page } from '@playwright/test';
 import { createItem, createOwner } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
-import { capture, captureVariants, openDemoShop, openFromMore } from './capture';
+import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish } from './capture';
 
 async function tapTiles(page: Page, tileIndexes: number[]): Promise<void> {
   for (const index of tileIndexes) {
-    await page.getByRole('button', { name: /\d\s₫/ }).filter({ visible: true }).nth(index).click();
+    await page
+      .getByRole('button', { name: /\d\s₫$/ })
+      .filter({ visible: true })
+      .nth(index)
+      .click();
   }
 }
 
@@ -14,6 +18,9 @@ test('sell', async ({ page }) => {
   await press(page, 'Bán', 'tab');
   await tapTiles(page, [0, 0, 0, 1, 2, 2]);
   await captureVariants(page, 'sell');
+  await page.setViewportSize({ width: 360, height: 720 });
+  await capture(page, 'sell-360');
+  await page.setViewportSize({ width: 390, height: 844 });
   await fill(page, 'Tìm tên hàng', 'banh trang tron');
   await capture(page, 'sell-no-matches');
   await press(page, 'Bán món lẻ');
@@ -26,6 +33,8 @@ test('sell', async ({ page }) => {
   await capture(page, 'sell-edit-line');
   await press(page, 'Xong');
   await press(page, 'Thanh toán');
+  await press(page, /^200\.000/);
+  await press(page, /^200\.000/);
   await captureVariants(page, 'sell-payment');
   await press(page, 'Đã nhận tiền, xong đơn');
   await capture(page, 'sell-success');
@@ -35,7 +44,7 @@ test('products', async ({ page }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
   await captureVariants(page, 'products');
-  await tapTiles(page, [1]);
+  await press(page, /\d\s₫/);
   await capture(page, 'product-edit');
   await press(page, 'Kiểm kho');
   await capture(page, 'product-stock-count');
@@ -91,4 +100,128 @@ test('offline and rejected sales', async ({ page, context }) => {
   await context.setOffline(false);
   await expect(findText(page, 'Gửi lại')).toBeVisible();
   await capture(page, 'outbox-rejected');
+});
+
+async function openStockedShop(page: Page): Promise<void> {
+  const owner = await createOwner();
+  await createItem(owner, {
+    name: 'Nước mắm Đệ Nhị chai 900ml',
+    unit: 'chai',
+    sellPriceVnd: 38_000,
+    vatRate: 8,
+    picture: 'sauce',
+    stock: 20,
+  });
+  await createItem(owner, {
+    name: 'Bia Sài Gòn',
+    unit: 'lon',
+    sellPriceVnd: 13_000,
+    picture: 'beer',
+    barcodes: ['8930000000011'],
+    sellingUnits: [
+      { unit: 'lốc', factor: 6, sellPriceVnd: 75_000, barcodes: [] },
+      { unit: 'thùng', factor: 24, sellPriceVnd: 290_000, barcodes: ['8930000000028'] },
+    ],
+    stock: 96,
+  });
+  await signIn(page, owner.phone);
+  await press(page, 'Bán', 'tab');
+  await expect(findText(page, 'Bia Sài Gòn')).toBeVisible();
+}
+
+function scanBarcode(page: Page, barcode: string): Promise<void> {
+  return page.evaluate(value => window.fakes.barcodeScanner.scan(value), barcode);
+}
+
+test('scanner', async ({ page }) => {
+  await openStockedShop(page);
+  await press(page, 'Quét mã vạch');
+  await capture(page, 'scanner');
+  await scanBarcode(page, '8930000000028');
+  await captureVariants(page, 'scanner-scanned');
+  await page.evaluate(() => window.fakes.barcodeScanner.camera?.onUnavailable());
+  await capture(page, 'scanner-unavailable');
+  await press(page, 'Thử lại');
+  await expect(findText(page, /^Đưa mã vạch/)).toBeVisible();
+  await scanBarcode(page, '8930000000035');
+  await capture(page, 'scanner-unknown-barcode');
+  await press(page, 'Đóng');
+  await page.evaluate(() => (window.fakes.barcodeScanner.isPermitted = false));
+  await press(page, 'Quét mã vạch');
+  await capture(page, 'scanner-denied');
+  await press(page, 'Đóng');
+  await openFromMore(page, 'Hàng của tiệm');
+  await press(page, /^Bia Sài Gòn/);
+  await fill(page, 'Mã vạch của lốc', '8930000000011');
+  await press(page, 'Lưu mặt hàng');
+  await capture(page, 'product-selling-units');
+});
+
+test('units, discounts, transfer and receipt', async ({ page }) => {
+  await openStockedShop(page);
+  await press(page, /^Bia Sài Gòn/);
+  await capture(page, 'sell-units');
+  await press(page, /^1 thùng/);
+  await press(page, /^Nước mắm/);
+  await press(page, /^Xem đơn/);
+  await press(page, /^Sửa số lượng/);
+  await press(page, '5%', 'radio');
+  await press(page, 'Xong');
+  await press(page, /^Giảm giá cả đơn/);
+  await fill(page, 'Số tiền giảm', '3.500');
+  await capture(page, 'sell-discount');
+  await press(page, 'Xong');
+  await captureVariants(page, 'sell-cart-discounts');
+  await press(page, 'Để chờ');
+  await press(page, /^Đơn chờ/);
+  await capture(page, 'sell-saved-carts');
+  await press(page, /^Bia Sài Gòn, /);
+  await press(page, 'Thanh toán');
+  await press(page, /^200\.000/);
+  await capture(page, 'sell-payment-short');
+  await press(page, 'Chuyển khoản', 'radio');
+  await capture(page, 'sell-transfer-no-account');
+  await press(page, 'Thêm tài khoản ngân hàng');
+  await press(page, /^Ngân hàng:/);
+  await capture(page, 'bank-account-banks');
+  await press(page, /^MB Bank/, 'radio');
+  await fill(page, 'Số tài khoản', '0000123456789');
+  await fill(page, 'Tên chủ tài khoản', 'NGUYEN THI BA');
+  await capture(page, 'bank-account');
+  await press(page, 'Lưu tài khoản');
+  await captureVariants(page, 'sell-transfer');
+  await press(page, 'Đã nhận tiền, xong đơn');
+  await press(page, 'Gửi phiếu');
+  await captureVariants(page, 'receipt');
+  await Promise.all([page.waitForEvent('download'), press(page, 'Gửi PDF')]);
+  await press(page, 'Chọn máy in');
+  await capture(page, 'printer-none');
+  await press(page, 'Tìm máy in');
+  await capture(page, 'printer-search');
+  await press(page, 'PT-210');
+  await press(page, '80 mm', 'radio');
+  await captureVariants(page, 'printer');
+  await press(page, 'Quay lại');
+  await page.evaluate(() => (window.fakes.printerTransport.failureCode = 'printer_unreachable'));
+  await press(page, 'In phiếu');
+  await expect(findText(page, /^Máy in không trả lời/)).toBeVisible();
+  await capture(page, 'receipt-print-failed');
+  await press(page, 'Quay lại');
+  await press(page, 'Đơn đã bán');
+  await press(page, /^Đơn B0001/);
+  await capture(page, 'sale-detail-discounts');
+});
+
+test('sell in English', async ({ page }) => {
+  await openStockedShop(page);
+  await switchToEnglish(page);
+  await press(page, 'Sell', 'tab');
+  await press(page, /^Nước mắm/);
+  await capture(page, 'sell-en');
+  await press(page, 'Pay');
+  await press(page, /^50\.000/);
+  await capture(page, 'sell-payment-en');
+  await press(page, 'Payment received');
+  await press(page, 'Send receipt');
+  await capture(page, 'receipt-en');
 });

@@ -13,6 +13,8 @@ import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
 import { StampHistoryScreen } from '../view/screens/rewards/StampHistoryScreen';
 import { VouchersScreen } from '../view/screens/rewards/VouchersScreen';
+import { PrinterScreen } from '../view/screens/receipt/PrinterScreen';
+import { ReceiptScreen } from '../view/screens/receipt/ReceiptScreen';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
 import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
@@ -64,6 +66,8 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
               <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
+              <Stack.Screen name="Receipt" component={ReceiptScreen} />
+              <Stack.Screen name="Printer" component={PrinterScreen} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />

@@ -23,6 +23,8 @@ export type RootParamList = {
   CatalogProduct: { productId: string };
   Sales: undefined;
   SaleDetail: { saleId: string };
+  Receipt: { saleId: string; printsOnOpen?: boolean };
+  Printer: undefined;
   Outbox: undefined;
   Settings: undefined;
   DeleteAccount: undefined;

@@ -14,7 +14,9 @@ import { nativeImagePicker } from './imagePicker/nativeImagePicker';
 import { createNetInfoMonitor } from './network/createNetInfoMonitor';
 import { WebSocketPushGateway } from './push/WebSocketPushGateway';
 import { nativeSpeechRecognizer } from './speech/nativeSpeechRecognizer';
+import { blePrinterTransport } from './printer/blePrinterTransport';
 import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
+import { viewShotCapture } from './viewCapture/viewShotCapture';
 
 /** Only the phone's entry points import this module. */
 export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): Dependencies {
@@ -33,6 +35,8 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     openStorage: createAsyncStorage,
     pushGateway: new WebSocketPushGateway(apiUrl),
     speechRecognizer: nativeSpeechRecognizer,
+    printerTransport: blePrinterTransport,
     tokenStorage: keychainTokenStorage,
+    viewCapture: viewShotCapture,
   };
 }

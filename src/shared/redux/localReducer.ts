@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { LocalSlices } from '../sync/ShopStorage';
 import { checkoutSlice } from './checkout/checkoutSlice';
 import { counterSlice } from './counter/counterSlice';
+import { printerSlice } from './printer/printerSlice';
 import { shopOpened } from './session/sessionActions';
 import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
 import { ticketDraftsSlice } from './support/ticketDraftsSlice';
@@ -12,6 +13,7 @@ import { voiceSlice } from './voice/voiceSlice';
 const reduceSlices = combineSlices(
   checkoutSlice,
   counterSlice,
+  printerSlice,
   sourcingCartSlice,
   taxRulesSlice,
   ticketDraftsSlice,

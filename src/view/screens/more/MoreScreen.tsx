@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Package from 'lucide-react-native/icons/package';
+import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,6 +57,11 @@ export function MoreScreen(): ReactElement {
             title={t('outbox.title')}
             subtitle={unsyncedCount > 0 ? t('outbox.unsyncedCount', { count: unsyncedCount }) : t('outbox.emptyTitle')}
             onPress={() => navigation.navigate('Outbox')}
+          />
+          <ListRow
+            leading={<IconBadge icon={Printer} tone="info" />}
+            title={t('printer.title')}
+            onPress={() => navigation.navigate('Printer')}
           />
           <ListRow
             leading={<IconBadge icon={Settings} />}

@@ -14,6 +14,7 @@ import { selectSyncStatus } from '../../../shared/sync/syncSelectors';
 import { ErrorState } from '../../elements/ErrorState';
 import { SaleFacts } from '../../elements/SaleFacts';
 import { SaleLineRow } from '../../elements/SaleLineRow';
+import { SaleReceiptButtons } from '../../elements/SaleReceiptButtons';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -65,6 +66,7 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
       <Card>
         <SaleFacts sale={sale} />
       </Card>
+      <SaleReceiptButtons saleId={sale.id} />
       {!isVoided && !isRejected && (
         <Button label={t('sales.void')} icon={Ban} variant="danger" onPress={() => setIsVoiding(true)} />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Sheet } from '../../../design-system';
 import { SaleFacts } from '../../elements/SaleFacts';
+import { SaleReceiptButtons } from '../../elements/SaleReceiptButtons';
 import { SuccessSummary } from '../../elements/SuccessSummary';
 import { ChangeDueCard } from './ChangeDueCard';
 import type { CompletedSale } from './useCompleteSale';
@@ -14,12 +15,14 @@ export function SaleSuccessSheet({
   onClose,
 }: CompletedSale & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const footer = (
+    <>
+      <SaleReceiptButtons saleId={sale.id} onOpen={onClose} />
+      <Button label={t('sell.nextSale')} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet
-      title={t('sell.successTitle')}
-      onClose={onClose}
-      footer={<Button label={t('sell.nextSale')} onPress={onClose} />}
-    >
+    <Sheet title={t('sell.successTitle')} onClose={onClose} footer={footer}>
       <SuccessSummary amountVnd={sale.totalVnd} message={t('sell.successMessage')} />
       {changeVnd > 0 && <ChangeDueCard changeVnd={changeVnd} />}
       <Card>
