@@ -145,17 +145,6 @@ test('a 58 mm printout is 384 dots wide and has every accent of "Nước mắm �
       return [nameBox.top, nameBox.bottom].map(y => Math.round(((y - paperBox.top) * dotCount) / paperBox.width));
     }, width);
   expect(width).toBe(384);
-  console.log(
-    rows
-      .slice(top, bottom)
-      .map(r =>
-        r
-          .slice(8, 200)
-          .map(d => (d ? '#' : ' '))
-          .join(''),
-      )
-      .join('\n'),
-  ); // DEBUG
   // 12 letters, and 7 detached marks: one on ớ, and two each on ắ, ệ and ị.
   expect(countConnectedComponents(rows.slice(top, bottom))).toBe(19);
 });

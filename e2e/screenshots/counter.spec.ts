@@ -5,11 +5,7 @@ import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish }
 
 async function tapTiles(page: Page, tileIndexes: number[]): Promise<void> {
   for (const index of tileIndexes) {
-    await page
-      .getByRole('button', { name: /\d\s₫$/ })
-      .filter({ visible: true })
-      .nth(index)
-      .click();
+    await page.getByRole('button', { name: /\d\s₫/ }).filter({ visible: true }).nth(index).click();
   }
 }
 
@@ -44,7 +40,7 @@ test('products', async ({ page }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
   await captureVariants(page, 'products');
-  await press(page, /\d\s₫/);
+  await tapTiles(page, [1]);
   await capture(page, 'product-edit');
   await press(page, 'Kiểm kho');
   await capture(page, 'product-stock-count');
@@ -159,7 +155,7 @@ test('scanner', async ({ page }) => {
 
 test('units, discounts, transfer and receipt', async ({ page }) => {
   await openStockedShop(page);
-  await press(page, /^Bia Sài Gòn/);
+  await press(page, 'Chọn đơn vị của Bia Sài Gòn');
   await capture(page, 'sell-units');
   await press(page, /^1 thùng/);
   await press(page, /^Nước mắm/);

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -34,6 +35,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 /** Covers the app, above the tab bar and the keyboard. The backdrop and Android's back button call `onClose`. */
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
   const styles = useStyles();
+  // The portal host renders overlays as a list. Without a key, one that replaces another would reuse its views and get no layout event.
+  const key = useId();
   const setOverlayCount = useContext(OverlayCountContext);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -51,7 +54,7 @@ export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () =
 
   return (
     <Portal>
-      <View style={styles.cover} aria-modal>
+      <View key={key} style={styles.cover} aria-modal>
         <Pressable style={[styles.cover, styles.backdrop]} onPress={onClose} aria-hidden />
         <KeyboardAvoidingView behavior="padding" style={styles.fill} pointerEvents="box-none">
           {children}

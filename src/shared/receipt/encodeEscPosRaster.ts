@@ -4,8 +4,6 @@ import { Buffer } from 'buffer';
 import UPNG from 'upng-js';
 import { paperSizes, type PaperWidthMm } from './paperSizes';
 
-/** Above the midpoint, so that the thin antialiased strokes of diacritics print black. */
-const BLACK_THRESHOLD = 170;
 /** Moves the last line past the tear bar. */
 const FEED_LINE_COUNT = 4;
 
@@ -17,7 +15,7 @@ export function encodeEscPosRaster(pngBase64: string, paperWidthMm: PaperWidthMm
   const image = { width: png.width, height: png.height, data: new Uint8ClampedArray(pixels) };
   return new ReceiptPrinterEncoder({ language: 'esc-pos', columns: columnCount, imageMode: 'raster' })
     .initialize()
-    .image(image, { width: dotCount, algorithm: 'threshold', threshold: BLACK_THRESHOLD })
+    .image(image, { width: dotCount, algorithm: 'threshold' })
     .newline(FEED_LINE_COUNT)
     .cut()
     .encode();

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     backgroundColor: paperColors.paper,
     borderRadius: radius.badge,
-    padding: spacing.md,
+    padding: spacing.sm,
   },
   paper: { backgroundColor: paperColors.paper, gap: spacing.xs, padding: spacing.sm },
   text: { color: paperColors.ink },

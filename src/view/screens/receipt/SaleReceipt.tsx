@@ -62,7 +62,9 @@ function ReceiptLine({ line }: { line: SaleLine }): ReactElement {
   const quantity = [formatQuantity(line.qty), line.unit].filter(Boolean).join(' ');
   return (
     <View>
-      <PaperText weight="bold">{line.name}</PaperText>
+      <PaperText variant="label" weight="medium">
+        {line.name}
+      </PaperText>
       <PaperRow
         label={`${quantity} × ${formatInteger(line.unitPriceVnd)}`}
         value={formatInteger(calculateLineAmount(line))}

@@ -59,7 +59,7 @@ test('a sale discount above the subtotal is rejected', async () => {
 test('a saved cart is resumed after another sale', async () => {
   await openCart();
   await press('Hold');
-  await press(/Bia/);
+  await press('Choose a unit of Bia');
   await press('1 lốc');
   await screen.findByLabelText('View the sale: 1 item, 63.000 ₫');
   await press('Cash');

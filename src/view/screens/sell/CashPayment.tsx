@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import {
   Button,
+  Column,
   createThemedStyles,
   fonts,
   IconButton,
@@ -19,6 +20,7 @@ import { BanknoteButton, banknoteValuesVnd } from './BanknoteButton';
 import { ChangeDueCard } from './ChangeDueCard';
 
 const MAX_AMOUNT_LENGTH = 15;
+const LABEL_HEIGHT = 22;
 
 interface CashPaymentProps {
   dueVnd: number;
@@ -54,21 +56,25 @@ export function CashPayment({ dueVnd, onGivenChange }: CashPaymentProps): ReactE
 
   return (
     <>
-      <Row gap="sm" align="stretch" justify="flex-end" wrap>
+      <Row gap="sm" align="stretch">
         <Row gap="xs" style={styles.field}>
-          <Text color="textSecondary">{t('sell.amountGiven')}</Text>
-          <TextInput
-            aria-label={t('sell.amountGiven')}
-            inputMode="numeric"
-            maxFontSizeMultiplier={1.5}
-            maxLength={MAX_AMOUNT_LENGTH}
-            placeholder={formatInteger(dueVnd)}
-            placeholderTextColor={colors.textTertiary}
-            selectTextOnFocus
-            value={givenText}
-            onChangeText={text => setGiven(text)}
-            style={styles.input}
-          />
+          <Column fill>
+            <Text variant="small" color="textSecondary" style={styles.label}>
+              {t('sell.amountGiven')}
+            </Text>
+            <TextInput
+              aria-label={t('sell.amountGiven')}
+              inputMode="numeric"
+              maxFontSizeMultiplier={1.5}
+              maxLength={MAX_AMOUNT_LENGTH}
+              placeholder={formatInteger(dueVnd)}
+              placeholderTextColor={colors.textTertiary}
+              selectTextOnFocus
+              value={givenText}
+              onChangeText={text => setGiven(text)}
+              style={styles.input}
+            />
+          </Column>
           <IconButton icon={Delete} label={t('sell.undoAmount')} isDisabled={givenText === ''} onPress={undoEntry} />
         </Row>
         <Button
@@ -102,20 +108,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: {
     backgroundColor: colors.input,
     borderRadius: radius.button,
-    flexBasis: 240,
-    flexGrow: 1,
-    minHeight: sizes.control,
-    paddingLeft: spacing.md,
-  },
-  input: {
-    alignSelf: 'stretch',
-    color: colors.text,
     flex: 1,
+    minHeight: sizes.control,
+    paddingLeft: spacing.lg,
+  },
+  // The input extends under its label, so the whole box is its touch target.
+  label: { marginBottom: -LABEL_HEIGHT, paddingTop: spacing.xs },
+  input: {
+    color: colors.text,
     fontFamily: fonts.extrabold,
     fontSize: 18,
     minWidth: 0,
     outlineWidth: 0,
-    padding: 0,
-    textAlign: 'right',
+    paddingBottom: spacing.xs,
+    paddingHorizontal: 0,
+    paddingTop: LABEL_HEIGHT,
   },
 }));

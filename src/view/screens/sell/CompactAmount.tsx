@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Amount, textVariants, type TextProps, type TextVariant } from '../../../design-system';
 
 const MIN_FONT_SIZE = 11;
+const WRAPPED_LINE_HEIGHT = 16;
 
 interface CompactAmountProps extends TextProps {
   valueVnd: number;
@@ -15,11 +16,12 @@ interface CompactAmountProps extends TextProps {
 export function CompactAmount({ characterCount, ...props }: CompactAmountProps): ReactElement {
   const scale = Math.min(1, characterCount / formatVnd(props.valueVnd).length);
   const fontSize = textVariants[props.variant].fontSize * scale;
+  const wraps = fontSize < MIN_FONT_SIZE;
   return (
     <Amount
       {...props}
-      numberOfLines={fontSize < MIN_FONT_SIZE ? 2 : 1}
-      style={{ fontSize: Math.max(MIN_FONT_SIZE, fontSize) }}
+      numberOfLines={wraps ? 2 : 1}
+      style={wraps ? { fontSize: MIN_FONT_SIZE, lineHeight: WRAPPED_LINE_HEIGHT } : { fontSize }}
     />
   );
 }

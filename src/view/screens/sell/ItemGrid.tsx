@@ -13,9 +13,10 @@ interface ItemGridProps {
   /** The grid scrolls to the top when this changes. */
   filterKey: string;
   onSelect: (item: Item) => void;
+  onChooseUnit: (item: Item) => void;
 }
 
-export function ItemGrid({ items, filterKey, onSelect }: ItemGridProps): ReactElement {
+export function ItemGrid({ items, filterKey, onSelect, onChooseUnit }: ItemGridProps): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -23,7 +24,10 @@ export function ItemGrid({ items, filterKey, onSelect }: ItemGridProps): ReactEl
     MAX_COLUMN_COUNT,
     Math.max(2, Math.floor((width - spacing.xl) / (MIN_TILE_WIDTH * fontScale))),
   );
-  const renderItem = useCallback(({ item }: { item: Item }) => <ItemTile item={item} onPress={onSelect} />, [onSelect]);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <ItemTile item={item} onPress={onSelect} onChooseUnit={onChooseUnit} />,
+    [onSelect, onChooseUnit],
+  );
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 

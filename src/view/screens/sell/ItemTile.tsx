@@ -18,54 +18,53 @@ import type { Item } from '../../../shared/api/generated';
 import { selectCartThousandths, selectExceedsStock } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { CompactAmount } from './CompactAmount';
+import { UnitButton } from './UnitButton';
 
 interface ItemTileProps {
   item: Item;
+  /** Sells one base unit. */
   onPress: (item: Item) => void;
+  onChooseUnit: (item: Item) => void;
 }
 
 /** Each tile selects its own quantity, so adding a line renders only that tile. */
-export const ItemTile = memo(function ItemTile({ item, onPress }: ItemTileProps): ReactElement {
+export const ItemTile = memo(function ItemTile({ item, onPress, onChooseUnit }: ItemTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const qty = useAppSelector(state => convertFromThousandths(selectCartThousandths(state, item.id)));
   const exceedsStock = useAppSelector(state => selectExceedsStock(state, item.id));
 
   return (
-    <Touchable onPress={() => onPress(item)} style={[styles.tile, qty > 0 && styles.selected]}>
-      <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={72} width="100%" />
-      <View style={styles.details}>
-        <Text weight="semibold" numberOfLines={2}>
-          {item.name}
-        </Text>
-        {item.needsPrice ? (
-          <Text weight="bold" color="warning">
-            {t('products.needsPrice')}
+    <View style={styles.cell}>
+      <Touchable onPress={() => onPress(item)} style={[styles.tile, qty > 0 && styles.selected]}>
+        <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={72} width="100%" />
+        <View style={styles.details}>
+          <Text weight="semibold" numberOfLines={2}>
+            {item.name}
           </Text>
-        ) : (
-          <CompactAmount characterCount={9} variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
+          {item.needsPrice ? (
+            <Text weight="bold" color="warning">
+              {t('products.needsPrice')}
+            </Text>
+          ) : (
+            <CompactAmount characterCount={9} variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
+          )}
+        </View>
+        {qty > 0 && (
+          <View style={styles.quantity}>
+            <Text variant="label" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.3}>
+              {formatQuantity(qty)}
+            </Text>
+          </View>
         )}
-      </View>
-      {item.sellingUnits.length > 0 && (
-        <View style={styles.units}>
-          <Text variant="caption" weight="bold" color="link" maxFontSizeMultiplier={1.3}>
-            {t('sell.unitCount', { count: item.sellingUnits.length + 1 })}
-          </Text>
-        </View>
-      )}
-      {qty > 0 && (
-        <View style={styles.quantity}>
-          <Text variant="label" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.3}>
-            {formatQuantity(qty)}
-          </Text>
-        </View>
-      )}
-      {exceedsStock && (
-        <View role="img" aria-label={t('sell.notEnoughStock')} style={styles.stockWarning}>
-          <Icon icon={TriangleAlert} size={16} color="onGold" />
-        </View>
-      )}
-    </Touchable>
+        {exceedsStock && (
+          <View role="img" aria-label={t('sell.notEnoughStock')} style={styles.stockWarning}>
+            <Icon icon={TriangleAlert} size={16} color="onGold" />
+          </View>
+        )}
+      </Touchable>
+      {item.sellingUnits.length > 0 && <UnitButton item={item} onPress={() => onChooseUnit(item)} />}
+    </View>
   );
 });
 
@@ -80,6 +79,7 @@ const badge = {
 } as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { flex: 1 },
   tile: {
     ...elevation.card,
     backgroundColor: colors.card,
@@ -98,14 +98,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     paddingTop: 6,
   },
-  units: {
-    backgroundColor: colors.card,
-    borderRadius: radius.pill,
-    left: spacing.sm,
-    paddingHorizontal: 6,
-    position: 'absolute',
-    top: 56,
-  },
   quantity: { ...badge, backgroundColor: colors.primary, paddingHorizontal: spacing.sm, right: spacing.sm },
-  stockWarning: { ...badge, backgroundColor: colors.gold, left: spacing.sm },
+  stockWarning: { ...badge, backgroundColor: colors.gold, right: spacing.sm, top: 44 },
 }));

@@ -37,21 +37,13 @@ export function SellScreen(): ReactElement {
   const [unitChoiceItem, setUnitChoiceItem] = useState<Item>();
 
   const selectItem = useCallback(
-    (item: Item) => {
+    (item: Item, sellingUnit?: SellingUnit) => {
       haptics.trigger('tap');
-      if (item.sellingUnits.length > 0 && !item.needsPrice) {
-        setUnitChoiceItem(item);
-      } else {
-        addItem(item);
-      }
+      addItem(item, sellingUnit);
+      setUnitChoiceItem(undefined);
     },
     [addItem, haptics],
   );
-
-  function selectUnit(item: Item, sellingUnit: SellingUnit | undefined): void {
-    addItem(item, sellingUnit);
-    setUnitChoiceItem(undefined);
-  }
 
   const freeTextButton = (
     <Button label={t('sell.sellFreeText')} variant="tonal" onPress={() => setIsAddingFreeText(true)} />
@@ -82,12 +74,19 @@ export function SellScreen(): ReactElement {
       {items.length > 0 && matches.length === 0 && (
         <NoMatchingItemsState query={query}>{freeTextButton}</NoMatchingItemsState>
       )}
-      {matches.length > 0 && <ItemGrid items={matches} filterKey={`${category}/${query}`} onSelect={selectItem} />}
+      {matches.length > 0 && (
+        <ItemGrid
+          items={matches}
+          filterKey={`${category}/${query}`}
+          onSelect={selectItem}
+          onChooseUnit={setUnitChoiceItem}
+        />
+      )}
       <Checkout onSaleCompleted={() => setQuery('')} />
       {unitChoiceItem && (
         <UnitSheet
           item={unitChoiceItem}
-          onSelect={sellingUnit => selectUnit(unitChoiceItem, sellingUnit)}
+          onSelect={sellingUnit => selectItem(unitChoiceItem, sellingUnit)}
           onClose={() => setUnitChoiceItem(undefined)}
         />
       )}
