@@ -9,6 +9,8 @@ export const emptyTotals = {
   transferVnd: 0,
   creditVnd: 0,
   purchasesVnd: 0,
+  repaymentCashVnd: 0,
+  repaymentTransferVnd: 0,
 };
 
 export type Totals = typeof emptyTotals;

@@ -3,6 +3,7 @@ export * from './bestSellers';
 export * from './businessDate';
 export * from './canChi';
 export * from './dailyTotals';
+export * from './debts';
 export * from './displayProgram';
 export * from './householdTax';
 export * from './dateRule';

@@ -84,6 +84,28 @@ CREATE TABLE "changes" (
 	CONSTRAINT "changes_shop_id_collection_record_id_pk" PRIMARY KEY("shop_id","collection","record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "customers" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	CONSTRAINT "customers_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "debt_entries" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_vnd" bigint NOT NULL,
+	"pay_method" text,
+	"sale_id" uuid,
+	"note" text,
+	"voided" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "debt_entries_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "display_applications" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -228,6 +250,8 @@ CREATE TABLE "daily_totals" (
 	"transfer_vnd" bigint NOT NULL,
 	"credit_vnd" bigint NOT NULL,
 	"purchases_vnd" bigint NOT NULL,
+	"repayment_cash_vnd" bigint NOT NULL,
+	"repayment_transfer_vnd" bigint NOT NULL,
 	CONSTRAINT "daily_totals_shop_id_date_pk" PRIMARY KEY("shop_id","date")
 );
 --> statement-breakpoint
@@ -401,6 +425,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_products" ADD CONSTRAINT "catalog_products_supplier_id_suppliers_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."suppliers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_entries" ADD CONSTRAINT "debt_entries_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "display_applications" ADD CONSTRAINT "display_applications_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_application_fk" FOREIGN KEY ("shop_id","application_id") REFERENCES "public"."display_applications"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

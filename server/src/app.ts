@@ -5,6 +5,7 @@ import { registerCatalogOperationsRoutes } from './features/catalog/operationsRo
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerCalendarRoutes } from './features/calendar/routes';
 import { registerChangeRoutes } from './features/changes/routes';
+import { registerCustomerRoutes } from './features/customers/routes';
 import { registerDisplayPartnerRoutes } from './features/displayPartner/routes';
 import { registerFortuneRoutes } from './features/fortune/routes';
 import { registerHealthRoutes } from './features/health/routes';
@@ -39,6 +40,7 @@ export function registerRoutes(app: App): void {
   registerItemRoutes(app);
   registerStockRoutes(app);
   registerSaleRoutes(app);
+  registerCustomerRoutes(app);
   registerSignatureRoutes(app);
   registerInvoiceRoutes(app);
   registerRevenueRoutes(app);

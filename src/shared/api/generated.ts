@@ -106,6 +106,26 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.voidRequest,
       }),
     }),
+    saveCustomer: build.mutation<SaveCustomerApiResponse, SaveCustomerApiArg>({
+      query: queryArg => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.customerInput,
+      }),
+    }),
+    recordDebtEntry: build.mutation<RecordDebtEntryApiResponse, RecordDebtEntryApiArg>({
+      query: queryArg => ({
+        url: `/debt-entries`,
+        method: 'POST',
+        body: queryArg.debtEntryInput,
+      }),
+    }),
+    voidDebtEntry: build.mutation<VoidDebtEntryApiResponse, VoidDebtEntryApiArg>({
+      query: queryArg => ({
+        url: `/debt-entries/${encodeURIComponent(String(queryArg.id))}/void`,
+        method: 'POST',
+      }),
+    }),
     listSignaturePackages: build.query<ListSignaturePackagesApiResponse, ListSignaturePackagesApiArg>({
       query: () => ({ url: `/signature-packages` }),
     }),
@@ -417,6 +437,19 @@ export type VoidSaleApiResponse = /** status 200 Success */ Sale;
 export type VoidSaleApiArg = {
   id: string;
   voidRequest: VoidRequest;
+};
+export type SaveCustomerApiResponse = /** status 200 Success */ Customer;
+export type SaveCustomerApiArg = {
+  id: string;
+  customerInput: CustomerInput;
+};
+export type RecordDebtEntryApiResponse = /** status 200 Success */ DebtEntry;
+export type RecordDebtEntryApiArg = {
+  debtEntryInput: DebtEntryInput;
+};
+export type VoidDebtEntryApiResponse = /** status 200 Success */ DebtEntry;
+export type VoidDebtEntryApiArg = {
+  id: string;
 };
 export type ListSignaturePackagesApiResponse = /** status 200 Success */ SignaturePackageList;
 export type ListSignaturePackagesApiArg = void;
@@ -779,6 +812,37 @@ export type SaleList = {
 export type VoidRequest = {
   reason: string;
 };
+export type Customer = {
+  id: string;
+  name: string;
+  phone: string | null;
+};
+export type CustomerInput = {
+  name: string;
+  phone?: string | null;
+};
+export type DebtEntry = {
+  id: string;
+  customerId: string;
+  kind: 'opening' | 'repayment' | 'sale' | 'return';
+  /** Positive when the debt grows, negative when it falls */
+  amountVnd: number;
+  payMethod: ('cash' | 'transfer' | null) | null;
+  saleId: string | null;
+  note: string | null;
+  voided: boolean;
+  createdAt: string;
+};
+export type DebtEntryInput = {
+  id: string;
+  customerId: string;
+  kind: 'opening' | 'repayment';
+  amountVnd: number;
+  /** For a repayment; cash by default */
+  payMethod?: 'cash' | 'transfer';
+  note?: string | null;
+  createdAt: string;
+};
 export type SignaturePackage = {
   id: string;
   monthCount: number;
@@ -898,6 +962,8 @@ export type Revenue = {
     transferVnd: number;
     creditVnd: number;
     purchasesVnd: number;
+    repaymentCashVnd: number;
+    repaymentTransferVnd: number;
   }[];
 };
 export type HouseholdRates = {
@@ -1122,6 +1188,8 @@ export type DailyTotals = {
   transferVnd: number;
   creditVnd: number;
   purchasesVnd: number;
+  repaymentCashVnd: number;
+  repaymentTransferVnd: number;
 };
 export type ShopVoucher = {
   id: string;
@@ -1191,6 +1259,8 @@ export type ChangedRecords = {
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
+  customers?: Customer[];
+  debtEntries?: DebtEntry[];
   signatureRequests?: SignatureRequest[];
   outsideRevenues?: OutsideRevenue[];
   dailyTotals?: DailyTotals[];
@@ -1298,6 +1368,9 @@ export const {
   useListSalesQuery,
   useGetSaleQuery,
   useVoidSaleMutation,
+  useSaveCustomerMutation,
+  useRecordDebtEntryMutation,
+  useVoidDebtEntryMutation,
   useListSignaturePackagesQuery,
   useRequestSignatureMutation,
   useIssueInvoiceMutation,

@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/database';
 import { findCalendarEvents } from '../calendar/findCalendarEvents';
+import { findCustomers, findDebtEntries } from '../customers/findCustomers';
 import { findDisplayApplications } from '../displayPartner/findApplications';
 import { findFortuneDraws } from '../fortune/findFortuneDraws';
 import { findItems } from '../items/findItems';
@@ -34,6 +35,8 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,
+  customers: findCustomers,
+  debtEntries: findDebtEntries,
   signatureRequests: findSignatureRequests,
   outsideRevenues: findOutsideRevenues,
   dailyTotals: findDailyTotals,

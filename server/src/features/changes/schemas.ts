@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { calendarEventSchema } from '../calendar/schemas';
+import { customerSchema, debtEntrySchema } from '../customers/schemas';
 import { displayApplicationSchema } from '../displayPartner/schemas';
 import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
@@ -28,6 +29,8 @@ const recordsSchema = z
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),
+    customers: z.array(customerSchema),
+    debtEntries: z.array(debtEntrySchema),
     signatureRequests: z.array(signatureRequestSchema),
     outsideRevenues: z.array(outsideRevenueSchema),
     dailyTotals: z.array(dailyTotalsSchema),

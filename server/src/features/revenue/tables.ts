@@ -15,6 +15,8 @@ export const dailyTotals = pgTable(
     transferVnd: safeInteger('transfer_vnd').notNull(),
     creditVnd: safeInteger('credit_vnd').notNull(),
     purchasesVnd: safeInteger('purchases_vnd').notNull(),
+    repaymentCashVnd: safeInteger('repayment_cash_vnd').notNull(),
+    repaymentTransferVnd: safeInteger('repayment_transfer_vnd').notNull(),
   },
   table => [primaryKey({ columns: [table.shopId, table.date] })],
 );

@@ -1,5 +1,6 @@
 import { calculateSaleEffects } from '@tiemloc/domain';
 import type { ShopTransaction } from '../changes/runShopTransaction';
+import { applySaleDebts } from '../customers/writeDebtEntries';
 import { addDailyTotals } from '../revenue/addDailyTotals';
 import { applyStockMovements } from '../stock/applyStockMovements';
 import type { Sale } from './schemas';
@@ -22,6 +23,7 @@ export async function applySaleEffects(
     ),
   );
   await addDailyTotals(shopTransaction, effects);
+  await applySaleDebts(shopTransaction, event, occurrences);
   shopTransaction.markChanged(
     'sales',
     effects.map(effect => effect.saleId),
