@@ -1,8 +1,12 @@
+// Far from UTC+7, so that a date taken from the device's zone fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@reduxjs',
   '@shopify',
   'gifted-charts-core',

@@ -4,6 +4,7 @@ import type { BarcodeScanner } from './services/barcodeScanner/BarcodeScanner';
 import type { Clock } from './services/clock/Clock';
 import type { CrashReporter } from './services/crashReporter/CrashReporter';
 import type { DeviceInfo } from './services/deviceInfo/DeviceInfo';
+import type { DatePicker } from './services/datePicker/DatePicker';
 import type { FileSharing } from './services/fileSharing/FileSharing';
 import type { Haptics } from './services/haptics/Haptics';
 import type { ImagePicker } from './services/imagePicker/ImagePicker';
@@ -12,6 +13,7 @@ import type { NetworkMonitor } from './services/network/NetworkMonitor';
 import type { PushGateway } from './services/push/PushGateway';
 import type { SpeechRecognizer } from './services/speech/SpeechRecognizer';
 import type { PrinterTransport } from './services/printer/PrinterTransport';
+import type { Reminders } from './services/reminders/Reminders';
 import type { TokenStorage } from './services/tokenStorage/TokenStorage';
 import type { ViewCapture } from './services/viewCapture/ViewCapture';
 
@@ -23,6 +25,7 @@ export interface Dependencies {
   clock: Clock;
   crashReporter: CrashReporter;
   deviceInfo: DeviceInfo;
+  DatePicker: DatePicker;
   fileSharing: FileSharing;
   GradientView: GradientView;
   haptics: Haptics;
@@ -32,6 +35,7 @@ export interface Dependencies {
   pushGateway: PushGateway;
   speechRecognizer: SpeechRecognizer;
   printerTransport: PrinterTransport;
+  reminders: Reminders;
   tokenStorage: TokenStorage;
   viewCapture: ViewCapture;
 }

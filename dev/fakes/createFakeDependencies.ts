@@ -2,6 +2,7 @@ import type { Dependencies } from '../../src/dependencies';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
 import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeClock } from './FakeClock';
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
 import { FakeImagePicker } from './FakeImagePicker';
@@ -10,6 +11,7 @@ import { FakePrinterTransport } from './FakePrinterTransport';
 import { FakeViewCapture } from './FakeViewCapture';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
+import { FakeReminders } from './FakeReminders';
 
 type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' | 'crashReporter'>;
 
@@ -22,6 +24,7 @@ export interface FakeDependencies extends Dependencies {
   networkMonitor: FakeNetwork;
   printerTransport: FakePrinterTransport;
   viewCapture: FakeViewCapture;
+  reminders: FakeReminders;
   pushGateway: FakePushGateway;
   speechRecognizer: FakeSpeechRecognizer;
 }
@@ -35,6 +38,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     barcodeScanner: new FakeBarcodeScanner(),
     clock: new FakeClock(),
     deviceInfo: { appVersion: '1.0 (1)', model: 'Demo A05', system: 'Android 14' },
+    DatePicker: FakeDatePicker,
     fileSharing: new FakeFileSharing(),
     GradientView: FakeGradientView,
     haptics: { trigger: () => undefined },
@@ -44,6 +48,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     speechRecognizer: new FakeSpeechRecognizer(),
     printerTransport: new FakePrinterTransport(),
     viewCapture: new FakeViewCapture(),
+    reminders: new FakeReminders(),
     tokenStorage: createFakeTokenStorage(environment.openStorage('fake-keychain')),
   };
 }

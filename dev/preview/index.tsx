@@ -7,6 +7,7 @@ import { WebSocketPushGateway } from '../../src/services/push/WebSocketPushGatew
 import { DevApp } from '../DevApp';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/createFakeDependencies';
 import { PrinterSection } from '../panel/PrinterSection';
+import { RemindersSection } from '../panel/RemindersSection';
 import { ScannerSection } from '../panel/ScannerSection';
 import { SpeechSection } from '../panel/SpeechSection';
 import { drawElement } from './drawElement';
@@ -40,6 +41,7 @@ function PreviewApp(): ReactElement {
       <ScannerSection barcodeScanner={dependencies.barcodeScanner} />
       <SpeechSection speechRecognizer={dependencies.speechRecognizer} />
       <PrinterSection printerTransport={dependencies.printerTransport} />
+      <RemindersSection reminders={dependencies.reminders} />
     </DevApp>
   );
 }

@@ -9,21 +9,27 @@ export type DateRule =
   | { monthlyLunarDays: number[] }
   | { sunLongitudeDegrees: number };
 
-export function matchesDateRule(rule: DateRule, date: BusinessDate): boolean {
-  if ('solarMonth' in rule) {
-    const [, month, day] = date.split('-').map(Number);
-    return month === rule.solarMonth && day === rule.solarDay && getSolarYear(date) >= (rule.firstYear ?? 0);
-  }
-  if ('sunLongitudeDegrees' in rule) {
+/** Converts `date` once, and returns a function that tests any number of rules against it. */
+export function createDateRuleMatcher(date: BusinessDate): (rule: DateRule) => boolean {
+  const [, solarMonth, solarDay] = date.split('-').map(Number);
+  const { year, month, day } = convertSolarToLunar(date);
+
+  return rule => {
+    if ('solarMonth' in rule) {
+      return (
+        solarMonth === rule.solarMonth && solarDay === rule.solarDay && getSolarYear(date) >= (rule.firstYear ?? 0)
+      );
+    }
+    if ('lunarMonth' in rule) {
+      return month === rule.lunarMonth && getLunarAnniversary({ month, day: rule.lunarDay }, year) === date;
+    }
+    if ('monthlyLunarDays' in rule) {
+      return rule.monthlyLunarDays.includes(day);
+    }
     const dayNumber = getDayNumber(date);
     return (
       getSunLongitude(dayNumber) <= rule.sunLongitudeDegrees &&
       getSunLongitude(dayNumber + 1) > rule.sunLongitudeDegrees
     );
-  }
-  const { year, month, day } = convertSolarToLunar(date);
-  if ('monthlyLunarDays' in rule) {
-    return rule.monthlyLunarDays.includes(day);
-  }
-  return month === rule.lunarMonth && getLunarAnniversary({ month, day: rule.lunarDay }, year) === date;
+  };
 }

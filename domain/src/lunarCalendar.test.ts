@@ -20,10 +20,7 @@ function readReferenceDays(): { startDate: string; solarDate: string; expectedKe
 }
 
 test('every day of lunar years 1968 to 2100 matches the ephemeris, apart from four ambiguous months', () => {
-  const days = readReferenceDays().filter(
-    ({ startDate, solarDate }) =>
-      !AMBIGUOUS_START_DATES.includes(startDate) && !AMBIGUOUS_START_DATES.includes(addDays(solarDate, 1)),
-  );
+  const days = readReferenceDays().filter(({ startDate }) => !AMBIGUOUS_START_DATES.includes(startDate));
 
   expect(days.length).toBeGreaterThan(48_000);
   expect(days.filter(day => formatLunarKey(convertSolarToLunar(day.solarDate)) !== day.expectedKey)).toEqual([]);

@@ -32,6 +32,7 @@ export * from './components/useToast';
 export * from './logo/Logo';
 export * from './pictures/illustrations';
 export * from './pictures/itemPictures';
+export * from './pictures/occasionPictures';
 export * from './surfaces/ActionBar';
 export * from './surfaces/Card';
 export * from './surfaces/ConfirmDialog';

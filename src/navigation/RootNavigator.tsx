@@ -8,13 +8,20 @@ import { DisplayApplicationScreen } from '../view/screens/displayPartner/Display
 import { DisplayPartnerScreen } from '../view/screens/displayPartner/DisplayPartnerScreen';
 import { PurchaseOrderScreen } from '../view/screens/orders/PurchaseOrderScreen';
 import { PurchaseOrdersScreen } from '../view/screens/orders/PurchaseOrdersScreen';
+import { EventFormScreen } from '../view/screens/calendar/EventFormScreen';
+import { FortuneHistoryScreen } from '../view/screens/fortune/FortuneHistoryScreen';
+import { FortuneScreen } from '../view/screens/fortune/FortuneScreen';
+import { FortuneSlipScreen } from '../view/screens/fortune/FortuneSlipScreen';
 import { OutboxScreen } from '../view/screens/outbox/OutboxScreen';
+import { PrayerScreen } from '../view/screens/prayers/PrayerScreen';
+import { PrayersScreen } from '../view/screens/prayers/PrayersScreen';
 import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
 import { StampHistoryScreen } from '../view/screens/rewards/StampHistoryScreen';
 import { VouchersScreen } from '../view/screens/rewards/VouchersScreen';
 import { PrinterScreen } from '../view/screens/receipt/PrinterScreen';
 import { ReceiptScreen } from '../view/screens/receipt/ReceiptScreen';
+import { ReminderCoordinator } from '../view/screens/reminders/ReminderCoordinator';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
 import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
@@ -68,6 +75,12 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
               <Stack.Screen name="Receipt" component={ReceiptScreen} />
               <Stack.Screen name="Printer" component={PrinterScreen} />
+              <Stack.Screen name="EventForm" component={EventFormScreen} />
+              <Stack.Screen name="Fortune" component={FortuneScreen} />
+              <Stack.Screen name="FortuneHistory" component={FortuneHistoryScreen} />
+              <Stack.Screen name="FortuneSlip" component={FortuneSlipScreen} />
+              <Stack.Screen name="Prayers" component={PrayersScreen} />
+              <Stack.Screen name="Prayer" component={PrayerScreen} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />
@@ -86,6 +99,7 @@ export function RootNavigator(): ReactElement {
           )}
         </Stack.Navigator>
       </OverlayProvider>
+      <ReminderCoordinator />
     </NavigationContainer>
   );
 }

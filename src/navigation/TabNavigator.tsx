@@ -6,6 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
+import { CalendarScreen } from '../view/screens/calendar/CalendarScreen';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
 import { MoreScreen } from '../view/screens/more/MoreScreen';
 import { RevenueScreen } from '../view/screens/revenue/RevenueScreen';
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="More" component={MoreScreen} />
       <Tab.Screen name="Revenue" component={RevenueScreen} />
       <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { TaxServicePackage } from '@tiemloc/domain';
+import type { BusinessDate, PrayerId } from '@tiemloc/domain';
 
 export type TabParamList = {
   Home: undefined;
@@ -10,6 +11,7 @@ export type TabParamList = {
   More: undefined;
   Revenue: undefined;
   TaxHelp: undefined;
+  Calendar: { date?: BusinessDate } | undefined;
 };
 
 export type RootParamList = {
@@ -25,6 +27,14 @@ export type RootParamList = {
   SaleDetail: { saleId: string };
   Receipt: { saleId: string; printsOnOpen?: boolean };
   Printer: undefined;
+  /** Without `eventId` the form creates an event on `date`. */
+  EventForm: { eventId?: string; date: BusinessDate };
+  Fortune: undefined;
+  FortuneHistory: undefined;
+  FortuneSlip: { slipId: number; date: BusinessDate };
+  /** Suggests the prayers for `date`, by default today. */
+  Prayers: { date?: BusinessDate } | undefined;
+  Prayer: { prayerId: PrayerId };
   Outbox: undefined;
   Settings: undefined;
   DeleteAccount: undefined;

@@ -7,6 +7,7 @@ import { visionCameraScanner } from './barcodeScanner/visionCameraScanner';
 import { systemClock } from './clock/Clock';
 import { createSentryCrashReporter } from './crashReporter/createSentryCrashReporter';
 import { readNativeDeviceInfo } from './deviceInfo/readNativeDeviceInfo';
+import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
 import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
@@ -15,6 +16,7 @@ import { createNetInfoMonitor } from './network/createNetInfoMonitor';
 import { WebSocketPushGateway } from './push/WebSocketPushGateway';
 import { nativeSpeechRecognizer } from './speech/nativeSpeechRecognizer';
 import { blePrinterTransport } from './printer/blePrinterTransport';
+import { createNotifeeReminders } from './reminders/createNotifeeReminders';
 import { keychainTokenStorage } from './tokenStorage/keychainTokenStorage';
 import { viewShotCapture } from './viewCapture/viewShotCapture';
 
@@ -27,6 +29,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     clock: systemClock,
     crashReporter: createSentryCrashReporter(sentryDsn),
     deviceInfo: readNativeDeviceInfo(),
+    DatePicker: NativeDatePicker,
     fileSharing: nativeFileSharing,
     GradientView: NativeGradientView,
     haptics: nativeHaptics,
@@ -36,6 +39,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     pushGateway: new WebSocketPushGateway(apiUrl),
     speechRecognizer: nativeSpeechRecognizer,
     printerTransport: blePrinterTransport,
+    reminders: createNotifeeReminders(),
     tokenStorage: keychainTokenStorage,
     viewCapture: viewShotCapture,
   };

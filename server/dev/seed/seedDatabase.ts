@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/dependencies';
 import { seedAgent } from './seedAgent';
+import { seedCalendarEvents } from './seedCalendarEvents';
 import { seedCatalog } from './seedCatalog';
 import { seedInvoices } from './seedInvoices';
 import { seedItems } from './seedItems';
@@ -17,6 +18,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedCatalog(dependencies);
   const shopId = await seedShop(dependencies);
   await seedTickets(dependencies, shopId);
+  await seedCalendarEvents(dependencies, shopId);
   await seedItems(dependencies, shopId);
   await seedSales(dependencies, shopId);
   await seedSignaturePackages(dependencies);

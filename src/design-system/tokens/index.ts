@@ -2,6 +2,7 @@ export * from './chartColors';
 export * from './colors';
 export * from './counterColors';
 export * from './elevation';
+export * from './festiveColors';
 export * from './medals';
 export * from './motion';
 export * from './radius';

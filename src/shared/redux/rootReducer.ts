@@ -5,6 +5,7 @@ import { catalogSlice } from './catalog/catalogSlice';
 import { saleCompletionSlice } from './counter/saleCompletionSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { localReducer } from './localReducer';
+import { reminderPermissionSlice } from './reminders/reminderPermissionSlice';
 import { signedOut } from './session/sessionActions';
 import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -13,6 +14,7 @@ const reduceSlices = combineSlices(
   baseApi,
   catalogSlice,
   deviceSlice,
+  reminderPermissionSlice,
   saleCompletionSlice,
   sessionSlice,
   settingsSlice,

@@ -1,4 +1,5 @@
 export { default as bankAccount } from './bankAccount.json';
+export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as displayPartner } from './displayPartner.json';
 export { default as fortune } from './fortune.json';
@@ -7,9 +8,11 @@ export { default as invoices } from './invoices.json';
 export { default as more } from './more.json';
 export { default as orders } from './orders.json';
 export { default as outbox } from './outbox.json';
+export { default as prayers } from './prayers.json';
 export { default as printer } from './printer.json';
 export { default as products } from './products.json';
 export { default as receipt } from './receipt.json';
+export { default as reminders } from './reminders.json';
 export { default as revenue } from './revenue.json';
 export { default as rewards } from './rewards.json';
 export { default as sales } from './sales.json';

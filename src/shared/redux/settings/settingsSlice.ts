@@ -6,9 +6,20 @@ export const SETTINGS_KEY = 'settings';
 export interface Settings {
   language: 'vi' | 'en';
   theme: 'system' | 'light' | 'dark';
+  hasEventReminders: boolean;
+  hasFortuneReminders: boolean;
+  hasTaxReminders: boolean;
+  prayerFontSize: number;
 }
 
-const initialState: Settings = { language: 'vi', theme: 'system' };
+const initialState: Settings = {
+  language: 'vi',
+  theme: 'system',
+  hasEventReminders: true,
+  hasFortuneReminders: true,
+  hasTaxReminders: true,
+  prayerFontSize: 20,
+};
 
 const mergeSettings = (state: Settings, action: PayloadAction<Partial<Settings>>): Settings => ({
   ...state,

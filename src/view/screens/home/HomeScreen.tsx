@@ -5,6 +5,7 @@ import { useShop } from '../../../hooks/useShop';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { SyncNotice } from '../../elements/SyncNotice';
+import { LunarDayCard } from '../calendar/LunarDayCard';
 import { OpenOrdersCard } from '../orders/OpenOrdersCard';
 import { SupportButton } from '../support/SupportButton';
 import { FirstStepsCard } from './FirstStepsCard';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
       <ScreenContent>
         <SyncNotice />
         <RevenueCard />
+        <LunarDayCard />
         <FirstStepsCard />
         <OpenOrdersCard />
         <Row align="stretch">

@@ -15,6 +15,7 @@ import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
+import { CalendarRows } from '../calendar/CalendarRows';
 import { SupportRow } from '../support/SupportRow';
 
 export function MoreScreen(): ReactElement {
@@ -49,6 +50,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Tabs', { screen: 'TaxHelp' })}
           />
         </RowGroup>
+        <CalendarRows />
         <RowGroup title={t('more.appGroup')}>
           <DisplayPartnerRow />
           <SupportRow />

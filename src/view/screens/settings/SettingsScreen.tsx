@@ -7,6 +7,7 @@ import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 import { AccountGroup } from './AccountGroup';
 import { SignOutButton } from './SignOutButton';
 
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
             onChange={theme => dispatch(settingsChanged({ theme }))}
           />
         </Card>
+        <ReminderSettings />
         <AccountGroup />
         <SignOutButton />
       </ScreenContent>

@@ -1,0 +1,4 @@
+export interface LocalizedText {
+  vi: string;
+  en: string;
+}
