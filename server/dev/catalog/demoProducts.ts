@@ -29,7 +29,7 @@ function createOffers(good: DemoGood, rank: number): ProductInput[] {
     ...good,
     supplierCode: supplier.code,
     sku: `SP${good.barcode}`,
-    priceVnd: index === 0 ? good.priceVnd : Math.round((good.priceVnd * random.getInteger(97, 110)) / 10_000) * 100,
+    priceVnd: index === 0 ? good.priceVnd : Math.round((good.priceVnd * random.getInteger(95, 110)) / 10_000) * 100,
     minQty: good.packSize * random.pickElement(index === 0 ? [1, 1, 2] : [1, 2, 2, 3, 5]),
     active: true,
     // Every good appears once before any appears again.

@@ -48,6 +48,7 @@ describe('the result equals that of a clean file', async () => {
       'UTF-16 BE': Buffer.from(`\ufeff${cleanText}`, 'utf16le').swap16(),
       'semicolons and CRLF': 'Mã vạch;Tên hàng;Giá bán\r\n0012345678905;Nước suối 1,5 lít;38,000\r\n',
       tabs: 'Mã vạch\tTên hàng\tGiá bán\n0012345678905\tNước suối 1,5 lít\t38.000 đ',
+      'tabs around empty cells': 'STT\tMã vạch\tKho\tTên hàng\tGiá bán\n\t0012345678905\t\tNước suối 1,5 lít\t38000',
       'a title and blank rows': `Bảng giá, tháng 1\n\n${cleanText}\n,,\n`,
       'a repeated header': `${cleanText}Mã vạch,Tên hàng,Giá bán\n`,
       'another order and case': 'GIA BAN*,name,Ghi chú,mã vạch\n38k,"Nước suối 1,5 lít",mới,0012345678905',

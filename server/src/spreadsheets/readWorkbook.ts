@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { ApiError } from '../http/ApiError';
-import type { Cell, Sheet, SpreadsheetLimits } from './Sheet';
+import type { Sheet, SpreadsheetLimits } from './Sheet';
 import { splitBetweenTicks } from './splitBetweenTicks';
 import { createTooLargeError, createUnreadableError } from './spreadsheetErrors';
 
@@ -81,7 +81,7 @@ export async function readWorkbook(content: Buffer, limits: SpreadsheetLimits): 
     assertSheetsFit(Object.values(xmlFiles), limits.maxRowCount);
     // The parser receives only the files that were measured.
     const sheets = await readExcelFile(Buffer.from(zipSync(xmlFiles, { level: 0 })));
-    return sheets.map(({ data }) => ({ rows: data as Cell[][] }));
+    return sheets.map(({ data }) => ({ rows: data }));
   } catch (error) {
     throw error instanceof ApiError ? error : createUnreadableError('The file is not a valid .xlsx workbook');
   }

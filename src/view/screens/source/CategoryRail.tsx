@@ -27,7 +27,7 @@ export function CategoryRail({ categories, category, onChange }: CategoryFilterP
         </RailButton>
         {categories.map(({ name, imageUrl }) => (
           <RailButton key={name} label={name} isSelected={category === name} onPress={() => onChange(name)}>
-            <ProductThumbnail product={{ name, imageUrl }} size={PICTURE_SIZE} />
+            <ProductThumbnail product={{ name, imageUrl, category: name }} size={PICTURE_SIZE} />
           </RailButton>
         ))}
       </ScrollView>

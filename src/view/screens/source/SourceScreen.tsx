@@ -26,7 +26,8 @@ export function SourceScreen(): ReactElement {
 
   const categories = overview?.categories ?? [];
   const categoryFilter = { categories, category, onChange: setCategory };
-  const hasRail = categories.length > 0 && width >= RAIL_MIN_WINDOW_WIDTH * fontScale;
+  const isNarrow = width < RAIL_MIN_WINDOW_WIDTH * fontScale;
+  const hasRail = categories.length > 0 && !isNarrow;
   const hasProducts = search.products.length > 0;
 
   function reload(): void {
@@ -46,11 +47,12 @@ export function SourceScreen(): ReactElement {
         <SearchBar
           value={query}
           onChangeText={setQuery}
-          placeholder={t('source.search')}
+          aria-label={t('source.search')}
+          placeholder={isNarrow ? t('source.searchShort') : t('source.search')}
           trailing={<ScanButton onScan={searchBarcode} />}
         />
         {hasProducts && <CachedCatalogNotice hasFailed={search.error !== undefined} onRetry={reload} />}
-        {categories.length > 0 && !hasRail && <CategoryChipRow {...categoryFilter} />}
+        {categories.length > 0 && isNarrow && <CategoryChipRow {...categoryFilter} />}
       </ScreenToolbar>
       <View style={styles.body}>
         {hasRail && <CategoryRail {...categoryFilter} />}
