@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionBar, Amount, Column, Row, Text } from '../../../design-system';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Amount, Button, Column, Row, Text } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectSourcingQty } from '../../../shared/redux/sourcingCart/sourcingCartSelectors';
@@ -8,6 +10,8 @@ import { describeQuantity } from './productTexts';
 import { QuantitySheet } from './QuantitySheet';
 
 export function ProductActionBar({ product }: { product: CatalogProduct }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const qty = useAppSelector(state => selectSourcingQty(state, product.id));
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -24,6 +28,16 @@ export function ProductActionBar({ product }: { product: CatalogProduct }): Reac
         <Column fill>
           <ProductStepper product={product} onEdit={() => setIsEditing(true)} isProminent />
         </Column>
+        {qty > 0 && (
+          <Column fill>
+            <Button
+              label={t('source.viewCart')}
+              variant="gold"
+              size="medium"
+              onPress={() => navigation.navigate('SourcingCart')}
+            />
+          </Column>
+        )}
       </Row>
       {isEditing && <QuantitySheet product={product} onClose={() => setIsEditing(false)} />}
     </ActionBar>

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionBar, Amount, Column, createThemedStyles, Icon, radius, Row, Text } from '../../../design-system';
+import { ActionBar, Amount, Button, Column, createThemedStyles, Icon, radius, Row, Text } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import {
   selectSourcingLines,
@@ -13,6 +14,7 @@ import {
 export function SourcingCartBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const lineCount = useAppSelector(state => selectSourcingLines(state).length);
   const subtotalVnd = useAppSelector(selectSourcingSubtotalVnd);
 
@@ -29,6 +31,12 @@ export function SourcingCartBar(): ReactElement | null {
           <Text color="onPrimaryMuted">{t('source.lineCount', { count: lineCount })}</Text>
           <Amount variant="title" weight="extrabold" color="onPrimary" valueVnd={subtotalVnd} />
         </Column>
+        <Button
+          label={t('source.viewCart')}
+          variant="gold"
+          size="medium"
+          onPress={() => navigation.navigate('SourcingCart')}
+        />
       </Row>
     </ActionBar>
   );
