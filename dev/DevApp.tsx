@@ -5,6 +5,7 @@ import type { Dependencies } from '../src/dependencies';
 import type { FakeDependencies } from './fakes/createFakeDependencies';
 import { DeviceSection } from './panel/DeviceSection';
 import { OrderSection } from './panel/OrderSection';
+import { InvoiceSection } from './panel/InvoiceSection';
 import { PushSection } from './panel/PushSection';
 import { SmsCodeSection } from './panel/SmsCodeSection';
 import { TicketSection } from './panel/TicketSection';
@@ -32,6 +33,7 @@ export function DevApp({ dependencies, children }: PropsWithChildren<DevAppProps
           <DeviceSection {...dependencies} onRestart={() => setRestartCount(restartCount + 1)} />
           <OrderSection apiUrl={dependencies.apiUrl} />
           <TicketSection apiUrl={dependencies.apiUrl} />
+          <InvoiceSection apiUrl={dependencies.apiUrl} />
           <PushSection pushGateway={dependencies.pushGateway} />
           {children}
         </ScrollView>

@@ -10,6 +10,7 @@ import type { Haptics } from './services/haptics/Haptics';
 import type { ImagePicker } from './services/imagePicker/ImagePicker';
 import type { KeyValueStorage } from './services/keyValueStorage/KeyValueStorage';
 import type { NetworkMonitor } from './services/network/NetworkMonitor';
+import type { PdfViewer } from './services/pdfViewer/PdfViewer';
 import type { PushGateway } from './services/push/PushGateway';
 import type { SpeechRecognizer } from './services/speech/SpeechRecognizer';
 import type { PrinterTransport } from './services/printer/PrinterTransport';
@@ -32,6 +33,7 @@ export interface Dependencies {
   imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
   openStorage: (databaseName: string) => KeyValueStorage;
+  PdfViewer: PdfViewer;
   pushGateway: PushGateway;
   speechRecognizer: SpeechRecognizer;
   printerTransport: PrinterTransport;

@@ -9,6 +9,7 @@ import { FakeImagePicker } from './FakeImagePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePrinterTransport } from './FakePrinterTransport';
 import { FakeViewCapture } from './FakeViewCapture';
+import { FakePdfViewer } from './FakePdfViewer';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 import { FakeReminders } from './FakeReminders';
@@ -44,6 +45,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     haptics: { trigger: () => undefined },
     imagePicker: new FakeImagePicker(),
     networkMonitor,
+    PdfViewer: FakePdfViewer,
     pushGateway: new FakePushGateway(),
     speechRecognizer: new FakeSpeechRecognizer(),
     printerTransport: new FakePrinterTransport(),

@@ -12,6 +12,10 @@ import { EventFormScreen } from '../view/screens/calendar/EventFormScreen';
 import { FortuneHistoryScreen } from '../view/screens/fortune/FortuneHistoryScreen';
 import { FortuneScreen } from '../view/screens/fortune/FortuneScreen';
 import { FortuneSlipScreen } from '../view/screens/fortune/FortuneSlipScreen';
+import { InvoiceDetailScreen } from '../view/screens/invoices/InvoiceDetailScreen';
+import { InvoiceFormScreen } from '../view/screens/invoices/InvoiceFormScreen';
+import { InvoicePdfScreen } from '../view/screens/invoices/InvoicePdfScreen';
+import { InvoiceSalePickerScreen } from '../view/screens/invoices/InvoiceSalePickerScreen';
 import { OutboxScreen } from '../view/screens/outbox/OutboxScreen';
 import { PrayerScreen } from '../view/screens/prayers/PrayerScreen';
 import { PrayersScreen } from '../view/screens/prayers/PrayersScreen';
@@ -28,6 +32,7 @@ import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScree
 import { SettingsScreen } from '../view/screens/settings/SettingsScreen';
 import { ShopProfileScreen } from '../view/screens/settings/ShopProfileScreen';
 import { ShopSetupScreen } from '../view/screens/shopSetup/ShopSetupScreen';
+import { SignatureFormScreen, SignatureScreen } from '../view/screens/signature/SignatureScreen';
 import { RenewSessionScreen } from '../view/screens/signIn/RenewSessionScreen';
 import { SignInScreen } from '../view/screens/signIn/SignInScreen';
 import { CatalogProductScreen } from '../view/screens/source/CatalogProductScreen';
@@ -72,6 +77,12 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="CatalogProduct" component={CatalogProductScreen} />
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+              <Stack.Screen name="InvoiceSalePicker" component={InvoiceSalePickerScreen} />
+              <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
+              <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+              <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+              <Stack.Screen name="Signature" component={SignatureScreen} />
+              <Stack.Screen name="SignatureForm" component={SignatureFormScreen} />
               <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
               <Stack.Screen name="Receipt" component={ReceiptScreen} />
               <Stack.Screen name="Printer" component={PrinterScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Gift from 'lucide-react-native/icons/gift';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
@@ -8,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { CalendarScreen } from '../view/screens/calendar/CalendarScreen';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
+import { InvoicesScreen } from '../view/screens/invoices/InvoicesScreen';
 import { MoreScreen } from '../view/screens/more/MoreScreen';
 import { RevenueScreen } from '../view/screens/revenue/RevenueScreen';
 import { RewardsScreen } from '../view/screens/rewards/RewardsScreen';
@@ -25,6 +27,7 @@ const tabButtons: TabButton[] = [
   { name: 'Source', labelKey: 'source.tab', icon: Truck },
   { name: 'Sell', labelKey: 'sell.tab', icon: ShoppingBasket },
   { name: 'Rewards', labelKey: 'rewards.tab', icon: Gift },
+  { name: 'Invoices', labelKey: 'invoices.tab', icon: ReceiptText },
   { name: 'More', labelKey: 'more.tab', icon: LayoutGrid },
 ];
 
@@ -38,6 +41,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Source" component={SourceScreen} />
       <Tab.Screen name="Sell" component={SellScreen} />
       <Tab.Screen name="Rewards" component={RewardsScreen} />
+      <Tab.Screen name="Invoices" component={InvoicesScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
       <Tab.Screen name="Revenue" component={RevenueScreen} />
       <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />

@@ -2,12 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { TaxServicePackage } from '@tiemloc/domain';
 import type { BusinessDate, PrayerId } from '@tiemloc/domain';
+import type { InvoiceFileKey } from '../shared/redux/invoices/invoiceOperations';
 
 export type TabParamList = {
   Home: undefined;
   Source: undefined;
   Sell: undefined;
   Rewards: undefined;
+  Invoices: undefined;
   More: undefined;
   Revenue: undefined;
   TaxHelp: undefined;
@@ -35,6 +37,12 @@ export type RootParamList = {
   /** Suggests the prayers for `date`, by default today. */
   Prayers: { date?: BusinessDate } | undefined;
   Prayer: { prayerId: PrayerId };
+  InvoiceSalePicker: undefined;
+  InvoiceForm: { saleId: string };
+  InvoiceDetail: { invoiceId: string };
+  InvoicePdf: InvoiceFileKey;
+  Signature: undefined;
+  SignatureForm: undefined;
   Outbox: undefined;
   Settings: undefined;
   DeleteAccount: undefined;

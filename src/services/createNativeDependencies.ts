@@ -13,6 +13,7 @@ import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
 import { nativeImagePicker } from './imagePicker/nativeImagePicker';
 import { createNetInfoMonitor } from './network/createNetInfoMonitor';
+import { NativePdfViewer } from './pdfViewer/NativePdfViewer';
 import { WebSocketPushGateway } from './push/WebSocketPushGateway';
 import { nativeSpeechRecognizer } from './speech/nativeSpeechRecognizer';
 import { blePrinterTransport } from './printer/blePrinterTransport';
@@ -36,6 +37,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     imagePicker: nativeImagePicker,
     networkMonitor: createNetInfoMonitor(apiUrl),
     openStorage: createAsyncStorage,
+    PdfViewer: NativePdfViewer,
     pushGateway: new WebSocketPushGateway(apiUrl),
     speechRecognizer: nativeSpeechRecognizer,
     printerTransport: blePrinterTransport,

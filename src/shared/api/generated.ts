@@ -888,7 +888,8 @@ export type InvoiceLine = {
   unitPriceVnd: number;
   discountVnd: number;
   amountVnd: number;
-  vatRate: VatRate | (any | null);
+  /** Null on a sales invoice */
+  vatRate: number | null;
   vatVnd: number;
 };
 export type InvoiceSummary = {

@@ -3,6 +3,7 @@ import type { LocalSlices } from '../sync/ShopStorage';
 import { checkoutSlice } from './checkout/checkoutSlice';
 import { counterSlice } from './counter/counterSlice';
 import { printerSlice } from './printer/printerSlice';
+import { invoiceDraftsSlice } from './invoices/invoiceDraftsSlice';
 import { shopOpened } from './session/sessionActions';
 import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
 import { ticketDraftsSlice } from './support/ticketDraftsSlice';
@@ -13,6 +14,7 @@ import { voiceSlice } from './voice/voiceSlice';
 const reduceSlices = combineSlices(
   checkoutSlice,
   counterSlice,
+  invoiceDraftsSlice,
   printerSlice,
   sourcingCartSlice,
   taxRulesSlice,

@@ -6,6 +6,7 @@ import { catalogHandlers } from './catalogHandlers';
 import { changeHandlers } from './changeHandlers';
 import { checkoutHandlers } from './checkoutHandlers';
 import { displayPartnerHandlers } from './displayPartnerHandlers';
+import { invoiceHandlers } from './invoiceHandlers';
 import { itemHandlers } from './itemHandlers';
 import { orderHandlers } from './orderHandlers';
 import { saleHandlers } from './saleHandlers';
@@ -25,6 +26,7 @@ export const handlers: Handlers = {
   ...voucherHandlers,
   ...displayPartnerHandlers,
   ...itemHandlers,
+  ...invoiceHandlers,
   ...saleHandlers,
   ...taxHandlers,
   ...supportHandlers,

@@ -3,14 +3,15 @@ import {
   calculateSaleEffects,
   calculateSaleTotals,
   findSaleViolation,
+  findVoidViolation,
   getBusinessDate,
 } from '@tiemloc/domain';
 import { isDeepStrictEqual } from 'node:util';
 import type { Sale, SaleInput, SaleResult } from '../../../src/shared/api/generated';
 import type { ShopData } from '../ShopData';
-import type { Handlers } from '../types';
+import { HttpError, type Handlers } from '../types';
 
-function createSale(shopId: string, input: SaleInput): Sale {
+function createSale(shopId: string, { hasInvoiceDraft, ...input }: SaleInput): Sale {
   const lines = input.lines.map(line => ({
     itemId: null,
     unit: null,
@@ -21,7 +22,15 @@ function createSale(shopId: string, input: SaleInput): Sale {
   }));
   const fields = { receiptNumber: null, discountVnd: 0, creditVnd: 0, customerId: null, ...input, lines };
   const { totalVnd, vatVnd } = calculateSaleTotals(fields);
-  return { ...fields, shopId, totalVnd, vatVnd, status: 'completed', voidReason: null };
+  return {
+    ...fields,
+    shopId,
+    totalVnd,
+    vatVnd,
+    status: 'completed',
+    voidReason: null,
+    invoiceStatus: hasInvoiceDraft ? 'draft' : null,
+  };
 }
 
 function applySaleEffects(shop: ShopData, sale: Sale, event: 'sale' | 'void'): void {
@@ -57,6 +66,10 @@ export const saleHandlers = {
     const sale = shop.get('sales', id);
     if (sale.status === 'voided') {
       return sale;
+    }
+    const violation = findVoidViolation(sale);
+    if (violation) {
+      throw new HttpError(409, violation.code);
     }
     applySaleEffects(shop, sale, 'void');
     return shop.put('sales', { ...sale, status: 'voided', voidReason: voidRequest.reason });

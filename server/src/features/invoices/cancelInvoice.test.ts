@@ -80,11 +80,16 @@ test('the change feed reports the cancellation for a sale older than 90 days', a
 test('an adjustment for some lines leaves the invoice issued', async () => {
   const { client, shop } = await createSigningShop(server);
   const saleId = (await createTestSale(client, { lines: [{ unitPriceVnd: 7000 }, {}] })).id;
-  const { id, lines } = await createTestInvoice(server, client, { saleId });
+  const { id } = await createTestInvoice(server, client, { saleId });
   const original = await getInvoiceRow(server.database, shop.id, id);
 
   await runShopTransaction(server.database, shop.id, shopTransaction =>
-    startAdjustment(shopTransaction, original, { reason: 'return', lines: lines.slice(0, 1) }, server.clock.now()),
+    startAdjustment(
+      shopTransaction,
+      original,
+      { reason: 'return', lines: original.content.lines.slice(0, 1) },
+      server.clock.now(),
+    ),
   );
   await runDueJobs(server);
 

@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { invoiceForms, limits } from '@tiemloc/domain';
 import { createTextSchema, idSchema } from '../../http/schemas';
-import { vatRateSchema } from '../items/schemas';
 import { taxCodeSchema } from '../shops/schemas';
 import { adjustmentReasons } from './InvoiceDocument';
 import { storedInvoiceStatuses } from './tables';
@@ -33,7 +32,7 @@ const invoiceLineSchema = z
     unitPriceVnd: z.number().describe('On a VAT invoice: without VAT, with up to 4 decimals'),
     discountVnd: z.int(),
     amountVnd: z.int(),
-    vatRate: z.union([vatRateSchema, z.null()]),
+    vatRate: z.int().nullable().describe('Null on a sales invoice'),
     vatVnd: z.int(),
   })
   .openapi('InvoiceLine');

@@ -17,6 +17,8 @@ export interface Payment {
   /** The part of the total that `customerId` still owes. */
   creditVnd?: number;
   customerId?: string;
+  /** The owner issues this sale's invoice, so automatic issuing must skip it. */
+  hasInvoiceDraft?: boolean;
 }
 
 /** The number that the current cart's sale will have. */
@@ -50,6 +52,7 @@ function buildSale(state: RootState, cart: Cart, payment: Payment, now: Date): S
     source: cart.source,
     status: 'completed',
     voidReason: null,
+    invoiceStatus: payment.hasInvoiceDraft ? 'draft' : null,
   };
 }
 

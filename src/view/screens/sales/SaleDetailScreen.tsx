@@ -1,3 +1,4 @@
+import { hasBindingInvoice } from '@tiemloc/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { SyncStatusNotice } from '../../elements/SyncStatusNotice';
+import { SaleInvoiceSection } from '../invoices/SaleInvoiceSection';
 import { VoidSaleSheet } from './VoidSaleSheet';
 
 export function SaleDetailScreen({ route }: RootScreenProps<'SaleDetail'>): ReactElement {
@@ -67,7 +69,8 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
         <SaleFacts sale={sale} />
       </Card>
       <SaleReceiptButtons saleId={sale.id} />
-      {!isVoided && !isRejected && (
+      {!isRejected && <SaleInvoiceSection sale={sale} />}
+      {!isVoided && !isRejected && !hasBindingInvoice(sale) && (
         <Button label={t('sales.void')} icon={Ban} variant="danger" onPress={() => setIsVoiding(true)} />
       )}
       {isVoiding && <VoidSaleSheet sale={sale} onClose={() => setIsVoiding(false)} />}

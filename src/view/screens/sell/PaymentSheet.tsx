@@ -11,6 +11,8 @@ import { reserveReceiptNumber } from '../../../shared/redux/counter/reserveRecei
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { BankAccountSheet } from '../bankAccount/BankAccountSheet';
+import { CheckoutBuyerSheet, CheckoutInvoiceSwitch } from '../invoices/CheckoutInvoiceSwitch';
+import { useCheckoutInvoice } from '../invoices/useCheckoutInvoice';
 import { CashPayment } from './CashPayment';
 import { TransferPayment } from './TransferPayment';
 import { useCompleteSale, type CompletedSale } from './useCompleteSale';
@@ -28,8 +30,13 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
   const [payMethod, setPayMethod] = useState<PayMethod>('cash');
   const [givenVnd, setGivenVnd] = useState<number | null>(null);
   const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
+  const [isEditingBuyer, setIsEditingBuyer] = useState(false);
   const changeVnd = (givenVnd ?? totalVnd) - totalVnd;
-  const completion = useCompleteSale(result => onCompleted({ ...result, changeVnd }));
+  const invoice = useCheckoutInvoice();
+  const completion = useCompleteSale(result => {
+    invoice.issueForSale(result.sale);
+    onCompleted({ ...result, changeVnd });
+  });
 
   function selectPayMethod(nextPayMethod: PayMethod): void {
     setPayMethod(nextPayMethod);
@@ -39,6 +46,15 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
     }
   }
 
+  function editBuyer(): void {
+    // CashPayment loses its input while the buyer's sheet replaces this one.
+    setGivenVnd(null);
+    setIsEditingBuyer(true);
+  }
+
+  if (isEditingBuyer) {
+    return <CheckoutBuyerSheet invoice={invoice} onClose={() => setIsEditingBuyer(false)} />;
+  }
   if (isAddingBankAccount) {
     return <BankAccountSheet onClose={() => setIsAddingBankAccount(false)} />;
   }
@@ -50,7 +66,7 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
         icon={Check}
         isLoading={completion.isRunning}
         isDisabled={changeVnd < 0}
-        onPress={() => completion.run({ payMethod })}
+        onPress={() => completion.run({ payMethod, hasInvoiceDraft: invoice.buyer !== null })}
       />
     </>
   );
@@ -74,6 +90,7 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
       ) : (
         <TransferPayment dueVnd={totalVnd} onAddBankAccount={() => setIsAddingBankAccount(true)} />
       )}
+      <CheckoutInvoiceSwitch invoice={invoice} onEditBuyer={editBuyer} onLeave={onClose} />
     </Sheet>
   );
 }

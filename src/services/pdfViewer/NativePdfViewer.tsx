@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Pdf from 'react-native-pdf';
+import type { PdfViewerProps } from './PdfViewer';
+
+const FIT_WIDTH = 0;
+const MAX_SCALE = 4;
+
+export function NativePdfViewer({ file, onError }: PdfViewerProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri: `data:application/pdf;base64,${file.base64}` }}
+      fitPolicy={FIT_WIDTH}
+      maxScale={MAX_SCALE}
+      onError={onError}
+      style={styles.document}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ document: { flex: 1 } });
