@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { getSuccessBody, type ApiClient } from '../../../test/ApiClient';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestApplication } from '../../../test/displayApplications';
+import { createSigningShop } from '../../../test/invoices';
 import { createTestItem } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
 import { buildSale, uploadSales } from '../../../test/sales';
@@ -74,6 +75,15 @@ test('encrypted and hashed columns are omitted', async () => {
   await server.database.execute(sql`insert into later_features values (${shop.id}, 'Note', 'key', 'hash')`);
 
   expect(parseFile(await downloadExport(client), 'later_features.json')).toEqual([{ shop_id: shop.id, note: 'Note' }]);
+});
+
+test("a signature is exported without its key or the owner's full ID number", async () => {
+  const files = await downloadExport((await createSigningShop(server)).client);
+
+  const text = JSON.stringify(parseFile(files, 'signature_requests.json'));
+
+  expect(text).toContain('Hộ kinh doanh Lan');
+  expect(text).not.toMatch(/private_key|PRIVATE KEY|encrypted|079175004321/);
 });
 
 test('every shop-owned column that names a credential is encrypted or hashed', async () => {
