@@ -42,7 +42,7 @@ function SubmittedPhoto({ photoUrl }: { photoUrl: string }): ReactElement {
           <Text color="textSecondary" align="center">
             {t('displayPartner.photoFailed', { reason: translateError(i18n, error) })}
           </Text>
-          <Button label={t('common.retry')} variant="tonal" size="medium" onPress={() => void refetch()} />
+          <Button label={t('common.retry')} variant="outlined" size="medium" onPress={() => void refetch()} />
         </>
       )}
     </PhotoFrame>

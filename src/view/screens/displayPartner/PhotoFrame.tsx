@@ -9,7 +9,7 @@ export function PhotoFrame({ photo, children }: PropsWithChildren<{ photo: Picke
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, photo ? styles.filled : styles.empty]}>
       {photo ? (
         <Image
           accessible
@@ -33,8 +33,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     gap: spacing.sm,
     justifyContent: 'center',
-    minHeight: 200,
     overflow: 'hidden',
-    padding: spacing.lg,
   },
+  empty: { minHeight: 200, padding: spacing.lg },
+  filled: { aspectRatio: 4 / 3, width: '100%' },
 }));

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, press, renderApp, setOnline } from '../../../../test/renderApp';
 import { addTicketMessage } from '../../../../test/server/handlers/supportHandlers';
+import { HttpError } from '../../../../test/server/types';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 import { createTicket } from '../../../shared/redux/support/ticketOperations';
 
@@ -56,6 +57,18 @@ test('opening the chat marks its replies as read on the server', async () => {
   await openChat(phone);
 
   await waitFor(() => expect(phone.serverShop.list('tickets')).toMatchObject([{ readSequence: 2 }]));
+});
+
+test('a rejected read mark is not sent again', async () => {
+  const phone = await createPhoneWithReply();
+  phone.server.findFault = endpoint => (endpoint === 'markTicketRead' ? new HttpError(404, 'not_found') : undefined);
+  await openChat(phone);
+
+  await fill('Message', 'Thank you');
+  await press('Send');
+
+  await waitFor(() => expect(phone.server.requestLog).toContain('sendTicketMessage'));
+  expect(phone.server.requestLog.filter(endpoint => endpoint === 'markTicketRead')).toHaveLength(1);
 });
 
 test('a message written offline is marked, and uploads on reconnect', async () => {

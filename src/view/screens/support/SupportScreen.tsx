@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import chatPicture from '../../../../assets/pictures/chat.webp';
+import helpDeskPicture from '../../../../assets/pictures/helpDesk.webp';
 import { ActionBar, Button, SkeletonList, StateMessage } from '../../../design-system';
 import { selectIsOnline } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -45,7 +45,11 @@ function TicketList(): ReactElement {
         <SkeletonList count={3} />
       </ScreenContent>
     ) : (
-      <StateMessage illustration={chatPicture} title={t('support.emptyTitle')} message={t('support.emptyMessage')} />
+      <StateMessage
+        illustration={helpDeskPicture}
+        title={t('support.emptyTitle')}
+        message={t('support.emptyMessage')}
+      />
     );
   }
   return (

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Row, spacing, StatusPill, Text } from '../../../design-system';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import type { Conversation } from '../../../shared/redux/support/ticketSelectors';
+import { selectSyncStatus } from '../../../shared/sync/syncSelectors';
 import { SyncBadge } from '../../elements/SyncBadge';
 import { UnreadBadge } from './UnreadBadge';
 
@@ -15,6 +17,9 @@ export function TicketCard({ ticket, messages, unreadReplies }: Conversation): R
   const navigation = useNavigation();
   const lastMessage = messages[messages.length - 1];
   const isUnread = unreadReplies.length > 0;
+  const unsyncedMessage = useAppSelector(state =>
+    messages.find(({ id }) => selectSyncStatus(state, 'ticketMessages', id) !== 'synced'),
+  );
   return (
     <Card onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })} style={styles.card}>
       <Row>
@@ -32,8 +37,11 @@ export function TicketCard({ ticket, messages, unreadReplies }: Conversation): R
         <Text color="textTertiary" style={styles.time}>
           {formatDateTime(ticket.updatedAt)}
         </Text>
-        {lastMessage && <SyncBadge collection="ticketMessages" id={lastMessage.id} />}
-        <StatusPill tone={statusTones[ticket.status]} label={t(`support.statuses.${ticket.status}`)} />
+        {unsyncedMessage ? (
+          <SyncBadge collection="ticketMessages" id={unsyncedMessage.id} />
+        ) : (
+          <StatusPill tone={statusTones[ticket.status]} label={t(`support.statuses.${ticket.status}`)} />
+        )}
       </Row>
     </Card>
   );
