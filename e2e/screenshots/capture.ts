@@ -6,6 +6,9 @@ const DEMO_SHOP_NAME = 'Tạp hóa Hạnh Phát';
 
 /** Writes screenshots/<name>.png once fonts and images have loaded and the layout has stopped moving. */
 export async function capture(page: Page, name: string): Promise<void> {
+  if (!name.endsWith('-loading')) {
+    await expect(page.getByRole('progressbar', { name: /^(Đang tải|Loading)$/ })).toHaveCount(0);
+  }
   await page.evaluate(() =>
     Promise.allSettled([document.fonts.ready, ...Array.from(document.images, image => image.decode())]),
   );
