@@ -10,6 +10,7 @@ import { StockTargetRow } from './StockTargetRow';
 export function OrderLinesCard({ order }: { order: PurchaseOrder }): ReactElement {
   const { t } = useTranslation();
   const [relinkedLine, setRelinkedLine] = useState<OrderLine | null>(null);
+  const isCancelled = order.status === 'cancelled';
   const showsStockTargets = order.status === 'delivered' || order.status === 'received';
 
   return (
@@ -29,9 +30,9 @@ export function OrderLinesCard({ order }: { order: PurchaseOrder }): ReactElemen
       )}
       <Row gap="xs" justify="space-between" wrap>
         <Text variant="label" color="textSecondary">
-          {t(`orders.payBy.${order.payMethod}`)}
+          {isCancelled ? t('orders.cart.total') : t(`orders.payBy.${order.payMethod}`)}
         </Text>
-        <Amount variant="amount" color="link" valueVnd={order.totalVnd} />
+        <Amount variant="amount" color={isCancelled ? 'textTertiary' : 'link'} valueVnd={order.totalVnd} />
       </Row>
       {relinkedLine && <RelinkSheet orderId={order.id} line={relinkedLine} onClose={() => setRelinkedLine(null)} />}
     </Card>

@@ -19,7 +19,11 @@ export function StockTargetRow({ line, onRelink }: { line: OrderLine; onRelink: 
   const item = useAppSelector(state => selectItem(state, target?.itemId ?? ''));
   const description =
     target && item
-      ? t('orders.addsToItem', { qty: formatQuantity(line.qty * target.factor), unit: item.unit, name: item.name })
+      ? t(item.name === line.name ? 'orders.addsToStock' : 'orders.addsToItem', {
+          qty: formatQuantity(line.qty * target.factor),
+          unit: item.unit,
+          name: item.name,
+        })
       : t('orders.createsItem');
 
   return (
@@ -29,7 +33,7 @@ export function StockTargetRow({ line, onRelink }: { line: OrderLine; onRelink: 
         onPress={onRelink}
         style={styles.row}
       >
-        <Text variant="small" color="textSecondary" fill>
+        <Text color="textSecondary" fill>
           {description}
         </Text>
         <Text weight="bold" color="link">
