@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { OverlayProvider, useTheme } from '../design-system';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
+import { CustomerScreen } from '../view/screens/debts/CustomerScreen';
+import { DebtReminderScreen } from '../view/screens/debts/DebtReminderScreen';
+import { DebtsScreen } from '../view/screens/debts/DebtsScreen';
 import { DisplayApplicationScreen } from '../view/screens/displayPartner/DisplayApplicationScreen';
 import { DisplayPartnerScreen } from '../view/screens/displayPartner/DisplayPartnerScreen';
 import { PurchaseOrderScreen } from '../view/screens/orders/PurchaseOrderScreen';
@@ -92,6 +95,9 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="FortuneSlip" component={FortuneSlipScreen} />
               <Stack.Screen name="Prayers" component={PrayersScreen} />
               <Stack.Screen name="Prayer" component={PrayerScreen} />
+              <Stack.Screen name="Debts" component={DebtsScreen} />
+              <Stack.Screen name="Customer" component={CustomerScreen} />
+              <Stack.Screen name="DebtReminder" component={DebtReminderScreen} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Support" component={SupportScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />

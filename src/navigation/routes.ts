@@ -43,6 +43,9 @@ export type RootParamList = {
   InvoicePdf: InvoiceFileKey;
   Signature: undefined;
   SignatureForm: undefined;
+  Debts: undefined;
+  Customer: { customerId: string };
+  DebtReminder: { customerId: string };
   Outbox: undefined;
   Settings: undefined;
   DeleteAccount: undefined;

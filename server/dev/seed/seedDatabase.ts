@@ -2,6 +2,7 @@ import type { Dependencies } from '../../src/dependencies';
 import { seedAgent } from './seedAgent';
 import { seedCalendarEvents } from './seedCalendarEvents';
 import { seedCatalog } from './seedCatalog';
+import { seedCustomers } from './seedCustomers';
 import { seedInvoices } from './seedInvoices';
 import { seedItems } from './seedItems';
 import { seedOrders } from './seedOrders';
@@ -21,6 +22,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedCalendarEvents(dependencies, shopId);
   await seedItems(dependencies, shopId);
   await seedSales(dependencies, shopId);
+  await seedCustomers(dependencies, shopId);
   await seedSignaturePackages(dependencies);
   await seedInvoices(dependencies, shopId);
   await seedStock(dependencies, shopId);

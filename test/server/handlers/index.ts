@@ -5,6 +5,7 @@ import { calendarHandlers } from './calendarHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { changeHandlers } from './changeHandlers';
 import { checkoutHandlers } from './checkoutHandlers';
+import { customerHandlers } from './customerHandlers';
 import { displayPartnerHandlers } from './displayPartnerHandlers';
 import { invoiceHandlers } from './invoiceHandlers';
 import { itemHandlers } from './itemHandlers';
@@ -28,6 +29,7 @@ export const handlers: Handlers = {
   ...itemHandlers,
   ...invoiceHandlers,
   ...saleHandlers,
+  ...customerHandlers,
   ...taxHandlers,
   ...supportHandlers,
   ...voiceHandlers,

@@ -10,6 +10,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Sale, SaleInput, SaleResult } from '../../../src/shared/api/generated';
 import type { ShopData } from '../ShopData';
 import { HttpError, type Handlers } from '../types';
+import { applySaleDebt } from './customerHandlers';
 
 function createSale(shopId: string, { hasInvoiceDraft, ...input }: SaleInput): Sale {
   const lines = input.lines.map(line => ({
@@ -36,6 +37,7 @@ function createSale(shopId: string, { hasInvoiceDraft, ...input }: SaleInput): S
 function applySaleEffects(shop: ShopData, sale: Sale, event: 'sale' | 'void'): void {
   const { date, totalsDelta, stockDeltas } = calculateSaleEffects(sale, event);
   shop.addTotals(date, totalsDelta);
+  applySaleDebt(shop, sale, event);
   stockDeltas.forEach(delta => shop.addStock(delta.itemId, delta.stockThousandths, delta.saleCount));
 }
 

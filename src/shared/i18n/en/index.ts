@@ -1,6 +1,7 @@
 export { default as bankAccount } from './bankAccount.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
+export { default as debts } from './debts.json';
 export { default as displayPartner } from './displayPartner.json';
 export { default as fortune } from './fortune.json';
 export { default as home } from './home.json';

@@ -6,6 +6,7 @@ import { recordOperation } from '../../sync/recordOperation';
 import type { RecordPatch } from '../../sync/records';
 import { selectRecord } from '../../sync/syncSelectors';
 import type { AppThunk } from '../AppThunk';
+import { createSaleDebtPatches } from '../customers/createDebtPatch';
 import { createStockPatch } from '../items/createStockPatch';
 import { createTotalsPatch } from './createTotalsPatch';
 import { getSaleNumber } from './getSaleNumber';
@@ -14,6 +15,7 @@ function createEffectPatches(sale: Sale, event: 'sale' | 'void'): RecordPatch[] 
   const { date, totalsDelta, stockDeltas } = calculateSaleEffects(sale, event);
   return [
     createTotalsPatch(date, totalsDelta),
+    ...createSaleDebtPatches(sale, event),
     ...stockDeltas.map(({ itemId, ...delta }) => createStockPatch(itemId, delta)),
   ];
 }

@@ -14,6 +14,7 @@ import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
 import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
+import { DebtsRow } from '../debts/DebtsRow';
 import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
 import { CalendarRows } from '../calendar/CalendarRows';
 import { SupportRow } from '../support/SupportRow';
@@ -39,6 +40,7 @@ export function MoreScreen(): ReactElement {
             title={t('sales.title')}
             onPress={() => navigation.navigate('Sales')}
           />
+          <DebtsRow />
           <ListRow
             leading={<IconBadge icon={ChartColumn} tone="success" />}
             title={t('revenue.title')}

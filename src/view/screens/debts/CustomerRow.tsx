@@ -1,0 +1,40 @@
+import { formatDate, getBusinessDate } from '@tiemloc/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount, Column, ListRow, StatusPill, Text, Thumbnail } from '../../../design-system';
+import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+
+export function CustomerRow({ account, onPress }: { account: CustomerAccount; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [latestEntry] = account.entries;
+  return (
+    <ListRow
+      leading={<Thumbnail name={account.name} size={44} />}
+      title={account.name}
+      subtitle={latestEntry && t('debts.latestEntry', { date: formatDate(getBusinessDate(latestEntry.createdAt)) })}
+      trailing={<DebtAmount debtVnd={account.debtVnd} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function DebtAmount({ debtVnd }: { debtVnd: number }): ReactElement {
+  const { t } = useTranslation();
+  if (debtVnd === 0) {
+    return (
+      <Column>
+        <StatusPill tone="success" label={t('debts.settled')} />
+      </Column>
+    );
+  }
+  return (
+    <Column align="flex-end">
+      <Amount variant="subtitle" color={debtVnd > 0 ? 'link' : 'success'} valueVnd={Math.abs(debtVnd)} />
+      {debtVnd < 0 && (
+        <Text variant="small" color="success">
+          {t('debts.overpaid')}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatDateTime, type DebtEntry, type DebtKind } from '@tiemloc/domain';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  IconBadge,
+  Row,
+  spacing,
+  StatusPill,
+  Text,
+  type IconComponent,
+  type Tone,
+} from '../../../design-system';
+import { SyncBadge } from '../../elements/SyncBadge';
+import { formatEntryAmount, formatEntryTitle } from './describeDebtEntry';
+
+const badges: Record<DebtKind, { icon: IconComponent; tone: Tone }> = {
+  opening: { icon: NotebookPen, tone: 'warning' },
+  sale: { icon: ShoppingBasket, tone: 'primary' },
+  repayment: { icon: HandCoins, tone: 'success' },
+  return: { icon: Undo2, tone: 'success' },
+};
+
+export function DebtEntryCard({ entry, onPress }: { entry: DebtEntry; onPress?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const amountColor = entry.amountVnd < 0 ? 'success' : 'text';
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row>
+        <IconBadge {...badges[entry.kind]} />
+        <Column fill align="flex-start">
+          <Text variant="label">{formatEntryTitle(t, entry)}</Text>
+          {entry.saleId === null && entry.note !== null && <Text color="textSecondary">{entry.note}</Text>}
+          <Text variant="small" color="textTertiary">
+            {formatDateTime(entry.createdAt)}
+          </Text>
+          {entry.voided && <StatusPill tone="danger" label={t('debts.voided')} />}
+          <SyncBadge collection={entry.kind === 'sale' ? 'sales' : 'debtEntries'} id={entry.id} />
+        </Column>
+        <Text
+          variant="label"
+          weight="bold"
+          color={entry.voided ? 'textTertiary' : amountColor}
+          style={entry.voided && styles.voided}
+        >
+          {formatEntryAmount(entry)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  voided: { textDecorationLine: 'line-through' },
+});
