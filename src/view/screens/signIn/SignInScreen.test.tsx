@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { HttpError } from '../../../../test/server/types';
 import { createSignedInPhone, TEST_PHONE_NUMBER, TestPhone } from '../../../../test/TestPhone';
@@ -9,9 +9,10 @@ async function requestCode(phone: TestPhone): Promise<void> {
   await press('Send code');
 }
 
+/** One text change, as SMS autofill makes. The field is gone before any later event of a paste could reach it. */
 async function enterSentCode(phone: TestPhone): Promise<void> {
-  await screen.findByLabelText('Sign-in code');
-  await fill('Sign-in code', phone.server.codesByPhone.get(TEST_PHONE_NUMBER) ?? '');
+  const codeInput = await screen.findByLabelText('Sign-in code');
+  await fireEventAsync.changeText(codeInput, phone.server.codesByPhone.get(TEST_PHONE_NUMBER) ?? '');
 }
 
 test('Acceptance 1: a new number signs in, completes setup, and Home shows 0 revenue, Member and 0 stamps', async () => {
