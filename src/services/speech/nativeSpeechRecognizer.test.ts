@@ -23,17 +23,21 @@ jest.mock('@react-native-voice/voice', () => {
 
 const nativeModule = NativeModules.Voice as Record<'startSpeech' | 'stopSpeech' | 'destroySpeech', jest.Mock>;
 const onPartialTranscript = jest.fn();
+let latestSession: ListeningSession | undefined;
 
 async function startSession(platform: 'android' | 'ios'): Promise<ListeningSession> {
   jest.replaceProperty(Platform, 'OS', platform);
   const session = nativeSpeechRecognizer.listen({ language: 'vi', onPartialTranscript });
-  await jest.advanceTimersByTimeAsync(0);
+  latestSession = session;
+ await jest.advanceTimersByTimeAsync(0);
   return session;
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
 });
+
+afterEach(() => latestSession?.cancel());
 
 test('listens in vi-VN and reports partial transcripts', async () => {
   await startSession('android');
