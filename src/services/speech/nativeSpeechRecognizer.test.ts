@@ -29,7 +29,7 @@ async function startSession(platform: 'android' | 'ios'): Promise<ListeningSessi
   jest.replaceProperty(Platform, 'OS', platform);
   const session = nativeSpeechRecognizer.listen({ language: 'vi', onPartialTranscript });
   latestSession = session;
- await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(0);
   return session;
 }
 

@@ -9,6 +9,10 @@ export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, v
   }
 }
 
+function isSameWord(token: Token | undefined, { word, plain }: Token): boolean {
+  return token?.isToneless ? token.plain === plain : token?.word === word;
+}
+
 /** Phrases with their meanings. Toneless text can have several: "can" is both cân and can. */
 export class Lexicon<Value> {
   private readonly entriesByFirstWord = new Map<string, { phrase: Token[]; value: Value }[]>();
@@ -23,13 +27,13 @@ export class Lexicon<Value> {
   }
 
   read(tokens: Token[], start: number): Reading<Value>[] {
-    const isSpoken = ({ word, plain }: Token, offset: number): boolean => {
-      const token = tokens[start + offset];
-      return token?.isToneless ? token.plain === plain : token?.word === word;
-    };
-    return (this.entriesByFirstWord.get(tokens[start]?.plain ?? ' ') ?? [])
-      .filter(({ phrase }) => phrase.every(isSpoken))
-      .map(({ phrase, value }) => ({ value, end: start + phrase.length, cost: 0 }));
+    const readings: Reading<Value>[] = [];
+    for (const { phrase, value } of this.entriesByFirstWord.get(tokens[start]?.plain ?? ' ') ?? []) {
+      if (phrase.every((phraseToken, offset) => isSameWord(tokens[start + offset], phraseToken))) {
+        readings.push({ value, end: start + phrase.length, cost: 0 });
+      }
+    }
+    return readings;
   }
 
   /** Returns the end index of each phrase that begins at `start`. */

@@ -5,17 +5,30 @@ import { categoryWords, classifierWords, connectiveWords, servingNotes, sizeAdje
 import type { Reading, Token } from './tokenize';
 import type { Unit } from './units';
 
+/** What the words around the terms say about the variant. */
+interface Modifiers {
+  /** Spoken inside the name: "Pepsi chai lớn". */
+  unit?: Unit;
+  sizeRank?: 'largest' | 'smallest';
+  hasClassifier?: boolean;
+}
+
 /** A catalog name that accounts for every token of a span. */
 export interface NameMatch {
   name: CatalogName;
   /** The terms that were spoken, in spoken order. */
   termIndexes: number[];
+  modifiers: Modifiers;
   end: number;
   cost: number;
-  /** Spoken inside the name: "Pepsi chai lớn". */
-  unit?: Unit;
-  sizeRank?: 'largest' | 'smallest';
-  hasClassifier?: boolean;
+}
+
+/** Everything that can continue a name at one token. */
+interface Continuations {
+  keys: Reading<string[]>[];
+  modifiers: Reading<Modifiers>[];
+  connectiveEnds: number[];
+  servingNoteEnds: number[];
 }
 
 const REORDERING_COST = 0.3;
@@ -23,18 +36,44 @@ const MODIFIER_COST = 0.25;
 
 /** Returns undefined when the name has no unused term for one of the keys. */
 function consumeKeys(match: NameMatch, { value: keys, end, cost }: Reading<string[]>): NameMatch | undefined {
-  const termIndexes = [...match.termIndexes];
-  let reorderingCost = 0;
-  for (const [offset, key] of keys.entries()) {
-    const previousIndex = termIndexes.at(-1) ?? -1;
-    const termIndex = match.name.terms.findIndex((term, index) => term.key === key && !termIndexes.includes(index));
-    if (termIndex === -1 || (offset > 0 && termIndex !== previousIndex + 1)) {
-      return undefined;
-    }
-    reorderingCost += termIndex < previousIndex ? REORDERING_COST : 0;
-    termIndexes.push(termIndex);
+  const { name, termIndexes, modifiers } = match;
+  const firstIndex = name.terms.findIndex(
+    (term, index) =>
+      term.key === keys[0] &&
+      keys.every((key, offset) => name.terms[index + offset]?.key === key && !termIndexes.includes(index + offset)),
+  );
+  if (firstIndex === -1) {
+    return undefined;
   }
-  return { ...match, termIndexes, end, cost: match.cost + cost + reorderingCost };
+  const reorderingCost = firstIndex < (termIndexes.at(-1) ?? 0) ? REORDERING_COST : 0;
+  const consumedIndexes = keys.map((_key, offset) => firstIndex + offset);
+  return {
+    name,
+    termIndexes: termIndexes.concat(consumedIndexes),
+    modifiers,
+    end,
+    cost: match.cost + cost + reorderingCost,
+  };
+}
+
+function skipTokens(
+  { name, termIndexes, modifiers, cost }: NameMatch,
+  end: number,
+  addedModifiers?: Modifiers,
+): NameMatch {
+  return { name, termIndexes, modifiers: { ...modifiers, ...addedModifiers }, end, cost: cost + MODIFIER_COST };
+}
+
+/** Different readings can consume the same terms. Following only the cheapest keeps the search polynomial. */
+function makesRedundant(known: NameMatch, match: NameMatch): boolean {
+  return (
+    known.end === match.end &&
+    known.cost <= match.cost &&
+    known.termIndexes.length === match.termIndexes.length &&
+    known.termIndexes.at(-1) === match.termIndexes.at(-1) &&
+    known.modifiers.unit === match.modifiers.unit &&
+    known.modifiers.sizeRank === match.modifiers.sizeRank
+  );
 }
 
 function startsWithBrand({ terms: [first, second] }: CatalogName): boolean {
@@ -45,76 +84,74 @@ function startsWithBrand({ terms: [first, second] }: CatalogName): boolean {
 
 /** Finds the catalog names that the tokens of one transcript spell. */
 export class NameMatcher {
-  private readonly keyReadings: Reading<string[]>[][];
+  private readonly continuations: Continuations[];
 
   constructor(
     private readonly tokens: Token[],
     private readonly catalog: Catalog,
   ) {
-    this.keyReadings = tokens.map((_token, index) => readTermKeys(tokens, index, catalog));
+    this.continuations = tokens.map((_token, index) => ({
+      keys: readTermKeys(tokens, index, catalog),
+      modifiers: [
+        ...catalog.units.read(tokens, index).map(reading => ({ ...reading, value: { unit: reading.value } })),
+        ...sizeAdjectives.read(tokens, index).map(reading => ({ ...reading, value: { sizeRank: reading.value } })),
+      ],
+      connectiveEnds: connectiveWords.findEnds(tokens, index),
+      servingNoteEnds: servingNotes.findEnds(tokens, index),
+    }));
   }
 
   /** Returns the matches that begin at `start`, grouped by their end index. */
   findMatches(start: number): Map<number, NameMatch[]> {
-    const readAfter = (ends: number[]): NameMatch[] =>
-      ends.flatMap(end => this.startMatches(end, MODIFIER_COST)).filter(match => match.termIndexes[0] === 0);
+    const startAfterPrefix = (ends: number[], modifiers: Modifiers): NameMatch[] =>
+      ends.flatMap(end => this.startMatches(end, MODIFIER_COST, modifiers)).filter(match => match.termIndexes[0] === 0);
     const matchesByEnd = new Map<number, NameMatch[]>();
-    const visitedMatches = new Map<CatalogName, Map<string, number>>();
-    const pendingMatches = [
-      ...this.startMatches(start, 0),
-      ...readAfter(classifierWords.findEnds(this.tokens, start)).map(match => ({ ...match, hasClassifier: true })),
-      ...readAfter(categoryWords.findEnds(this.tokens, start)).filter(match => startsWithBrand(match.name)),
+    const matchesByName = new Map<CatalogName, NameMatch[]>();
+    const queue = [
+      ...this.startMatches(start, 0, {}),
+      ...startAfterPrefix(classifierWords.findEnds(this.tokens, start), { hasClassifier: true }),
+      ...startAfterPrefix(categoryWords.findEnds(this.tokens, start), {}).filter(match => startsWithBrand(match.name)),
     ];
-    for (const match of pendingMatches) {
-      // Different readings can consume the same terms. Following only the cheapest keeps the search polynomial.
-      const costs = visitedMatches.get(match.name) ?? new Map<string, number>();
-      const state = [
-        match.end,
-        match.termIndexes.length,
-        match.termIndexes.at(-1),
-        match.unit?.id,
-        match.sizeRank,
-      ].join();
-      if (match.cost < (costs.get(state) ?? Infinity)) {
-        visitedMatches.set(match.name, costs.set(state, match.cost));
+    for (const match of queue) {
+      if (!matchesByName.get(match.name)?.some(known => makesRedundant(known, match))) {
+        appendToGroup(matchesByName, match.name, match);
         appendToGroup(matchesByEnd, match.end, match);
-        pendingMatches.push(...this.extendMatch(match));
+        this.enqueueExtensions(match, queue);
+        for (const end of this.continuations[match.end]?.connectiveEnds ?? []) {
+          this.enqueueExtensions(skipTokens(match, end), queue);
+        }
       }
     }
     return matchesByEnd;
   }
 
-  private startMatches(start: number, cost: number): NameMatch[] {
-    return (this.keyReadings[start] ?? []).flatMap(reading =>
-      (this.catalog.namesByKey.get(reading.value[0] ?? '') ?? []).flatMap(
-        name => consumeKeys({ name, termIndexes: [], end: start, cost }, reading) ?? [],
-      ),
+  private startMatches(start: number, cost: number, modifiers: Modifiers): NameMatch[] {
+    return (this.continuations[start]?.keys ?? []).flatMap(reading =>
+      (this.catalog.namesByKey.get(reading.value[0] ?? '') ?? [])
+        .map(name => consumeKeys({ name, termIndexes: [], modifiers, end: start, cost }, reading))
+        .filter(match => match !== undefined),
     );
   }
 
-  private extendMatch(match: NameMatch): NameMatch[] {
-    const { tokens, catalog } = this;
-    const cost = match.cost + MODIFIER_COST;
-    const origins = [match, ...connectiveWords.findEnds(tokens, match.end).map(end => ({ ...match, end, cost }))];
-    return origins.flatMap(origin => [
-      ...(this.keyReadings[origin.end] ?? []).flatMap(reading => consumeKeys(origin, reading) ?? []),
-      ...(origin.name.isMadeToOrder ? servingNotes.findEnds(tokens, origin.end) : []).map(end => ({
-        ...origin,
-        end,
-        cost,
-      })),
-      ...(origin.unit ? [] : catalog.units.read(tokens, origin.end)).map(({ value, end }) => ({
-        ...origin,
-        unit: value,
-        end,
-        cost,
-      })),
-      ...(origin.sizeRank ? [] : sizeAdjectives.read(tokens, origin.end)).map(({ value, end }) => ({
-        ...origin,
-        sizeRank: value,
-        end,
-        cost,
-      })),
-    ]);
+  private enqueueExtensions(match: NameMatch, queue: NameMatch[]): void {
+    const continuations = this.continuations[match.end];
+    if (!continuations) {
+      return;
+    }
+    for (const reading of continuations.keys) {
+      const extension = consumeKeys(match, reading);
+      if (extension) {
+        queue.push(extension);
+      }
+    }
+    for (const { value, end } of continuations.modifiers) {
+      const isRepeated = value.unit ? match.modifiers.unit : match.modifiers.sizeRank;
+      if (!isRepeated) {
+        queue.push(skipTokens(match, end, value));
+      }
+    }
+    if (match.name.isMadeToOrder) {
+      queue.push(...continuations.servingNoteEnds.map(end => skipTokens(match, end)));
+    }
   }
 }

@@ -1,7 +1,8 @@
 import { appendToGroup, Lexicon } from './Lexicon';
 import { createNumberKey, extractTerms, type Term } from './nameTerms';
-import { getSoundClass, transcribeForeignWord } from './sounds';
-import { isCapitalized, tokenize, type Spelling } from './tokenize';
+import { getSoundClass, prepareWrittenSound, type WrittenSound } from './soundDistance';
+import { transcribeForeignWord } from './sounds';
+import { tokenize, type Spelling } from './tokenize';
 import { parseItemUnit, standardUnitRows, standardUnits, type Unit } from './units';
 
 export interface CatalogItem {
@@ -39,7 +40,7 @@ export interface Catalog {
   namesByKey: Map<string, CatalogName[]>;
   /** Term keys by their letters without diacritics or spaces, and size keys by their bare number. */
   keysBySpelling: Map<string, string[][]>;
-  soundsByClass: Map<string, { sound: string; keys: string[] }[]>;
+  soundsByClass: Map<string, { sound: WrittenSound; keys: string[] }[]>;
   units: Lexicon<Unit>;
   /** True when the owner types names without diacritics. */
   isToneless: boolean;
@@ -53,18 +54,22 @@ const MIN_BARE_SIZE = 20;
 function indexSpelling(catalog: Catalog, terms: Term[]): void {
   const keys = terms.map(term => term.key);
   appendToGroup(catalog.keysBySpelling, terms.map(term => term.token.plain).join(''), keys);
-  if (terms.some(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
+  if (terms.every(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
     const [firstSounds = [], secondSounds = ['']] = terms.map(term => transcribeForeignWord(term.token.plain));
     for (const sound of firstSounds.flatMap(first => secondSounds.map(second => first + second))) {
-      appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound, keys });
+      appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound: prepareWrittenSound(sound), keys });
     }
   }
 }
 
 /** Recognizers join and split brand names freely: Chin-su and Chinsu, Sài Gòn and Saigon. */
 function canJoin(first: Term, second: Term): boolean {
+  // A capital on the first word of a name does not make it part of the brand.
+  const isHeadBeforeBrand = first.token.prefix === '' && !first.isForeign && second.isForeign;
   const areBothNames =
-    (first.isForeign || isCapitalized(first.token)) && (second.isForeign || isCapitalized(second.token));
+    !isHeadBeforeBrand &&
+    (first.isForeign || first.token.isCapitalized) &&
+    (second.isForeign || second.token.isCapitalized);
   return first.role === 'word' && second.role === 'word' && (areBothNames || second.token.prefix === '-');
 }
 

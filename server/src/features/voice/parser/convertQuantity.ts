@@ -30,7 +30,7 @@ export function convertQuantity(
   match: NameMatch,
 ): Conversion | undefined {
   const amount = quantity?.amount ?? 1;
-  const unit = quantity?.unit ?? match.unit;
+  const unit = quantity?.unit ?? match.modifiers.unit;
   const isBaseUnit = variant === match.name.variants[0];
   const groupSize = PIECES_PER_GROUP.get(variant.unit.id);
   if (unit?.id === variant.unit.id) {

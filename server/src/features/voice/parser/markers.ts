@@ -1,6 +1,6 @@
 import { createWordList, Lexicon } from './Lexicon';
 import { readNumbers } from './numbers';
-import { isCapitalized, isForeignWord, isPunctuation, type Reading, type Token } from './tokenize';
+import { isPunctuation, type Reading, type Token } from './tokenize';
 
 /** Words that are not part of an order line. A request can be followed by a new name; a particle cannot. */
 export type Marker =
@@ -87,14 +87,14 @@ function isClauseEnd(tokens: Token[], index: number): boolean {
 function readAddresses(tokens: Token[], start: number): Reading<Marker>[] {
   return pronouns.findEnds(tokens, start).flatMap(nameIndex => {
     const name = tokens[nameIndex];
-    if (!name || name.value !== undefined || isPunctuation(name) || (isForeignWord(name) && !name.isToneless)) {
+    if (!name || name.value !== undefined || isPunctuation(name) || (name.isForeign && !name.isToneless)) {
       return [];
     }
     const end = nameIndex + 1;
     const isFollowedByOrder = vocatives.hasPhraseAt(tokens, end) || readNumbers(tokens, end).length > 0;
     const endsSentence =
-      isCapitalized(name) && start > 1 && tokens[start - 1]?.plain === 'cho' && isClauseEnd(tokens, end);
-    const cost = isCapitalized(name) ? costs.capitalizedName : costs.lowercaseName;
+      name.isCapitalized && start > 1 && tokens[start - 1]?.plain === 'cho' && isClauseEnd(tokens, end);
+    const cost = name.isCapitalized ? costs.capitalizedName : costs.lowercaseName;
     return isFollowedByOrder || endsSentence ? [{ value: 'particle' as const, end, cost }] : [];
   });
 }

@@ -42,7 +42,7 @@ export function getMatchStrength(match: NameMatch): MatchStrength {
   if (isComplete(match) || includesBrand(match)) {
     return 'strong';
   }
-  if (match.hasClassifier) {
+  if (match.modifiers.hasClassifier) {
     return 'none';
   }
   const [head, second] = name.terms;

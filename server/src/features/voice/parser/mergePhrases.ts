@@ -31,7 +31,7 @@ function replaceSize(original: Phrase, { quantity, quantityTokens }: Phrase, cat
   }
   return listCorrectedNames(original.nameTokens, quantityTokens)
     .map(nameTokens => matchPhrase(nameTokens, original.quantity, catalog))
-    .find(({ candidates }) => candidates.length === 1 && !candidates[0]?.match.unit);
+    .find(({ candidates }) => candidates.length === 1 && !candidates[0]?.match.modifiers.unit);
 }
 
 /** Returns `original` with the parts that `correction` states replaced. */

@@ -1,5 +1,5 @@
 import type { Quantity } from './quantities';
-import { isCapitalized, isForeignWord, isPunctuation, type Token } from './tokenize';
+import { isPunctuation, type Token } from './tokenize';
 import { standardUnits } from './units';
 
 /** One word, number or size of an item's name. */
@@ -16,15 +16,15 @@ export interface Term {
 }
 
 export function createNumberKey(value: number): string {
-  return `#${Number(value.toFixed(6))}`;
+  return `#${Math.round(value * 1e6) / 1e6}`;
 }
 
 export function createSizeKey({ amount = 1, unit }: Quantity): string {
   return createNumberKey(amount) + unit?.id;
 }
 
-function createTerm(token: Token, role: Term['role'], key = token.word): Term {
-  return { key, token, role, isForeign: false, isProperNoun: false, isBrand: false, size: undefined };
+function createTerm(token: Token, role: Term['role'], key = token.word, size?: Quantity): Term {
+  return { key, token, role, isForeign: token.isForeign, isProperNoun: false, isBrand: false, size };
 }
 
 const MIN_BRAND_LENGTH = 3;
@@ -48,7 +48,7 @@ export function extractTerms(nameTokens: Token[]): Term[] {
   const terms: Term[] = [];
   // Capitals mark proper nouns only in a name that also has lowercase words.
   const hasLowercaseWord = tokens.some(
-    token => token.value === undefined && token.prefix !== '' && !isCapitalized(token),
+    token => token.value === undefined && token.prefix !== '' && !token.isCapitalized,
   );
   const isPackagingAt = (index: number): boolean =>
     index > 0 &&
@@ -60,8 +60,8 @@ export function extractTerms(nameTokens: Token[]): Term[] {
     }
     if (token.value === undefined) {
       const term = createTerm(token, isPackagingAt(index) ? 'packaging' : 'word');
-      term.isForeign = isForeignWord(token);
-      term.isProperNoun = hasLowercaseWord && isCapitalized(token);
+
+      term.isProperNoun = hasLowercaseWord && token.isCapitalized;
       terms.push(term);
       continue;
     }
@@ -71,7 +71,7 @@ export function extractTerms(nameTokens: Token[]): Term[] {
       .at(-1);
     if (sizeUnit) {
       const size = { amount: token.value * sizeUnit.value.scale, unit: sizeUnit.value };
-      terms.push({ ...createTerm(token, 'size', createSizeKey(size)), size });
+      terms.push(createTerm(token, 'size', createSizeKey(size), size));
       nextIndex = sizeUnit.end;
     } else {
       terms.push(createTerm(token, isPackagingAt(index + 1) ? 'packaging' : 'number', createNumberKey(token.value)));

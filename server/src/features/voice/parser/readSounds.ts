@@ -1,6 +1,7 @@
 import type { Catalog } from './catalog';
-import { calculateSoundDistance, getSoundClass, transcribeForeignWord, transcribeSyllable } from './sounds';
-import { isForeignWord, type Reading, type Token } from './tokenize';
+import { calculateSoundDistance, getSoundClass, prepareSpokenSound } from './soundDistance';
+import { transcribeForeignWord, transcribeSyllable } from './sounds';
+import type { Reading, Token } from './tokenize';
 
 const MAX_SYLLABLE_COUNT = 6;
 const MAX_LENGTH_DIFFERENCE = 4;
@@ -18,7 +19,7 @@ function getTonePenalty({ word, plain }: Token): number {
 }
 
 function getTolerance(span: Token[]): number {
-  if (span.some(isForeignWord)) {
+  if (span.some(token => token.isForeign)) {
     return TOLERANCES.foreignWord;
   }
   return span.length === 1 ? TOLERANCES.singleSyllable : TOLERANCES.syllables;
@@ -33,15 +34,16 @@ export function readSounds(tokens: Token[], start: number, catalog: Catalog): Re
     if (!/[aeiouy]/.test(token.plain)) {
       break;
     }
-    spokenSound += isForeignWord(token) ? (transcribeForeignWord(token.plain)[0] ?? '') : transcribeSyllable(token);
+    spokenSound += token.isForeign ? (transcribeForeignWord(token.plain)[0] ?? '') : transcribeSyllable(token);
     spokenSound = spokenSound.replace(/(.)\1/g, '$1');
     tonePenalty += getTonePenalty(token);
     const end = start + offset + 1;
     const tolerance = getTolerance(tokens.slice(start, end));
+    const preparedSound = prepareSpokenSound(spokenSound);
     for (const { sound, keys } of catalog.soundsByClass.get(getSoundClass(spokenSound)) ?? []) {
       const maxDistance = tolerance * sound.length;
       if (tonePenalty <= maxDistance && Math.abs(sound.length - spokenSound.length) <= MAX_LENGTH_DIFFERENCE) {
-        const distance = tonePenalty + calculateSoundDistance(spokenSound, sound);
+        const distance = tonePenalty + calculateSoundDistance(preparedSound, sound, maxDistance - tonePenalty);
         if (distance <= maxDistance) {
           readings.push({ value: keys, end, cost: SOUND_COST + distance / 2 });
         }

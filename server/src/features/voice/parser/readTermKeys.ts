@@ -5,7 +5,7 @@ import { readDigitSequences, readNumbers, readRepeatedDigits } from './numbers';
 import { isSize, readQuantities } from './quantities';
 import { readSounds } from './readSounds';
 import { englishNumberSounds, letterNames, synonyms } from './synonyms';
-import { isForeignWord, type Reading, type Token } from './tokenize';
+import type { Reading, Token } from './tokenize';
 
 type KeyReading = Reading<string[]>;
 
@@ -20,7 +20,7 @@ function readSpelling(catalog: Catalog, spelling: string, end: number, cost: num
 /** A word in another tone is another word, unless the transcript or the catalog is toneless. */
 function readWord(token: Token, end: number, catalog: Catalog): KeyReading[] {
   const ignoresTones = token.isToneless || catalog.isToneless;
-  const singulars = isForeignWord(token)
+  const singulars = token.isForeign
     ? [token.plain.replace(/s$/, ''), token.plain.replace(/es$/, ''), `${token.plain}s`]
     : [];
   return [

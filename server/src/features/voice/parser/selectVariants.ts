@@ -12,7 +12,7 @@ export interface Candidate extends Conversion {
 
 function listCandidates(match: NameMatch, quantity: Quantity | undefined): Candidate[] {
   const strength = getMatchStrength(match);
-  const hasConflictingUnits = match.unit && quantity?.unit && match.unit.id !== quantity.unit.id;
+  const hasConflictingUnits = match.modifiers.unit && quantity?.unit && match.modifiers.unit.id !== quantity.unit.id;
   if (strength === 'none' || hasConflictingUnits) {
     return [];
   }
@@ -20,7 +20,9 @@ function listCandidates(match: NameMatch, quantity: Quantity | undefined): Candi
     const conversion = convertQuantity(quantity, variant, match);
     const hasUnitEvidence = quantity?.unit ? quantity.unit.id === variant.unit.id : match.name.isMadeToOrder;
     const isSupported = strength === 'strong' || hasUnitEvidence;
-    return conversion && isSupported ? [{ ...conversion, variant, match, isStrong: strength === 'strong' }] : [];
+    return conversion && isSupported
+      ? [{ qty: conversion.qty, cost: conversion.cost, variant, match, isStrong: strength === 'strong' }]
+      : [];
   });
 }
 
@@ -46,11 +48,14 @@ function preferCompleteNames(candidates: Candidate[]): Candidate[] {
 
 /** Prices order the sizes even when the names state none. */
 function applySizeRank(candidates: Candidate[]): Candidate[] {
-  const sizeRank = candidates[0]?.match.sizeRank;
+  const sizeRank = candidates[0]?.match.modifiers.sizeRank;
+  if (!sizeRank) {
+    return candidates;
+  }
   const productNames = new Set(
     candidates.map(({ match }) => match.name.terms.flatMap(term => (term.role === 'word' ? term.key : [])).join()),
   );
-  if (!sizeRank || productNames.size > 1) {
+  if (productNames.size > 1) {
     return candidates;
   }
   return keepLowest(candidates, ({ variant }) => (sizeRank === 'largest' ? -variant.priceVnd : variant.priceVnd));
@@ -58,6 +63,9 @@ function applySizeRank(candidates: Candidate[]): Candidate[] {
 
 /** Narrows the names that fit a span to the best variants. One result is a match; several are an ambiguity. */
 export function selectVariants(matches: NameMatch[], quantity: Quantity | undefined): Candidate[] {
+  if (matches.length === 0) {
+    return [];
+  }
   let candidates = matches.flatMap(match => listCandidates(match, quantity));
   candidates = keepLowest(candidates, ({ isStrong }) => (isStrong ? 0 : 1));
   candidates = keepLowest(candidates, ({ cost }) => cost);

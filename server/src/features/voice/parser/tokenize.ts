@@ -11,6 +11,9 @@ export interface Token {
   plain: string;
   /** True when the whole text has no diacritics, so that the token stands for the word in any tone. */
   isToneless: boolean;
+  isCapitalized: boolean;
+  /** True for a word that cannot be a Vietnamese syllable. */
+  isForeign: boolean;
   /** Set for digits. */
   value: number | undefined;
 }
@@ -22,7 +25,7 @@ export interface Reading<Value> {
   cost: number;
 }
 
-export type Spelling = Pick<Token, 'word' | 'plain' | 'value'>;
+export type Spelling = Omit<Token, 'text' | 'prefix' | 'isToneless'>;
 
 const TOKEN_PATTERN = /\d+(?:[.,]\d+)*(?:\/\d+)?|\p{L}[\p{L}\p{M}]*|[,.;?!&]/gu;
 const TONE_MARK = /[\u0300\u0301\u0303\u0309\u0323]/;
@@ -39,11 +42,15 @@ function parseDigits(text: string): number | undefined {
 
 function normalizeSpelling(text: string): Spelling {
   if (!/^\p{L}/u.test(text)) {
-    return { word: text, plain: text, value: parseDigits(text) };
+    return { word: text, plain: text, isCapitalized: false, isForeign: false, value: parseDigits(text) };
   }
   const decomposed = text.toLowerCase().normalize('NFD');
   const letters = decomposed.replace(TONE_MARK, '').replace(/^([hklmst]|qu)y$/, '$1i');
-  return { word: letters + (TONE_MARK.exec(decomposed)?.[0] ?? ''), plain: createSearchKey(letters), value: undefined };
+  const word = letters + (TONE_MARK.exec(decomposed)?.[0] ?? '');
+  const plain = createSearchKey(letters);
+  // A Vietnamese syllable that ends in a stop always has a tone mark.
+  const isForeign = /^[a-z]{2,}$/.test(word) && (!SYLLABLE.test(word) || /(ch?|[pt])$/.test(word));
+  return { word, plain, isCapitalized: /^\p{Lu}/u.test(text), isForeign, value: undefined };
 }
 
 /** Splits text into words, numbers and punctuation. Calls that share `spellings` normalize each word once. */
@@ -51,12 +58,17 @@ export function tokenize(text: string, spellings = new Map<string, Spelling>()):
   const isToneless = !/[\u00c0-\u1ef9]/.test(text);
   const tokens: Token[] = [];
   let previousEnd = 0;
-  for (const { 0: tokenText, index } of text.matchAll(TOKEN_PATTERN)) {
-    const spelling = spellings.get(tokenText) ?? normalizeSpelling(tokenText);
-    spellings.set(tokenText, spelling);
-    const { word, plain, value } = spelling;
-    tokens.push({ text: tokenText, prefix: text.slice(previousEnd, index), word, plain, isToneless, value });
-    previousEnd = index + tokenText.length;
+  for (const tokenText of text.match(TOKEN_PATTERN) ?? []) {
+    let spelling = spellings.get(tokenText);
+    if (!spelling) {
+      spelling = normalizeSpelling(tokenText);
+      spellings.set(tokenText, spelling);
+    }
+    const { word, plain, isCapitalized, isForeign, value } = spelling;
+    const start = text.indexOf(tokenText, previousEnd);
+    const prefix = text.slice(previousEnd, start);
+    tokens.push({ text: tokenText, prefix, word, plain, isToneless, isCapitalized, isForeign, value });
+    previousEnd = start + tokenText.length;
   }
   return tokens;
 }
@@ -67,13 +79,4 @@ export function joinTokens(tokens: Token[]): string {
 
 export function isPunctuation(token: Token): boolean {
   return ',.;?!&'.includes(token.text);
-}
-
-export function isCapitalized({ text }: Token): boolean {
-  return text.charAt(0) !== text.charAt(0).toLowerCase();
-}
-
-/** True for a word that cannot be a Vietnamese syllable. A syllable that ends in a stop always has a tone mark. */
-export function isForeignWord({ word, plain }: Token): boolean {
-  return /^[a-z]{2,}$/.test(word) && (!SYLLABLE.test(plain) || /(ch?|[pt])$/.test(plain));
 }
