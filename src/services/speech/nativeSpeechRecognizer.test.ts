@@ -10,7 +10,7 @@ jest.mock('react-native-permissions', () => ({
 
 // The library's JavaScript runs unchanged on top of a fake native module.
 jest.mock('@react-native-voice/voice', () => {
-  const createMethod = () => jest.fn((...args: unknown[]) => (args.at(-1) as jest.Mock)(false));
+  const createMethod = () => jest.fn((...args: unknown[]) => void (args.at(-1) as jest.Mock)(false));
   jest.requireActual<{ NativeModules: Record<string, object> }>('react-native').NativeModules.Voice = {
     startSpeech: createMethod(),
     stopSpeech: createMethod(),

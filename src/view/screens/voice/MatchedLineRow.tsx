@@ -2,8 +2,20 @@ import { addQuantities, calculateLineAmount, formatQuantity } from '@tiemloc/dom
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Amount, Column, Icon, Row, sizes, spacing, Stepper, Text, Touchable } from '../../../design-system';
+import { View } from 'react-native';
+import {
+  Amount,
+  Column,
+  createThemedStyles,
+  Icon,
+  radius,
+  Row,
+  sizes,
+  spacing,
+  Stepper,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import type { DraftLine } from '../../../shared/redux/voice/VoiceDraft';
 import { draftLineChanged } from '../../../shared/redux/voice/voiceSlice';
@@ -17,6 +29,7 @@ export interface DraftLineProps {
 
 export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const changeQuantity = (difference: number): void =>
     void dispatch(draftLineChanged({ id: line.id, qty: addQuantities(line.qty, difference) }));
@@ -28,7 +41,12 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
         onPress={onPickItem}
         style={styles.item}
       >
-        <ItemThumbnail itemId={line.itemId} name={line.name} />
+        <View>
+          <ItemThumbnail itemId={line.itemId} name={line.name} />
+          <View style={styles.checkBadge}>
+            <Icon icon={CircleCheck} size={16} color="success" />
+          </View>
+        </View>
         <Column fill>
           <Text weight="bold" numberOfLines={2}>
             {line.name}
@@ -38,7 +56,6 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
             <Text variant="small" color="textSecondary">
               · {line.unit}
             </Text>
-            <Icon icon={CircleCheck} size={16} color="success" />
           </Row>
         </Column>
       </Touchable>
@@ -53,13 +70,21 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   item: {
     alignItems: 'center',
-    flexBasis: 190,
+    flexBasis: 170,
     flexDirection: 'row',
     flexGrow: 1,
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-});
+  checkBadge: {
+    backgroundColor: colors.card,
+    borderRadius: radius.pill,
+    bottom: -4,
+    padding: 2,
+    position: 'absolute',
+    right: -4,
+  },
+}));

@@ -59,12 +59,10 @@ export type SpokenSound = { phonemeIndex: number; insertionCost: number }[];
 export type WrittenSound = { substitutionCosts: number[]; deletionCost: number }[];
 
 export function prepareSpokenSound(sound: string): SpokenSound {
-  return sound
-    .split('')
-    .map((phoneme, index) => ({
-      phonemeIndex: PHONEMES.indexOf(phoneme),
-      insertionCost: getInsertionCost(sound, index),
-    }));
+  return sound.split('').map((phoneme, index) => ({
+    phonemeIndex: PHONEMES.indexOf(phoneme),
+    insertionCost: getInsertionCost(sound, index),
+  }));
 }
 
 export function prepareWrittenSound(sound: string): WrittenSound {
