@@ -7,10 +7,16 @@ import { createThemedStyles, Header, Icon, radius, sizes, spacing, Text, Touchab
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOpenOrders } from '../../../shared/redux/orders/orderSelectors';
 
-export function SourceHeader({ supplierCount }: { supplierCount: number | undefined }): ReactElement {
+interface SourceHeaderProps {
+  supplierCount: number | undefined;
+  /** Omits the subtitle, which would not fit beside the button. */
+  isNarrow: boolean;
+}
+
+export function SourceHeader({ supplierCount, isNarrow }: SourceHeaderProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = supplierCount ? t('source.supplierCount', { count: supplierCount }) : t('source.subtitle');
-  return <Header title={t('source.title')} subtitle={subtitle} actions={<OrdersButton />} />;
+  return <Header title={t('source.title')} subtitle={isNarrow ? undefined : subtitle} actions={<OrdersButton />} />;
 }
 
 function OrdersButton(): ReactElement {

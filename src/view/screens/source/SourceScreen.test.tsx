@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addToSourcingCart, orderCart } from '../../../../test/orders';
 import { fill, press, renderApp, setOnline } from '../../../../test/renderApp';
 import { addCatalogProduct } from '../../../../test/server/catalog';
 import { HttpError } from '../../../../test/server/types';
@@ -118,6 +119,29 @@ test('browsed products stay searchable offline', async () => {
 
   await expectOnlyProduct('Đường cát');
   expect(screen.getByText("You're offline. Showing saved goods and prices.")).toBeOnTheScreen();
+});
+
+test('an ordered product is available offline on a phone that never browsed it', async () => {
+  const firstPhone = await createSignedInPhone();
+  addToSourcingCart(firstPhone, 12, { name: 'Fish sauce' });
+  await orderCart(firstPhone);
+  const secondPhone = await createSignedInPhone(firstPhone.server);
+  secondPhone.setOnline(false);
+
+  await openSource(secondPhone);
+
+  await expectOnlyProduct('Fish sauce');
+});
+
+test('the header button counts the open orders and opens their list', async () => {
+  const phone = await createSignedInPhone();
+  addToSourcingCart(phone, 12);
+  await orderCart(phone);
+  await openSource(phone);
+
+  await press('Orders, 1 open');
+
+  expect(await screen.findByRole('heading', { name: 'Purchase orders' })).toBeOnTheScreen();
 });
 
 test('a first visit offline loads the catalog when the connection returns', async () => {

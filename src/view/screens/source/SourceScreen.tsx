@@ -42,7 +42,7 @@ export function SourceScreen(): ReactElement {
 
   return (
     <Screen>
-      <SourceHeader supplierCount={overview?.supplierCount} />
+      <SourceHeader supplierCount={overview?.supplierCount} isNarrow={isNarrow} />
       <ScreenToolbar>
         <SearchBar
           value={query}
