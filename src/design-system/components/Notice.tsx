@@ -28,7 +28,7 @@ export function Notice({ message, tone, icon = CircleAlert, onPress }: NoticePro
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable aria-label={message} onPress={onPress} style={style}>
       {content}
       <Icon icon={ChevronRight} size={20} color={tones[tone].text} />
     </Touchable>

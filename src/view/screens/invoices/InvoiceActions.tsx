@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
@@ -24,7 +23,6 @@ export function PdfActions({ invoice }: { invoice: Invoice }): ReactElement {
       <Row gap="sm" align="stretch">
         <Button
           label={t('invoices.detail.viewPdf')}
-          icon={FileText}
           variant="tonal"
           fill
           onPress={() => navigation.navigate('InvoicePdf', { id, series, number })}

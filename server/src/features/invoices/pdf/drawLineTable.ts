@@ -22,7 +22,7 @@ interface Column extends Omit<Cell, 'text'> {
 
 const FONT_SIZE = 8.5;
 const PADDING = 4;
-const TOTAL_WIDTH = 110;
+const AMOUNT_WIDTH = 88;
 
 function formatUnitPrice({ unitPriceVnd }: InvoiceLine): string {
   const [integerDigits, decimalDigits] = String(unitPriceVnd).split('.');
@@ -34,7 +34,7 @@ function createColumns({ form, content }: InvoiceDocument, tableWidth: number): 
     { heading: 'STT', width: 28, align: 'center', formatCell: (_line, index) => String(index + 1) },
     { heading: 'Đơn vị tính', width: 44, align: 'center', formatCell: line => line.unit ?? '' },
     { heading: 'Số lượng', width: 44, align: 'right', formatCell: line => formatQuantity(line.qty) },
-    { heading: 'Đơn giá', width: 74, align: 'right', formatCell: formatUnitPrice },
+    { heading: 'Đơn giá', width: 90, align: 'right', formatCell: formatUnitPrice },
   ];
   if (content.lines.some(line => line.discountVnd !== 0)) {
     columns.push({
@@ -47,7 +47,12 @@ function createColumns({ form, content }: InvoiceDocument, tableWidth: number): 
   if (form === 'vat') {
     columns.push({ heading: 'Thuế suất', width: 36, align: 'center', formatCell: line => `${line.vatRate}%` });
   }
-  columns.push({ heading: 'Thành tiền', width: 86, align: 'right', formatCell: line => formatInteger(line.amountVnd) });
+  columns.push({
+    heading: 'Thành tiền',
+    width: AMOUNT_WIDTH,
+    align: 'right',
+    formatCell: line => formatInteger(line.amountVnd),
+  });
   const nameWidth = tableWidth - calculateSum(columns.map(column => column.width));
   const nameColumn: Column = {
     heading: 'Tên hàng hóa, dịch vụ',
@@ -80,8 +85,8 @@ function drawRow(pdf: PDFKit.PDFDocument, cells: Cell[], font: string, fill = 'w
 
 function drawTotals(pdf: PDFKit.PDFDocument, { form, content }: InvoiceDocument): void {
   const createCells = (label: string, amountVnd: number): Cell[] => [
-    { text: label, width: getContentBox(pdf).width - TOTAL_WIDTH, align: 'right' },
-    { text: formatInteger(amountVnd), width: TOTAL_WIDTH, align: 'right' },
+    { text: label, width: getContentBox(pdf).width - AMOUNT_WIDTH, align: 'right' },
+    { text: formatInteger(amountVnd), width: AMOUNT_WIDTH, align: 'right' },
   ];
   const totals = calculateInvoiceTotals(content.lines);
   if (form === 'vat') {
