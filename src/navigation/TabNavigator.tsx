@@ -26,8 +26,8 @@ const tabButtons: TabButton[] = [
   { name: 'Home', labelKey: 'home.tab', icon: Store },
   { name: 'Source', labelKey: 'source.tab', icon: Truck },
   { name: 'Sell', labelKey: 'sell.tab', icon: ShoppingBasket },
-  { name: 'Rewards', labelKey: 'rewards.tab', icon: Gift },
   { name: 'Invoices', labelKey: 'invoices.tab', icon: ReceiptText },
+  { name: 'Rewards', labelKey: 'rewards.tab', icon: Gift },
   { name: 'More', labelKey: 'more.tab', icon: LayoutGrid },
 ];
 
@@ -40,8 +40,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Source" component={SourceScreen} />
       <Tab.Screen name="Sell" component={SellScreen} />
-      <Tab.Screen name="Rewards" component={RewardsScreen} />
       <Tab.Screen name="Invoices" component={InvoicesScreen} />
+      <Tab.Screen name="Rewards" component={RewardsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
       <Tab.Screen name="Revenue" component={RevenueScreen} />
       <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />
