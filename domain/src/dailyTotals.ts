@@ -3,14 +3,23 @@ import { getIntervalStart, listDates, type BusinessDate, type Interval } from '.
 /** Additive figures of one business date. Every revenue figure of the product is a sum of these. */
 export const emptyTotals = {
   saleCount: 0,
+  /** Net of refunds, as is vatVnd. */
   salesVnd: 0,
   vatVnd: 0,
+  /** How sales were paid, before refunds. */
   cashVnd: 0,
   transferVnd: 0,
   creditVnd: 0,
   purchasesVnd: 0,
   repaymentCashVnd: 0,
   repaymentTransferVnd: 0,
+  refundCashVnd: 0,
+  refundTransferVnd: 0,
+  /** Refunds that were deducted from debts. */
+  refundCreditVnd: 0,
+  /** The part of salesVnd whose cost is known, and that cost. */
+  costedSalesVnd: 0,
+  costOfGoodsVnd: 0,
 };
 
 export type Totals = typeof emptyTotals;
@@ -26,6 +35,28 @@ export function sumTotals(addends: readonly Partial<Totals>[]): Totals {
     }
   }
   return sum;
+}
+
+export function sumRefunds(totals: Totals): number {
+  return totals.refundCashVnd + totals.refundTransferVnd + totals.refundCreditVnd;
+}
+
+/** The money that sales and repayments brought in, less refunds. */
+export function calculateNetReceipts(totals: Totals): { cashVnd: number; transferVnd: number } {
+  return {
+    cashVnd: totals.cashVnd + totals.repaymentCashVnd - totals.refundCashVnd,
+    transferVnd: totals.transferVnd + totals.repaymentTransferVnd - totals.refundTransferVnd,
+  };
+}
+
+/** Sales of unknown cost are excluded and reported apart. `profitVnd` is null when no cost is known. */
+export function calculateGrossProfit(totals: Totals): { profitVnd: number | null; uncostedSalesVnd: number } {
+  const { salesVnd, costedSalesVnd, costOfGoodsVnd } = totals;
+  const hasKnownCost = costedSalesVnd !== 0 || costOfGoodsVnd !== 0;
+  return {
+    profitVnd: hasKnownCost ? costedSalesVnd - costOfGoodsVnd : null,
+    uncostedSalesVnd: salesVnd - costedSalesVnd,
+  };
 }
 
 /** Returns one bucket for each interval that overlaps the inclusive range, empty intervals included. */

@@ -2,6 +2,7 @@ import { getBusinessDate, type BusinessDate } from './businessDate';
 import type { Totals } from './dailyTotals';
 import { scaleRoundHalfUp } from './money';
 import { convertToThousandths } from './quantity';
+import { calculateSaleTotals, type PricedLine } from './saleTotals';
 
 export const payMethods = ['cash', 'transfer'] as const;
 export type PayMethod = (typeof payMethods)[number];
@@ -13,8 +14,14 @@ interface StockLine {
   factor: number;
 }
 
+export interface CostedLine extends StockLine, PricedLine {
+  /** The cost of one base unit, or null when unknown. */
+  costVnd: number | null;
+}
+
 interface RecordedSale {
-  lines: readonly StockLine[];
+  lines: readonly CostedLine[];
+  discountVnd: number;
   totalVnd: number;
   vatVnd: number;
   creditVnd: number;
@@ -49,10 +56,29 @@ export function sumBaseThousandthsByItem(lines: readonly StockLine[]): Map<strin
   return thousandthsByItem;
 }
 
+/** Returns null when the cost is unknown. */
+export function calculateLineCost(line: Pick<CostedLine, 'qty' | 'factor' | 'costVnd'>): number | null {
+  return line.costVnd === null ? null : scaleRoundHalfUp(line.costVnd, calculateBaseThousandths(line), 1000);
+}
+
+function sumCostedLines(sale: RecordedSale): Pick<Totals, 'costedSalesVnd' | 'costOfGoodsVnd'> {
+  const lineTotals = calculateSaleTotals(sale).lines;
+  const sums = { costedSalesVnd: 0, costOfGoodsVnd: 0 };
+  for (const [index, line] of sale.lines.entries()) {
+    const costVnd = calculateLineCost(line);
+    if (costVnd !== null) {
+      sums.costedSalesVnd += lineTotals[index]?.netVnd ?? 0;
+      sums.costOfGoodsVnd += costVnd;
+    }
+  }
+  return sums;
+}
+
 /** Returns what a sale adds to the daily totals and to stock. A void is the exact inverse, on the sale's date. */
 export function calculateSaleEffects(sale: RecordedSale, event: 'sale' | 'void'): SaleEffects {
   const sign = event === 'sale' ? 1 : -1;
   const paidField = sale.payMethod === 'cash' ? 'cashVnd' : 'transferVnd';
+  const { costedSalesVnd, costOfGoodsVnd } = sumCostedLines(sale);
   return {
     date: getBusinessDate(sale.createdAt),
     totalsDelta: {
@@ -60,6 +86,8 @@ export function calculateSaleEffects(sale: RecordedSale, event: 'sale' | 'void')
       salesVnd: sign * sale.totalVnd,
       vatVnd: sign * sale.vatVnd,
       creditVnd: sign * sale.creditVnd,
+      costedSalesVnd: sign * costedSalesVnd,
+      costOfGoodsVnd: sign * costOfGoodsVnd,
       [paidField]: sign * (sale.totalVnd - sale.creditVnd),
     },
     stockDeltas: [...sumBaseThousandthsByItem(sale.lines)].map(([itemId, thousandths]) => ({

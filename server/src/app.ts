@@ -15,6 +15,7 @@ import { registerOperationsRoutes } from './features/operations/routes';
 import { registerOrderOperationsRoutes } from './features/orders/operationsRoutes';
 import { registerOrderRoutes } from './features/orders/routes';
 import { registerPrayerRoutes } from './features/prayers/routes';
+import { registerReturnRoutes } from './features/returns/routes';
 import { registerRevenueRoutes } from './features/revenue/routes';
 import { registerSaleRoutes } from './features/sales/routes';
 import { registerShopRoutes } from './features/shops/routes';
@@ -41,6 +42,7 @@ export function registerRoutes(app: App): void {
   registerStockRoutes(app);
   registerSaleRoutes(app);
   registerCustomerRoutes(app);
+  registerReturnRoutes(app);
   registerSignatureRoutes(app);
   registerInvoiceRoutes(app);
   registerRevenueRoutes(app);

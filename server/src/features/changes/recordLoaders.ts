@@ -7,6 +7,7 @@ import { findItems } from '../items/findItems';
 import { findOrders } from '../orders/findOrders';
 import { findProductLinks } from '../orders/productLinks';
 import { findPrayerBookmarks } from '../prayers/findPrayerBookmarks';
+import { findReturns } from '../returns/findReturns';
 import { findDailyTotals } from '../revenue/findDailyTotals';
 import { findStampEvents } from '../rewards/findStampEvents';
 import { findSales } from '../sales/findSales';
@@ -35,6 +36,7 @@ export const recordLoaders: { [Name in Collection]: RecordLoader<Name> } = {
   items: findItems,
   stockLevels: findStockLevels,
   sales: findSales,
+  saleReturns: findReturns,
   customers: findCustomers,
   debtEntries: findDebtEntries,
   signatureRequests: findSignatureRequests,

@@ -6,6 +6,7 @@ import { fortuneDrawSchema } from '../fortune/schemas';
 import { itemSchema } from '../items/schemas';
 import { productLinkSchema, purchaseOrderSchema } from '../orders/schemas';
 import { prayerBookmarkSchema } from '../prayers/schemas';
+import { saleReturnSchema } from '../returns/schemas';
 import { dailyTotalsSchema } from '../revenue/schemas';
 import { stampEventSchema } from '../rewards/schemas';
 import { saleSchema } from '../sales/schemas';
@@ -29,6 +30,7 @@ const recordsSchema = z
     items: z.array(itemSchema),
     stockLevels: z.array(stockLevelSchema),
     sales: z.array(saleSchema),
+    saleReturns: z.array(saleReturnSchema),
     customers: z.array(customerSchema),
     debtEntries: z.array(debtEntrySchema),
     signatureRequests: z.array(signatureRequestSchema),

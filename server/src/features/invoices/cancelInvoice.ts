@@ -1,13 +1,14 @@
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { runShopTransaction } from '../changes/runShopTransaction';
+import { getCancellableLines } from '../returns/returnAdjustments';
 import { getInvoice, getInvoiceRow, listAdjustmentRows } from './findInvoices';
 import type { Invoice } from './schemas';
 import { startAdjustment } from './startAdjustment';
 
 /**
- * Starts an adjustment that takes back every line. The invoice stays issued until that adjustment is. A repeated
- * call changes nothing, except that it retries a rejected cancellation.
+ * Starts an adjustment that takes back every unreturned line. The invoice stays issued until that adjustment is.
+ * A repeated call changes nothing, except that it retries a rejected cancellation.
  */
 export function cancelInvoice({ database, clock }: Dependencies, shopId: string, id: string): Promise<Invoice> {
   return runShopTransaction(database, shopId, async shopTransaction => {
@@ -20,7 +21,8 @@ export function cancelInvoice({ database, clock }: Dependencies, shopId: string,
     const adjustmentRows = await listAdjustmentRows(transaction, row);
     const cancellation = adjustmentRows.find(({ content }) => content.adjustment?.reason === 'cancellation');
     if (!cancellation || cancellation.status === 'rejected') {
-      const input = { reason: 'cancellation', lines: row.content.lines, rejectedRow: cancellation } as const;
+      const lines = await getCancellableLines(transaction, row);
+      const input = { reason: 'cancellation', lines, rejectedRow: cancellation } as const;
       await startAdjustment(shopTransaction, row, input, clock.now());
     }
     return getInvoice(transaction, shopId, id);

@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { runShopTransaction } from '../changes/runShopTransaction';
+import { updateReturnAdjustments } from '../returns/returnAdjustments';
 import { setSaleInvoice } from '../sales/setSaleInvoice';
 import { matchInvoice } from './findInvoices';
 import type { IssuerAnswer } from './InvoiceIssuer';
@@ -44,5 +45,6 @@ export function recordAnswer(
         .where(matchInvoice({ shopId, id: row.originalId }));
       await setSaleInvoice(shopTransaction, row.saleId, { invoiceId: row.originalId, invoiceStatus: 'cancelled' });
     }
+    await updateReturnAdjustments(shopTransaction, row.saleId, issuedAt);
   });
 }

@@ -17,6 +17,11 @@ export const dailyTotals = pgTable(
     purchasesVnd: safeInteger('purchases_vnd').notNull(),
     repaymentCashVnd: safeInteger('repayment_cash_vnd').notNull(),
     repaymentTransferVnd: safeInteger('repayment_transfer_vnd').notNull(),
+    refundCashVnd: safeInteger('refund_cash_vnd').notNull(),
+    refundTransferVnd: safeInteger('refund_transfer_vnd').notNull(),
+    refundCreditVnd: safeInteger('refund_credit_vnd').notNull(),
+    costedSalesVnd: safeInteger('costed_sales_vnd').notNull(),
+    costOfGoodsVnd: safeInteger('cost_of_goods_vnd').notNull(),
   },
   table => [primaryKey({ columns: [table.shopId, table.date] })],
 );

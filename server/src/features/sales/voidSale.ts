@@ -1,8 +1,9 @@
-import { findVoidViolation } from '@tiemloc/domain';
+import { findVoidAfterReturnViolation, findVoidViolation } from '@tiemloc/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { runShopTransaction } from '../changes/runShopTransaction';
+import { listSaleReturns } from '../returns/findReturns';
 import { applySaleEffects } from './applySaleEffects';
 import { getSale } from './findSales';
 import type { Sale } from './schemas';
@@ -16,7 +17,8 @@ export function voidSale({ database, clock }: Dependencies, shopId: string, id: 
     if (sale.status === 'voided') {
       return sale;
     }
-    const violation = findVoidViolation(sale);
+    const violation =
+      findVoidViolation(sale) ?? findVoidAfterReturnViolation(await listSaleReturns(transaction, shopId, id));
     if (violation) {
       throw new ApiError(409, violation.code, violation.message);
     }

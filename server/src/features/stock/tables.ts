@@ -12,7 +12,7 @@ export const stockMovements = pgTable(
     itemId: uuid('item_id').notNull(),
     /** The id of the sale, stock count or purchase that caused the movement. */
     sourceId: uuid('source_id').notNull(),
-    kind: text('kind', { enum: ['sale', 'void', 'count', 'receipt', 'relink'] }).notNull(),
+    kind: text('kind', { enum: ['sale', 'void', 'return', 'count', 'receipt', 'relink'] }).notNull(),
     stockThousandths: safeInteger('stock_thousandths').notNull(),
     createdAt: instant('created_at').notNull(),
   },
