@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OverlayProvider, useTheme } from '../design-system';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
+import { DayCloseScreen } from '../view/screens/dayClose/DayCloseScreen';
 import { CustomerScreen } from '../view/screens/debts/CustomerScreen';
 import { DebtReminderScreen } from '../view/screens/debts/DebtReminderScreen';
 import { DebtsScreen } from '../view/screens/debts/DebtsScreen';
@@ -29,6 +30,7 @@ import { VouchersScreen } from '../view/screens/rewards/VouchersScreen';
 import { PrinterScreen } from '../view/screens/receipt/PrinterScreen';
 import { ReceiptScreen } from '../view/screens/receipt/ReceiptScreen';
 import { ReminderCoordinator } from '../view/screens/reminders/ReminderCoordinator';
+import { ReturnScreen } from '../view/screens/returns/ReturnScreen';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
 import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
@@ -95,6 +97,8 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="FortuneSlip" component={FortuneSlipScreen} />
               <Stack.Screen name="Prayers" component={PrayersScreen} />
               <Stack.Screen name="Prayer" component={PrayerScreen} />
+              <Stack.Screen name="Return" component={ReturnScreen} />
+              <Stack.Screen name="DayClose" component={DayCloseScreen} />
               <Stack.Screen name="Debts" component={DebtsScreen} />
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="DebtReminder" component={DebtReminderScreen} />

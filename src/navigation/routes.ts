@@ -43,6 +43,8 @@ export type RootParamList = {
   InvoicePdf: InvoiceFileKey;
   Signature: undefined;
   SignatureForm: undefined;
+  Return: { saleId: string };
+  DayClose: undefined;
   Debts: undefined;
   Customer: { customerId: string };
   DebtReminder: { customerId: string };

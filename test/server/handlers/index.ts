@@ -10,6 +10,7 @@ import { displayPartnerHandlers } from './displayPartnerHandlers';
 import { invoiceHandlers } from './invoiceHandlers';
 import { itemHandlers } from './itemHandlers';
 import { orderHandlers } from './orderHandlers';
+import { returnHandlers } from './returnHandlers';
 import { saleHandlers } from './saleHandlers';
 import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
@@ -30,6 +31,7 @@ export const handlers: Handlers = {
   ...invoiceHandlers,
   ...saleHandlers,
   ...customerHandlers,
+  ...returnHandlers,
   ...taxHandlers,
   ...supportHandlers,
   ...voiceHandlers,

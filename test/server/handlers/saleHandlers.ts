@@ -3,6 +3,7 @@ import {
   calculateSaleEffects,
   calculateSaleTotals,
   findSaleViolation,
+  findVoidAfterReturnViolation,
   findVoidViolation,
   getBusinessDate,
 } from '@tiemloc/domain';
@@ -11,6 +12,7 @@ import type { Sale, SaleInput, SaleResult } from '../../../src/shared/api/genera
 import type { ShopData } from '../ShopData';
 import { HttpError, type Handlers } from '../types';
 import { applySaleDebt } from './customerHandlers';
+import { listSaleReturns } from './returnHandlers';
 
 function createSale(shopId: string, { hasInvoiceDraft, ...input }: SaleInput): Sale {
   const lines = input.lines.map(line => ({
@@ -69,7 +71,7 @@ export const saleHandlers = {
     if (sale.status === 'voided') {
       return sale;
     }
-    const violation = findVoidViolation(sale);
+    const violation = findVoidViolation(sale) ?? findVoidAfterReturnViolation(listSaleReturns(shop, id));
     if (violation) {
       throw new HttpError(409, violation.code);
     }

@@ -1,6 +1,7 @@
 import {
   listDates,
   listItemSales,
+  listReturnedItemSales,
   rankItemSales,
   type BusinessDate,
   type DateRange,
@@ -11,6 +12,7 @@ import type { Sale } from '../../api/generated';
 import { runStorageTask } from '../../sync/runStorageTask';
 import { selectSyncStatus } from '../../sync/syncSelectors';
 import type { AppDispatch, AppThunk } from '../AppThunk';
+import { selectReturnsOnDate } from '../returns/returnSelectors';
 import { selectSalesOnDate } from '../sales/saleSelectors';
 
 const BEST_SELLER_COUNT = 5;
@@ -30,18 +32,19 @@ function readCompletedSales(date: BusinessDate): AppThunk<Promise<Sale[]>> {
 }
 
 /** Reads one day at a time, so that a new sale waits for at most one day's read. */
-function rankBestSellers({ from, to }: DateRange): AppThunk<Promise<ItemSales[]>> {
-  return async dispatch => {
+export function rankBestSellers({ from, to }: DateRange): AppThunk<Promise<ItemSales[]>> {
+  return async (dispatch, getState) => {
     let ranking: ItemSales[] = [];
     for (const date of listDates(from, to)) {
       const sales = await dispatch(readCompletedSales(date));
-      ranking = rankItemSales([...ranking, ...sales.flatMap(listItemSales)]);
+      const returns = selectReturnsOnDate(getState(), date);
+      ranking = rankItemSales([...ranking, ...sales.flatMap(listItemSales), ...returns.flatMap(listReturnedItemSales)]);
     }
-    return ranking.slice(0, BEST_SELLER_COUNT);
+    return ranking.filter(entry => entry.qtyThousandths > 0).slice(0, BEST_SELLER_COUNT);
   };
 }
 
-/** Reads the device only. `salesVnd` is part of the cache key, so that a new or voided sale causes a new ranking. */
+/** Reads the device only. `salesVnd` is part of the cache key, so that a sale, void or return causes a new ranking. */
 export const { useRankBestSellersQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
     rankBestSellers: build.query<ItemSales[], DateRange & { salesVnd: number }>({

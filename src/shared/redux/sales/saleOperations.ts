@@ -1,4 +1,4 @@
-import { calculateSaleEffects, findVoidViolation } from '@tiemloc/domain';
+import { calculateSaleEffects, findVoidAfterReturnViolation, findVoidViolation } from '@tiemloc/domain';
 import type { Sale } from '../../api/generated';
 import { RuleError } from '../../RuleError';
 import type { Operation } from '../../sync/OutboxEntry';
@@ -8,6 +8,7 @@ import { selectRecord } from '../../sync/syncSelectors';
 import type { AppThunk } from '../AppThunk';
 import { createSaleDebtPatches } from '../customers/createDebtPatch';
 import { createStockPatch } from '../items/createStockPatch';
+import { selectSaleReturns } from '../returns/returnSelectors';
 import { createTotalsPatch } from './createTotalsPatch';
 import { getSaleNumber } from './getSaleNumber';
 
@@ -37,7 +38,7 @@ export function voidSale(id: string, reason: string): AppThunk<Promise<void>> {
     if (sale?.status !== 'completed') {
       return;
     }
-    const violation = findVoidViolation(sale);
+    const violation = findVoidViolation(sale) ?? findVoidAfterReturnViolation(selectSaleReturns(getState(), id));
     if (violation) {
       throw new RuleError(violation.code, violation.message);
     }

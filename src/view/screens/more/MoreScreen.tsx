@@ -14,6 +14,7 @@ import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
 import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
+import { DayCloseRow } from '../dayClose/DayCloseRow';
 import { DebtsRow } from '../debts/DebtsRow';
 import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
 import { CalendarRows } from '../calendar/CalendarRows';
@@ -41,6 +42,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Sales')}
           />
           <DebtsRow />
+          <DayCloseRow />
           <ListRow
             leading={<IconBadge icon={ChartColumn} tone="success" />}
             title={t('revenue.title')}

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShop } from '../../../hooks/useShop';
 import type { Sale, SaleLine } from '../../../shared/api/generated';
+import { formatPayMethod } from '../../../shared/redux/sales/formatPayMethod';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { PaperRow, PaperRule, PaperText } from './Paper';
 
@@ -45,7 +46,8 @@ export function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
       )}
       <PaperRow variant="title" label={t('receipt.total')} value={formatVnd(sale.totalVnd)} />
       {shop.taxRegime === 'company' && <VatRows sale={sale} />}
-      <PaperRow label={t('sales.payMethod')} value={t(`sales.payMethods.${sale.payMethod}`)} />
+      <PaperRow label={t('sales.payMethod')} value={formatPayMethod(t, sale)} />
+      {sale.creditVnd > 0 && <PaperRow label={t('debts.creditAmount')} value={formatInteger(sale.creditVnd)} />}
       <PaperRule />
       <PaperText weight="bold" align="center">
         {t('receipt.thanks')}

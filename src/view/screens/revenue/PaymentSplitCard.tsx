@@ -1,12 +1,14 @@
-import type { Totals } from '@tiemloc/domain';
+import { formatVnd, sumRefunds, type Totals } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, chartGradients, gradients, Row, Text } from '../../../design-system';
+import { Card, chartGradients, DetailRow, gradients, Row, Text } from '../../../design-system';
 import { AmountBar } from './AmountBar';
 
 export function PaymentSplitCard({ totals }: { totals: Totals }): ReactElement {
   const { t } = useTranslation();
   const { saleCount, salesVnd, cashVnd, transferVnd, creditVnd } = totals;
+  const refundsVnd = sumRefunds(totals);
+  const maxVnd = salesVnd + refundsVnd;
   return (
     <Card>
       <Row>
@@ -17,11 +19,12 @@ export function PaymentSplitCard({ totals }: { totals: Totals }): ReactElement {
           {t('sales.count', { count: saleCount })}
         </Text>
       </Row>
-      <AmountBar label={t('revenue.cash')} valueVnd={cashVnd} maxVnd={salesVnd} stops={chartGradients.green} />
-      <AmountBar label={t('revenue.transfer')} valueVnd={transferVnd} maxVnd={salesVnd} stops={chartGradients.blue} />
+      <AmountBar label={t('revenue.cash')} valueVnd={cashVnd} maxVnd={maxVnd} stops={chartGradients.green} />
+      <AmountBar label={t('revenue.transfer')} valueVnd={transferVnd} maxVnd={maxVnd} stops={chartGradients.blue} />
       {creditVnd !== 0 && (
-        <AmountBar label={t('revenue.credit')} valueVnd={creditVnd} maxVnd={salesVnd} stops={gradients.gold} />
+        <AmountBar label={t('revenue.credit')} valueVnd={creditVnd} maxVnd={maxVnd} stops={gradients.gold} />
       )}
+      {refundsVnd > 0 && <DetailRow label={t('revenue.refunds')} value={formatVnd(-refundsVnd)} />}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { ScreenHeader } from '../../elements/ScreenHeader';
 import { SyncNotice } from '../../elements/SyncNotice';
 import { BestSellersCard } from './BestSellersCard';
 import { formatPeriodName, formatRange } from './describePeriod';
+import { GrossProfitCard } from './GrossProfitCard';
 import { NoRevenueCard } from './NoRevenueCard';
 import { PaymentSplitCard } from './PaymentSplitCard';
 import { PeriodSummaryCard } from './PeriodSummaryCard';
@@ -73,6 +74,7 @@ export function RevenueScreen(): ReactElement {
             />
             <RevenueChartCard period={period} today={today} />
             {totals.saleCount === 0 && <NoRevenueCard />}
+            {totals.saleCount > 0 && <GrossProfitCard totals={totals} />}
             {(totals.salesVnd !== 0 || totals.purchasesVnd > 0) && <SalesAndPurchasesCard totals={totals} />}
             {totals.saleCount > 0 && <PaymentSplitCard totals={totals} />}
             {totals.saleCount > 0 && <BestSellersCard period={period} today={today} salesVnd={totals.salesVnd} />}

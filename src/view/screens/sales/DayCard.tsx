@@ -14,10 +14,12 @@ import { DaySheet } from './DaySheet';
 interface DayCardProps {
   date: BusinessDate;
   today: BusinessDate;
+  /** Replaces the split by payment method. */
+  caption?: string;
   onChange: (date: BusinessDate) => void;
 }
 
-export function DayCard({ date, today, onChange }: DayCardProps): ReactElement {
+export function DayCard({ date, today, caption, onChange }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const totals = useAppSelector(state => selectDailyTotals(state, date));
   const [isChoosing, setIsChoosing] = useState(false);
@@ -54,7 +56,8 @@ export function DayCard({ date, today, onChange }: DayCardProps): ReactElement {
         />
       </Row>
       <Text variant="small" color="onPrimaryMuted" align="center">
-        {t('sales.paymentSplit', { cash: formatVnd(totals.cashVnd), transfer: formatVnd(totals.transferVnd) })}
+        {caption ??
+          t('sales.paymentSplit', { cash: formatVnd(totals.cashVnd), transfer: formatVnd(totals.transferVnd) })}
       </Text>
       {isChoosing && <DaySheet date={date} today={today} onSelect={selectDate} onClose={() => setIsChoosing(false)} />}
     </SummaryCard>

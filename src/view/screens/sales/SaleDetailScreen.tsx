@@ -8,6 +8,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import type { Sale } from '../../../shared/api/generated';
 import { countPieces } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectSaleReturns } from '../../../shared/redux/returns/returnSelectors';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { loadSale } from '../../../shared/redux/sales/loadSales';
 import { selectSale } from '../../../shared/redux/sales/saleSelectors';
@@ -21,6 +22,7 @@ import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { SyncStatusNotice } from '../../elements/SyncStatusNotice';
 import { SaleInvoiceSection } from '../invoices/SaleInvoiceSection';
+import { SaleReturnsSection } from '../returns/SaleReturnsSection';
 import { VoidSaleSheet } from './VoidSaleSheet';
 
 export function SaleDetailScreen({ route }: RootScreenProps<'SaleDetail'>): ReactElement {
@@ -44,6 +46,7 @@ export function SaleDetailScreen({ route }: RootScreenProps<'SaleDetail'>): Reac
 function SaleDetail({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const isRejected = useAppSelector(state => selectSyncStatus(state, 'sales', sale.id) === 'rejected');
+  const hasReturns = useAppSelector(state => selectSaleReturns(state, sale.id).length > 0);
   const [isVoiding, setIsVoiding] = useState(false);
   const isVoided = sale.status === 'voided';
 
@@ -70,7 +73,8 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
       </Card>
       <SaleReceiptButtons saleId={sale.id} />
       {!isRejected && <SaleInvoiceSection sale={sale} />}
-      {!isVoided && !isRejected && !hasBindingInvoice(sale) && (
+      {!isVoided && !isRejected && <SaleReturnsSection sale={sale} />}
+      {!isVoided && !isRejected && !hasReturns && !hasBindingInvoice(sale) && (
         <Button label={t('sales.void')} icon={Ban} variant="danger" onPress={() => setIsVoiding(true)} />
       )}
       {isVoiding && <VoidSaleSheet sale={sale} onClose={() => setIsVoiding(false)} />}

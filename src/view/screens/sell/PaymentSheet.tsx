@@ -1,6 +1,7 @@
 import type { PayMethod } from '@tiemloc/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +12,15 @@ import { reserveReceiptNumber } from '../../../shared/redux/counter/reserveRecei
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { BankAccountSheet } from '../bankAccount/BankAccountSheet';
+import { CreditPayment } from '../debts/CreditPayment';
+import { useCreditPayment } from '../debts/useCreditPayment';
 import { CheckoutBuyerSheet, CheckoutInvoiceSwitch } from '../invoices/CheckoutInvoiceSwitch';
 import { useCheckoutInvoice } from '../invoices/useCheckoutInvoice';
 import { CashPayment } from './CashPayment';
 import { TransferPayment } from './TransferPayment';
 import { useCompleteSale, type CompletedSale } from './useCompleteSale';
+
+type PaymentOption = PayMethod | 'credit';
 
 interface PaymentSheetProps {
   cart: Cart;
@@ -27,21 +32,25 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { totalVnd } = useAppSelector(selectCartTotals);
-  const [payMethod, setPayMethod] = useState<PayMethod>('cash');
+  const [option, setOption] = useState<PaymentOption>('cash');
   const [givenVnd, setGivenVnd] = useState<number | null>(null);
   const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
   const [isEditingBuyer, setIsEditingBuyer] = useState(false);
   const changeVnd = (givenVnd ?? totalVnd) - totalVnd;
+  const creditForm = useCreditPayment(totalVnd);
+  const payment = option === 'credit' ? creditForm.payment : { payMethod: option };
   const invoice = useCheckoutInvoice();
   const completion = useCompleteSale(result => {
     invoice.issueForSale(result.sale);
     onCompleted({ ...result, changeVnd });
   });
 
-  function selectPayMethod(nextPayMethod: PayMethod): void {
-    setPayMethod(nextPayMethod);
-    if (nextPayMethod === 'transfer') {
+  function selectOption(nextOption: PaymentOption): void {
+    setOption(nextOption);
+    if (nextOption !== 'cash') {
       setGivenVnd(null);
+    }
+    if (nextOption === 'transfer') {
       dispatch(reserveReceiptNumber());
     }
   }
@@ -62,11 +71,11 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
     <>
       <ErrorNotice message={completion.errorMessage} />
       <Button
-        label={t('sell.confirmPayment')}
+        label={t(option === 'credit' ? 'debts.confirmCredit' : 'sell.confirmPayment')}
         icon={Check}
         isLoading={completion.isRunning}
-        isDisabled={changeVnd < 0}
-        onPress={() => completion.run({ payMethod, hasInvoiceDraft: invoice.buyer !== null })}
+        isDisabled={changeVnd < 0 || payment === null}
+        onPress={() => payment && completion.run({ ...payment, hasInvoiceDraft: invoice.buyer !== null })}
       />
     </>
   );
@@ -78,16 +87,17 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
       </Column>
       <OptionCards
         label={t('sales.payMethod')}
-        value={payMethod}
-        onChange={selectPayMethod}
+        value={option}
+        onChange={selectOption}
         options={[
           { value: 'cash', label: t('sales.payMethods.cash'), icon: Banknote },
           { value: 'transfer', label: t('sales.payMethods.transfer'), icon: QrCode },
+          { value: 'credit', label: t('debts.onCredit'), icon: NotebookPen },
         ]}
       />
-      {payMethod === 'cash' ? (
-        <CashPayment dueVnd={totalVnd} onGivenChange={setGivenVnd} />
-      ) : (
+      {option === 'cash' && <CashPayment dueVnd={totalVnd} onGivenChange={setGivenVnd} />}
+      {option === 'credit' && <CreditPayment form={creditForm} />}
+      {option === 'transfer' && (
         <TransferPayment dueVnd={totalVnd} onAddBankAccount={() => setIsAddingBankAccount(true)} />
       )}
       <CheckoutInvoiceSwitch invoice={invoice} onEditBuyer={editBuyer} onLeave={onClose} />

@@ -1,0 +1,35 @@
+import { formatDateTime, formatQuantity } from '@tiemloc/domain';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount, Card, Column, IconBadge, Row, StatusPill, Text } from '../../../design-system';
+import type { SaleReturn } from '../../../shared/api/generated';
+import { SyncBadge } from '../../elements/SyncBadge';
+import { RefundRows } from './RefundRows';
+
+export function ReturnCard({ saleReturn }: { saleReturn: SaleReturn }): ReactElement {
+  const { t } = useTranslation();
+  const { id, lines, restocks, totalVnd, creditVnd, payMethod, adjustmentStatus, createdAt } = saleReturn;
+  return (
+    <Card>
+      <Row>
+        <IconBadge icon={Undo2} tone="warning" />
+        <Column fill>
+          <Text variant="subtitle">{t('returns.cardTitle')}</Text>
+          <Text variant="small" color="textTertiary">
+            {formatDateTime(createdAt)}
+          </Text>
+        </Column>
+        <Amount variant="subtitle" color="warning" valueVnd={-totalVnd} />
+      </Row>
+      <Text color="textSecondary">{lines.map(line => `${formatQuantity(line.qty)} × ${line.name}`).join(', ')}</Text>
+      <RefundRows totalVnd={totalVnd} creditVnd={creditVnd} payMethod={payMethod} />
+      <Row gap="sm" wrap>
+        <StatusPill tone="neutral" label={t(restocks ? 'returns.restocked' : 'returns.notRestocked')} />
+        {adjustmentStatus === 'pending' && <StatusPill tone="warning" label={t('returns.adjustmentPending')} />}
+        {adjustmentStatus === 'issued' && <StatusPill tone="success" label={t('returns.adjustmentIssued')} />}
+        <SyncBadge collection="saleReturns" id={id} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { addQuantities, formatQuantity } from '@tiemloc/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, ListRow, StatusPill, Stepper } from '../../../design-system';
+import type { SaleLine } from '../../../shared/api/generated';
+import { ItemThumbnail } from '../../elements/ItemThumbnail';
+import { ReturnQuantitySheet } from './ReturnQuantitySheet';
+
+interface ReturnLineRowProps {
+  line: SaleLine;
+  qty: number;
+  maxQty: number;
+  onChange: (qty: number) => void;
+}
+
+export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
+  const soldQuantity = [formatQuantity(line.qty), line.unit].filter(Boolean).join(' ');
+  const returnedQty = addQuantities(line.qty, -maxQty);
+  const subtitleKey = returnedQty > 0 ? 'returns.soldAndReturned' : 'returns.sold';
+  const control =
+    maxQty > 0 ? (
+      <Stepper
+        name={line.name}
+        value={formatQuantity(qty)}
+        variant={qty > 0 ? 'primary' : 'neutral'}
+        onDecrease={() => onChange(addQuantities(qty, -1))}
+        onIncrease={() => onChange(addQuantities(qty, 1))}
+        onEdit={() => setIsTyping(true)}
+      />
+    ) : (
+      <StatusPill tone="neutral" label={t('returns.fullyReturned')} />
+    );
+  return (
+    <>
+      <ListRow
+        leading={<ItemThumbnail itemId={line.itemId} name={line.name} size={44} />}
+        title={line.name}
+        subtitle={t(subtitleKey, { sold: soldQuantity, returned: formatQuantity(returnedQty) })}
+        trailing={<Column>{control}</Column>}
+      />
+      {isTyping && (
+        <ReturnQuantitySheet
+          line={line}
+          qty={qty}
+          maxQty={maxQty}
+          onChange={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
