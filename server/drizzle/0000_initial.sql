@@ -240,6 +240,22 @@ CREATE TABLE "prayer_bookmarks" (
 	CONSTRAINT "prayer_bookmarks_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "sale_returns" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"receipt_number" text,
+	"customer_id" uuid,
+	"lines" jsonb NOT NULL,
+	"restocks" boolean NOT NULL,
+	"total_vnd" bigint NOT NULL,
+	"credit_vnd" bigint NOT NULL,
+	"pay_method" text NOT NULL,
+	"adjustment_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sale_returns_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_totals" (
 	"shop_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -252,6 +268,11 @@ CREATE TABLE "daily_totals" (
 	"purchases_vnd" bigint NOT NULL,
 	"repayment_cash_vnd" bigint NOT NULL,
 	"repayment_transfer_vnd" bigint NOT NULL,
+	"refund_cash_vnd" bigint NOT NULL,
+	"refund_transfer_vnd" bigint NOT NULL,
+	"refund_credit_vnd" bigint NOT NULL,
+	"costed_sales_vnd" bigint NOT NULL,
+	"cost_of_goods_vnd" bigint NOT NULL,
 	CONSTRAINT "daily_totals_shop_id_date_pk" PRIMARY KEY("shop_id","date")
 );
 --> statement-breakpoint
@@ -437,6 +458,7 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk"
 ALTER TABLE "product_links" ADD CONSTRAINT "product_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "prayer_bookmarks" ADD CONSTRAINT "prayer_bookmarks_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_returns" ADD CONSTRAINT "sale_returns_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -470,6 +492,7 @@ CREATE INDEX "purchase_orders_idempotency_index" ON "purchase_orders" USING btre
 CREATE INDEX "purchase_orders_id_index" ON "purchase_orders" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_number_index" ON "purchase_orders" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "purchase_orders_status_index" ON "purchase_orders" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "sale_returns_sale_index" ON "sale_returns" USING btree ("shop_id","sale_id");--> statement-breakpoint
 CREATE INDEX "sales_created_at_index" ON "sales" USING btree ("shop_id","created_at");--> statement-breakpoint
 CREATE INDEX "signature_requests_id_index" ON "signature_requests" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "signature_requests_status_index" ON "signature_requests" USING btree ("status","created_at");--> statement-breakpoint

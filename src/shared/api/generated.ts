@@ -126,6 +126,19 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    recordReturn: build.mutation<RecordReturnApiResponse, RecordReturnApiArg>({
+      query: queryArg => ({
+        url: `/sales/${encodeURIComponent(String(queryArg.id))}/returns`,
+        method: 'POST',
+        body: queryArg.returnInput,
+      }),
+    }),
+    retryReturnAdjustments: build.mutation<RetryReturnAdjustmentsApiResponse, RetryReturnAdjustmentsApiArg>({
+      query: queryArg => ({
+        url: `/sales/${encodeURIComponent(String(queryArg.id))}/return-adjustments`,
+        method: 'POST',
+      }),
+    }),
     listSignaturePackages: build.query<ListSignaturePackagesApiResponse, ListSignaturePackagesApiArg>({
       query: () => ({ url: `/signature-packages` }),
     }),
@@ -449,6 +462,15 @@ export type RecordDebtEntryApiArg = {
 };
 export type VoidDebtEntryApiResponse = /** status 200 Success */ DebtEntry;
 export type VoidDebtEntryApiArg = {
+  id: string;
+};
+export type RecordReturnApiResponse = /** status 200 Success */ SaleReturnList;
+export type RecordReturnApiArg = {
+  id: string;
+  returnInput: ReturnInput;
+};
+export type RetryReturnAdjustmentsApiResponse = /** status 200 Success */ SaleReturnList;
+export type RetryReturnAdjustmentsApiArg = {
   id: string;
 };
 export type ListSignaturePackagesApiResponse = /** status 200 Success */ SignaturePackageList;
@@ -843,6 +865,45 @@ export type DebtEntryInput = {
   note?: string | null;
   createdAt: string;
 };
+export type SaleReturn = {
+  id: string;
+  saleId: string;
+  receiptNumber: string | null;
+  customerId: string | null;
+  lines: {
+    lineIndex: number;
+    qty: number;
+    itemId: string | null;
+    name: string;
+    unit: string | null;
+    factor: number;
+    refundVnd: number;
+    vatVnd: number;
+    costOfGoodsVnd: number | null;
+  }[];
+  restocks: boolean;
+  totalVnd: number;
+  creditVnd: number;
+  payMethod: 'cash' | 'transfer';
+  /** Absent without an adjustment invoice */
+  adjustmentStatus?: 'pending' | 'issued' | 'rejected' | 'cancelled';
+  createdAt: string;
+};
+export type SaleReturnList = {
+  returns: SaleReturn[];
+};
+export type ReturnInput = {
+  id: string;
+  lines: {
+    lineIndex: number;
+    qty: number;
+  }[];
+  restocks: boolean;
+  /** Deducted from the debt of the sale's customer; capped at the refund */
+  creditVnd?: number;
+  payMethod: 'cash' | 'transfer';
+  createdAt: string;
+};
 export type SignaturePackage = {
   id: string;
   monthCount: number;
@@ -965,6 +1026,11 @@ export type Revenue = {
     purchasesVnd: number;
     repaymentCashVnd: number;
     repaymentTransferVnd: number;
+    refundCashVnd: number;
+    refundTransferVnd: number;
+    refundCreditVnd: number;
+    costedSalesVnd: number;
+    costOfGoodsVnd: number;
   }[];
 };
 export type HouseholdRates = {
@@ -1191,6 +1257,11 @@ export type DailyTotals = {
   purchasesVnd: number;
   repaymentCashVnd: number;
   repaymentTransferVnd: number;
+  refundCashVnd: number;
+  refundTransferVnd: number;
+  refundCreditVnd: number;
+  costedSalesVnd: number;
+  costOfGoodsVnd: number;
 };
 export type ShopVoucher = {
   id: string;
@@ -1260,6 +1331,7 @@ export type ChangedRecords = {
   items?: Item[];
   stockLevels?: StockLevel[];
   sales?: Sale[];
+  saleReturns?: SaleReturn[];
   customers?: Customer[];
   debtEntries?: DebtEntry[];
   signatureRequests?: SignatureRequest[];
@@ -1372,6 +1444,8 @@ export const {
   useSaveCustomerMutation,
   useRecordDebtEntryMutation,
   useVoidDebtEntryMutation,
+  useRecordReturnMutation,
+  useRetryReturnAdjustmentsMutation,
   useListSignaturePackagesQuery,
   useRequestSignatureMutation,
   useIssueInvoiceMutation,

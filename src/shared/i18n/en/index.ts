@@ -14,6 +14,7 @@ export { default as printer } from './printer.json';
 export { default as products } from './products.json';
 export { default as receipt } from './receipt.json';
 export { default as reminders } from './reminders.json';
+export { default as returns } from './returns.json';
 export { default as revenue } from './revenue.json';
 export { default as rewards } from './rewards.json';
 export { default as sales } from './sales.json';
