@@ -16,6 +16,8 @@ import { registerOrderOperationsRoutes } from './features/orders/operationsRoute
 import { registerOrderRoutes } from './features/orders/routes';
 import { registerPrayerRoutes } from './features/prayers/routes';
 import { registerReturnRoutes } from './features/returns/routes';
+import { registerPurchaseRoutes } from './features/purchases/routes';
+import { registerReorderRoutes } from './features/reorder/routes';
 import { registerRevenueRoutes } from './features/revenue/routes';
 import { registerSaleRoutes } from './features/sales/routes';
 import { registerShopRoutes } from './features/shops/routes';
@@ -40,6 +42,8 @@ export function registerRoutes(app: App): void {
   registerShopRoutes(app);
   registerItemRoutes(app);
   registerStockRoutes(app);
+  registerPurchaseRoutes(app);
+  registerReorderRoutes(app);
   registerSaleRoutes(app);
   registerCustomerRoutes(app);
   registerReturnRoutes(app);

@@ -31,6 +31,7 @@ import { PrinterScreen } from '../view/screens/receipt/PrinterScreen';
 import { ReceiptScreen } from '../view/screens/receipt/ReceiptScreen';
 import { ReminderCoordinator } from '../view/screens/reminders/ReminderCoordinator';
 import { ReturnScreen } from '../view/screens/returns/ReturnScreen';
+import { ReorderScreen } from '../view/screens/reorder/ReorderScreen';
 import { SaleDetailScreen } from '../view/screens/sales/SaleDetailScreen';
 import { SalesScreen } from '../view/screens/sales/SalesScreen';
 import { DeleteAccountScreen } from '../view/screens/settings/DeleteAccountScreen';
@@ -43,6 +44,7 @@ import { SignInScreen } from '../view/screens/signIn/SignInScreen';
 import { CatalogProductScreen } from '../view/screens/source/CatalogProductScreen';
 import { SourcingCartScreen } from '../view/screens/sourcingCart/SourcingCartScreen';
 import { StartupScreen } from '../view/screens/startup/StartupScreen';
+import { StockHistoryScreen } from '../view/screens/stock/StockHistoryScreen';
 import { NewTicketScreen } from '../view/screens/support/NewTicketScreen';
 import { SupportScreen } from '../view/screens/support/SupportScreen';
 import { TicketScreen } from '../view/screens/support/TicketScreen';
@@ -80,6 +82,8 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Products" component={ProductsScreen} />
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
               <Stack.Screen name="CatalogProduct" component={CatalogProductScreen} />
+              <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+              <Stack.Screen name="Reorder" component={ReorderScreen} />
               <Stack.Screen name="Sales" component={SalesScreen} />
               <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
               <Stack.Screen name="InvoiceSalePicker" component={InvoiceSalePickerScreen} />

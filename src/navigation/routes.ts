@@ -24,6 +24,8 @@ export type RootParamList = {
   Products: undefined;
   /** Without `itemId` the form creates an item, starting from `name`. */
   ProductForm: { itemId?: string; name?: string };
+  StockHistory: { itemId: string };
+  Reorder: undefined;
   CatalogProduct: { productId: string };
   Sales: undefined;
   SaleDetail: { saleId: string };

@@ -1,5 +1,5 @@
 import { emptyTotals, sumTotals, type BusinessDate, type Totals } from '@tiemloc/domain';
-import type { Shop } from '../../src/shared/api/generated';
+import type { Purchase, Shop, StockMovement } from '../../src/shared/api/generated';
 import { createRecordKey, type Collection, type RecordOf, type SyncedRecord } from '../../src/shared/sync/records';
 import { HttpError } from './types';
 
@@ -14,6 +14,9 @@ export class ShopData {
   readonly id: string;
   /** Ids of the requests that must apply only once. */
   readonly appliedIds = new Set<string>();
+  readonly purchases = new Map<string, Purchase>();
+  /** Newest first. */
+  readonly purchaseMovements: (Omit<StockMovement, 'receiptNumber' | 'purchase'> & { itemId: string })[] = [];
   private readonly changes = new Map<string, Change>();
   private lastCursor = 0;
 

@@ -6,6 +6,7 @@ import { seedCustomers } from './seedCustomers';
 import { seedInvoices } from './seedInvoices';
 import { seedItems } from './seedItems';
 import { seedOrders } from './seedOrders';
+import { seedPurchases } from './seedPurchases';
 import { seedSales } from './seedSales';
 import { seedShop } from './seedShop';
 import { seedSignaturePackages } from './seedSignaturePackages';
@@ -28,4 +29,5 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   await seedStock(dependencies, shopId);
   await seedVouchers(dependencies, shopId);
   await seedOrders(dependencies, shopId);
+  await seedPurchases(dependencies, shopId);
 }

@@ -72,12 +72,37 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    getStockHistory: build.query<GetStockHistoryApiResponse, GetStockHistoryApiArg>({
+      query: queryArg => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/stock-movements`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     countStock: build.mutation<CountStockApiResponse, CountStockApiArg>({
       query: queryArg => ({
         url: `/items/${encodeURIComponent(String(queryArg.id))}/stock-counts`,
         method: 'POST',
         body: queryArg.stockCount,
       }),
+    }),
+    recordPurchase: build.mutation<RecordPurchaseApiResponse, RecordPurchaseApiArg>({
+      query: queryArg => ({
+        url: `/purchases`,
+        method: 'POST',
+        body: queryArg.purchaseInput,
+      }),
+    }),
+    voidPurchase: build.mutation<VoidPurchaseApiResponse, VoidPurchaseApiArg>({
+      query: queryArg => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.id))}/void`,
+        method: 'POST',
+        body: queryArg.purchaseVoid,
+      }),
+    }),
+    listReorderCandidates: build.query<ListReorderCandidatesApiResponse, ListReorderCandidatesApiArg>({
+      query: () => ({ url: `/reorder-candidates` }),
     }),
     syncSales: build.mutation<SyncSalesApiResponse, SyncSalesApiArg>({
       query: queryArg => ({
@@ -429,11 +454,27 @@ export type DeleteItemApiResponse = /** status 200 Success */ ShopItem;
 export type DeleteItemApiArg = {
   id: string;
 };
+export type GetStockHistoryApiResponse = /** status 200 Success */ StockHistoryPage;
+export type GetStockHistoryApiArg = {
+  id: string;
+  cursor?: number;
+};
 export type CountStockApiResponse = /** status 200 Success */ ShopItem;
 export type CountStockApiArg = {
   id: string;
   stockCount: StockCount;
 };
+export type RecordPurchaseApiResponse = /** status 200 Success */ Purchase;
+export type RecordPurchaseApiArg = {
+  purchaseInput: PurchaseInput;
+};
+export type VoidPurchaseApiResponse = /** status 200 Success */ Purchase;
+export type VoidPurchaseApiArg = {
+  id: string;
+  purchaseVoid: PurchaseVoid;
+};
+export type ListReorderCandidatesApiResponse = /** status 200 Success */ ReorderCandidateList;
+export type ListReorderCandidatesApiArg = void;
 export type SyncSalesApiResponse = /** status 200 Success */ SaleResults;
 export type SyncSalesApiArg = {
   saleBatch: SaleBatch;
@@ -757,10 +798,76 @@ export type ItemInput = {
   barcodes?: string[];
   sellingUnits?: SellingUnit[];
 };
+export type Purchase = {
+  id: string;
+  itemId: string;
+  unit: string;
+  factor: number;
+  qty: number;
+  amountVnd: number;
+  createdAt: string;
+  previousCostVnd: number | null;
+  costVnd: number;
+  voided: boolean;
+};
+export type StockMovement = {
+  sourceId: string;
+  kind: 'sale' | 'void' | 'return' | 'count' | 'receipt' | 'relink';
+  stockThousandths: number;
+  balanceThousandths: number;
+  createdAt: string;
+  receiptNumber: string | null;
+  purchase: Purchase | (any | null);
+};
+export type StockHistoryPage = {
+  movements: StockMovement[];
+  nextCursor: number | null;
+};
 export type StockCount = {
   id: string;
   differenceQty: number;
   createdAt: string;
+};
+export type PurchaseInput = {
+  id: string;
+  itemId: string;
+  unit: string;
+  factor: number;
+  qty: number;
+  amountVnd: number;
+  createdAt: string;
+};
+export type PurchaseVoid = {
+  voidedAt: string;
+};
+export type CatalogProduct = {
+  id: string;
+  supplierId: string;
+  supplierName: string;
+  supplierVerified: boolean;
+  name: string;
+  category: string;
+  unit: string;
+  packName: string;
+  packSize: number;
+  priceVnd: number;
+  minQty: number;
+  barcode: string | null;
+  imageUrl: string | null;
+  active: boolean;
+  popularity: number;
+  createdAt: string;
+};
+export type ReorderCandidate = {
+  itemId: string;
+  dailyThousandths: number;
+  offer: {
+    product: CatalogProduct;
+    factor: number;
+  } | null;
+};
+export type ReorderCandidateList = {
+  candidates: ReorderCandidate[];
 };
 export type SaleResult = {
   id: string;
@@ -1115,24 +1222,6 @@ export type TaxServiceRequestInput = {
   period: string;
   note?: string;
 };
-export type CatalogProduct = {
-  id: string;
-  supplierId: string;
-  supplierName: string;
-  supplierVerified: boolean;
-  name: string;
-  category: string;
-  unit: string;
-  packName: string;
-  packSize: number;
-  priceVnd: number;
-  minQty: number;
-  barcode: string | null;
-  imageUrl: string | null;
-  active: boolean;
-  popularity: number;
-  createdAt: string;
-};
 export type CatalogPage = {
   products: CatalogProduct[];
   nextCursor: string | null;
@@ -1436,7 +1525,11 @@ export const {
   useSaveItemMutation,
   useGetItemQuery,
   useDeleteItemMutation,
+  useGetStockHistoryQuery,
   useCountStockMutation,
+  useRecordPurchaseMutation,
+  useVoidPurchaseMutation,
+  useListReorderCandidatesQuery,
   useSyncSalesMutation,
   useListSalesQuery,
   useGetSaleQuery,

@@ -4,8 +4,10 @@ import { checkoutSlice } from './checkout/checkoutSlice';
 import { counterSlice } from './counter/counterSlice';
 import { printerSlice } from './printer/printerSlice';
 import { invoiceDraftsSlice } from './invoices/invoiceDraftsSlice';
+import { reorderSlice } from './reorder/reorderSlice';
 import { shopOpened } from './session/sessionActions';
 import { sourcingCartSlice } from './sourcingCart/sourcingCartSlice';
+import { stockHistorySlice } from './stock/stockHistorySlice';
 import { ticketDraftsSlice } from './support/ticketDraftsSlice';
 import { taxRulesSlice } from './tax/taxRulesSlice';
 import { voiceSlice } from './voice/voiceSlice';
@@ -16,7 +18,9 @@ const reduceSlices = combineSlices(
   counterSlice,
   invoiceDraftsSlice,
   printerSlice,
+  reorderSlice,
   sourcingCartSlice,
+  stockHistorySlice,
   taxRulesSlice,
   ticketDraftsSlice,
   voiceSlice,

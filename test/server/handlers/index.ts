@@ -12,6 +12,7 @@ import { itemHandlers } from './itemHandlers';
 import { orderHandlers } from './orderHandlers';
 import { returnHandlers } from './returnHandlers';
 import { saleHandlers } from './saleHandlers';
+import { stockHandlers } from './stockHandlers';
 import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
 import { voiceHandlers } from './voiceHandlers';
@@ -28,6 +29,7 @@ export const handlers: Handlers = {
   ...voucherHandlers,
   ...displayPartnerHandlers,
   ...itemHandlers,
+  ...stockHandlers,
   ...invoiceHandlers,
   ...saleHandlers,
   ...customerHandlers,

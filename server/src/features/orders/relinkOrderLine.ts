@@ -37,6 +37,7 @@ async function moveReceivedStock(
   const sourceId = randomUUID();
   await reverseStockReceipt(shopTransaction, {
     ...receipt,
+    kind: 'relink',
     sourceId,
     reversedAt: now,
     stockThousandths: qty * convertToThousandths(receipt.factor),

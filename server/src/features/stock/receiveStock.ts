@@ -1,4 +1,4 @@
-import { calculateAverageCost, type CostedStock, type ReceivedGoods } from '@tiemloc/domain';
+import { calculateAverageCost, type CostChange, type CostedStock, type ReceivedGoods } from '@tiemloc/domain';
 import type { ShopTransaction } from '../changes/runShopTransaction';
 import { applyStockMovements } from './applyStockMovements';
 import { findStockLevels } from './findStockLevels';
@@ -14,11 +14,6 @@ export interface StockReceipt<Line> {
   receivedAt: Date;
   /** Several lines may name the same item. */
   lines: readonly Line[];
-}
-
-export interface CostChange {
-  previousCostVnd: number | null;
-  costVnd: number;
 }
 
 /** Adds purchased goods to stock and updates each item's moving average cost. Returns each line with its cost change. */

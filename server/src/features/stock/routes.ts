@@ -5,7 +5,8 @@ import { idParamsSchema } from '../../http/schemas';
 import { shopAccess } from '../auth/authenticate';
 import { shopItemSchema } from '../items/schemas';
 import { countStock } from './countStock';
-import { stockCountSchema } from './schemas';
+import { getStockHistory } from './getStockHistory';
+import { stockCountSchema, stockHistoryPageSchema, stockHistoryQuerySchema } from './schemas';
 
 const countStockRoute = createRoute({
   ...shopAccess,
@@ -17,7 +18,24 @@ const countStockRoute = createRoute({
   responses: describeJsonResponses(shopItemSchema),
 });
 
+const getStockHistoryRoute = createRoute({
+  ...shopAccess,
+  operationId: 'getStockHistory',
+  summary: "Lists an item's stock movements, newest first",
+  method: 'get',
+  path: '/items/{id}/stock-movements',
+  request: { params: idParamsSchema, query: stockHistoryQuerySchema },
+  responses: describeJsonResponses(stockHistoryPageSchema),
+});
+
 export function registerStockRoutes(app: App): void {
+  app.openapi(getStockHistoryRoute, async context => {
+    const { dependencies, shopId } = context.var;
+    const { id } = context.req.valid('param');
+    const { cursor } = context.req.valid('query');
+    return context.json(await getStockHistory(dependencies.database, shopId, id, cursor), 200);
+  });
+
   app.openapi(countStockRoute, async context => {
     const { dependencies, shopId } = context.var;
     return context.json(

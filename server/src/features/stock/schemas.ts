@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { limits } from '@tiemloc/domain';
 import { decimalSchema, idSchema, instantSchema } from '../../http/schemas';
+import { purchaseSchema } from '../purchases/schemas';
+import { stockMovements } from './tables';
 
 export const stockCountSchema = z
   .object({
@@ -21,5 +23,29 @@ export const stockLevelSchema = z
   })
   .openapi('StockLevel');
 
+const stockMovementSchema = z
+  .object({
+    sourceId: z.string(),
+    kind: z.enum(stockMovements.kind.enumValues),
+    stockThousandths: z.int(),
+    /** The item's stock after the movement. */
+    balanceThousandths: z.int(),
+    createdAt: z.iso.datetime(),
+    /** Set when the source is a sale that has one. */
+    receiptNumber: z.string().nullable(),
+    /** Set when the source is a purchase from outside the catalog. */
+    purchase: z.union([purchaseSchema, z.null()]),
+  })
+  .openapi('StockMovement');
+
+export const stockHistoryQuerySchema = z.object({
+  cursor: z.coerce.number().int().min(1).optional().openapi({ type: 'integer' }),
+});
+
+export const stockHistoryPageSchema = z
+  .object({ movements: z.array(stockMovementSchema), nextCursor: z.int().nullable() })
+  .openapi('StockHistoryPage');
+
+export type StockHistoryPage = z.infer<typeof stockHistoryPageSchema>;
 export type StockCount = z.infer<typeof stockCountSchema>;
 export type StockLevel = z.infer<typeof stockLevelSchema>;

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { convertFromThousandths } from '@tiemloc/domain';
-import type { Item } from '../../api/generated';
+import type { Item, StockLevel } from '../../api/generated';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
+import { createEmptyStockLevel } from './createStockPatch';
 
 /** The items that are not deleted. Stock is a separate collection, so a sale does not change this array. */
 export const selectItems = createSelector([createCollectionSelector('items')], items =>
@@ -24,6 +25,11 @@ export const selectItemCategories = createSelector([selectItems], items => {
 
 export function selectItem(state: RootState, id: string): Item | undefined {
   return selectRecord(state, 'items', id);
+}
+
+/** Compare shallowly. */
+export function selectStockLevel(state: RootState, itemId: string): StockLevel {
+  return selectRecord(state, 'stockLevels', itemId) ?? createEmptyStockLevel(itemId);
 }
 
 export function selectStockThousandths(state: RootState, itemId: string): number {

@@ -18,6 +18,7 @@ import { DayCloseRow } from '../dayClose/DayCloseRow';
 import { DebtsRow } from '../debts/DebtsRow';
 import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
 import { CalendarRows } from '../calendar/CalendarRows';
+import { ReorderRow } from '../reorder/ReorderRow';
 import { SupportRow } from '../support/SupportRow';
 
 export function MoreScreen(): ReactElement {
@@ -43,6 +44,7 @@ export function MoreScreen(): ReactElement {
           />
           <DebtsRow />
           <DayCloseRow />
+          <ReorderRow />
           <ListRow
             leading={<IconBadge icon={ChartColumn} tone="success" />}
             title={t('revenue.title')}

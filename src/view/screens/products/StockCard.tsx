@@ -1,31 +1,32 @@
-import { formatQuantity } from '@tiemloc/domain';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, SummaryCard, Text } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Icon, sizes, spacing, Text, Touchable } from '../../../design-system';
 import type { Item } from '../../../shared/api/generated';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectStock } from '../../../shared/redux/items/itemSelectors';
-import { StockCountSheet } from './StockCountSheet';
+import { StockSummary } from '../stock/StockSummary';
 
 export function StockCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
-  const stock = useAppSelector(state => selectStock(state, item.id));
-  const [isCounting, setIsCounting] = useState(false);
-  return (
-    <SummaryCard>
-      <Row>
-        <Column fill>
-          <Text weight="bold" color="gold">
-            {t('products.stock')}
-          </Text>
-          <Text variant="amount" color="onPrimary">
-            {`${formatQuantity(stock)} ${item.unit}`}
-          </Text>
-        </Column>
-        <Button label={t('products.countStock')} variant="gold" size="medium" onPress={() => setIsCounting(true)} />
-      </Row>
-      {stock < 0 && <Text color="onPrimaryMuted">{t('products.negativeStockHint')}</Text>}
-      {isCounting && <StockCountSheet item={item} stock={stock} onClose={() => setIsCounting(false)} />}
-    </SummaryCard>
+  const navigation = useNavigation();
+  const historyLink = (
+    <Touchable onPress={() => navigation.navigate('StockHistory', { itemId: item.id })} style={styles.link}>
+      <Text weight="bold" color="onPrimary">
+        {t('stock.history.open')}
+      </Text>
+      <Icon icon={ChevronRight} size={18} color="onPrimary" />
+    </Touchable>
   );
+  return <StockSummary item={item} link={historyLink} />;
 }
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginVertical: -spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+});

@@ -6,23 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { Item } from '../../../shared/api/generated';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { countStock } from '../../../shared/redux/items/itemOperations';
+import { selectStock } from '../../../shared/redux/items/itemSelectors';
 import { createQuantitySchema, readQuantity } from '../../elements/form/fieldSchemas';
 import { FormQuantityField } from '../../elements/form/FormQuantityField';
 import { FormSheet } from '../../elements/form/FormSheet';
 
-export function StockCountSheet({
-  item,
-  stock,
-  onClose,
-}: {
-  item: Item;
-  stock: number;
-  onClose: () => void;
-}): ReactElement {
+export function StockCountSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const stock = useAppSelector(state => selectStock(state, item.id));
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ qty: createQuantitySchema(t, { allowsZero: true }) })),
     defaultValues: { qty: '' },

@@ -1,0 +1,50 @@
+import type { ReceivedGoods } from './averageCost';
+import { getBusinessDate, type BusinessDate } from './businessDate';
+import type { Totals } from './dailyTotals';
+import { limits } from './limits';
+import { convertFromThousandths, convertToThousandths } from './quantity';
+import { calculateBaseThousandths } from './saleEffects';
+
+/** Goods bought outside the catalog: `qty` of a unit that holds `factor` base units, for `amountVnd` in all. */
+export interface PurchaseTerms {
+  qty: number;
+  factor: number;
+  amountVnd: number;
+}
+
+export interface CostChange {
+  previousCostVnd: number | null;
+  costVnd: number;
+}
+
+export type PurchaseError = 'purchase_quantity_out_of_range' | 'purchase_cost_too_high';
+
+export function convertPurchaseToGoods(purchase: PurchaseTerms): ReceivedGoods {
+  return { stockThousandths: calculateBaseThousandths(purchase), amountVnd: purchase.amountVnd };
+}
+
+/** The cost is limited because every later sale line carries it, and a sale with a higher cost is rejected. */
+export function findPurchaseError(purchase: PurchaseTerms): PurchaseError | null {
+  const stockThousandths = calculateBaseThousandths(purchase);
+  if (stockThousandths === 0 || stockThousandths > convertToThousandths(limits.baseQty)) {
+    return 'purchase_quantity_out_of_range';
+  }
+  const costVnd = purchase.amountVnd / convertFromThousandths(stockThousandths);
+  return costVnd > limits.priceVnd ? 'purchase_cost_too_high' : null;
+}
+
+/** Returns what a purchase adds to the daily totals. A void is the exact inverse, on the purchase's date. */
+export function calculatePurchaseTotals(
+  { amountVnd, createdAt }: { amountVnd: number; createdAt: string },
+  event: 'purchase' | 'void',
+): { date: BusinessDate; totalsDelta: Partial<Totals> } {
+  return {
+    date: getBusinessDate(createdAt),
+    totalsDelta: { purchasesVnd: event === 'purchase' ? amountVnd : -amountVnd },
+  };
+}
+
+/** When a receipt is reversed, the previous cost returns unless a later receipt has changed the cost. */
+export function calculateCostAfterReversal(currentCostVnd: number | null, change: CostChange): number | null {
+  return currentCostVnd === change.costVnd ? change.previousCostVnd : currentCostVnd;
+}

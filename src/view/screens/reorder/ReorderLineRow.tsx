@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Amount, Column, Icon, sizes, spacing, StatusPill, Text, Touchable } from '../../../design-system';
+import type { SourcingCartLine } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
+import { SupplierName } from '../../elements/SupplierName';
+import { describeQuantity } from '../source/productTexts';
+
+/** Opens the product, where the owner can change the quantity or choose another supplier. */
+export function ReorderLineRow({ line, isInCart }: { line: SourcingCartLine; isInCart: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { product, qty } = line;
+  return (
+    <Touchable onPress={() => navigation.navigate('CatalogProduct', { productId: product.id })} style={styles.row}>
+      <Column fill>
+        <Text variant="label" weight="bold">
+          {describeQuantity(qty, product)}
+        </Text>
+        <SupplierName name={product.supplierName} isVerified={product.supplierVerified} color="textSecondary" />
+      </Column>
+      <Column align="flex-end">
+        <Amount color="link" valueVnd={Math.round(product.priceVnd * qty)} />
+        {isInCart && <StatusPill tone="success" icon={Check} label={t('reorder.inCart')} />}
+      </Column>
+      <Icon icon={ChevronRight} size={20} color="textTertiary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, minHeight: sizes.touchTarget },
+});
