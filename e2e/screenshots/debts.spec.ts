@@ -21,7 +21,7 @@ test('debt book', async ({ page }) => {
 
 test('end of day and gross profit', async ({ page }) => {
   await openDemoShop(page);
-  await openFromMore(page, 'Tổng kết cuối ngày');
+  await openFromMore(page, 'Tổng kết ngày');
   await captureVariants(page, 'day-close');
   await press(page, 'Quay lại');
   await openFromMore(page, 'Doanh thu');
@@ -37,6 +37,9 @@ test('credit sale and return, offline', async ({ page, context }) => {
   const owner = await createOwner();
   await createItem(owner, { name: 'Sữa tươi Vinamilk có đường 180ml', unit: 'hộp', sellPriceVnd: 8_000, stock: 48 });
   await createItem(owner, { name: 'Gạo ST25 túi 5 kg', unit: 'túi', sellPriceVnd: 180_000, stock: 10 });
+  await owner.http.patch('/shop', {
+    bankAccount: { bankBin: '970436', accountNumber: '0000000000', holderName: 'NGUYEN THI BA' },
+  });
   await signIn(page, owner.phone);
   await openFromMore(page, /^Sổ nợ/);
   await capture(page, 'debts-empty');
@@ -63,6 +66,9 @@ test('credit sale and return, offline', async ({ page, context }) => {
   await openFromMore(page, /^Sổ nợ/);
   await press(page, /Chị Lan/);
   await capture(page, 'debts-customer-offline');
+  await press(page, 'Nhắc nợ');
+  await capture(page, 'debts-reminder-qr');
+  await press(page, 'Quay lại');
   await press(page, /^Mua đơn/);
   await press(page, 'Trả hàng');
   await press(page, /^Thêm Gạo/);

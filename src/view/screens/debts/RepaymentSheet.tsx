@@ -53,7 +53,7 @@ export function RepaymentSheet({ account, onClose }: { account: CustomerAccount;
           note={t('debts.transferNote', { name: account.name })}
         />
       )}
-      {payMethod === 'transfer' && <Notice tone="info" message={t('sell.transferHint')} />}
+      {payMethod === 'transfer' && <Notice tone="info" message={t('debts.transferHint')} />}
     </FormSheet>
   );
 }

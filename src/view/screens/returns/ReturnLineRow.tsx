@@ -1,7 +1,8 @@
 import { addQuantities, formatQuantity } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, StatusPill, Stepper } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Column, ListRow, Row, spacing, StatusPill, Stepper } from '../../../design-system';
 import type { SaleLine } from '../../../shared/api/generated';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
 import { ReturnQuantitySheet } from './ReturnQuantitySheet';
@@ -34,12 +35,16 @@ export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProp
     );
   return (
     <>
-      <ListRow
-        leading={<ItemThumbnail itemId={line.itemId} name={line.name} size={44} />}
-        title={line.name}
-        subtitle={t(subtitleKey, { sold: soldQuantity, returned: formatQuantity(returnedQty) })}
-        trailing={<Column>{control}</Column>}
-      />
+      <Row gap="xs" justify="flex-end" wrap style={styles.row}>
+        <Column style={styles.description}>
+          <ListRow
+            leading={<ItemThumbnail itemId={line.itemId} name={line.name} size={44} />}
+            title={line.name}
+            subtitle={t(subtitleKey, { sold: soldQuantity, returned: formatQuantity(returnedQty) })}
+          />
+        </Column>
+        <Column>{control}</Column>
+      </Row>
       {isTyping && (
         <ReturnQuantitySheet
           line={line}
@@ -52,3 +57,9 @@ export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+  // On a narrow phone the control wraps below the name.
+  description: { flexBasis: 180, flexGrow: 1 },
+});

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Amount, Icon, IconButton, Row, SummaryCard, Text, Touchable } from '../../../design-system';
+import { Amount, Icon, IconButton, Row, sizes, SummaryCard, Text, Touchable } from '../../../design-system';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
@@ -40,12 +40,11 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
         />
         <Touchable accessibilityHint={t('sales.chooseDay')} onPress={() => setIsChoosing(true)} style={styles.summary}>
           <Row gap="xs">
-            <Text weight="bold" color="gold" maxFontSizeMultiplier={1.2}>
+            <Text weight="bold" color="gold" align="center" maxFontSizeMultiplier={1.2}>
               {`${date === today ? t('common.today') : formatWeekday(t, date)}, ${formatDate(date)}`}
             </Text>
             <Icon icon={ChevronDown} size={16} color="gold" />
           </Row>
-          <Amount variant="amount" color="onPrimary" valueVnd={totals.salesVnd} />
         </Touchable>
         <IconButton
           icon={ChevronRight}
@@ -55,6 +54,7 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
           onPress={() => onChange(addDays(date, 1))}
         />
       </Row>
+      <Amount variant="amount" color="onPrimary" align="center" valueVnd={totals.salesVnd} />
       <Text variant="small" color="onPrimaryMuted" align="center">
         {caption ??
           t('sales.paymentSplit', { cash: formatVnd(totals.cashVnd), transfer: formatVnd(totals.transferVnd) })}
@@ -64,4 +64,6 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
   );
 }
 
-const styles = StyleSheet.create({ summary: { alignItems: 'center', flex: 1 } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+});
