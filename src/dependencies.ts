@@ -5,6 +5,7 @@ import type { Clock } from './services/clock/Clock';
 import type { CrashReporter } from './services/crashReporter/CrashReporter';
 import type { DeviceInfo } from './services/deviceInfo/DeviceInfo';
 import type { DatePicker } from './services/datePicker/DatePicker';
+import type { DocumentPicker } from './services/documentPicker/DocumentPicker';
 import type { FileSharing } from './services/fileSharing/FileSharing';
 import type { Haptics } from './services/haptics/Haptics';
 import type { ImagePicker } from './services/imagePicker/ImagePicker';
@@ -27,6 +28,7 @@ export interface Dependencies {
   crashReporter: CrashReporter;
   deviceInfo: DeviceInfo;
   DatePicker: DatePicker;
+  documentPicker: DocumentPicker;
   fileSharing: FileSharing;
   GradientView: GradientView;
   haptics: Haptics;

@@ -3,6 +3,7 @@ import { createFakeTokenStorage } from './createFakeTokenStorage';
 import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeClock } from './FakeClock';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeGradientView } from './FakeGradientView';
 import { FakeImagePicker } from './FakeImagePicker';
@@ -20,6 +21,7 @@ type Environment = Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'openStorage' |
 export interface FakeDependencies extends Dependencies {
   barcodeScanner: FakeBarcodeScanner;
   clock: FakeClock;
+  documentPicker: FakeDocumentPicker;
   fileSharing: FakeFileSharing;
   imagePicker: FakeImagePicker;
   networkMonitor: FakeNetwork;
@@ -40,6 +42,7 @@ export function createFakeDependencies(environment: Environment): FakeDependenci
     clock: new FakeClock(),
     deviceInfo: { appVersion: '1.0 (1)', model: 'Demo A05', system: 'Android 14' },
     DatePicker: FakeDatePicker,
+    documentPicker: new FakeDocumentPicker(),
     fileSharing: new FakeFileSharing(),
     GradientView: FakeGradientView,
     haptics: { trigger: () => undefined },

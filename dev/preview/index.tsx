@@ -10,6 +10,7 @@ import { PrinterSection } from '../panel/PrinterSection';
 import { RemindersSection } from '../panel/RemindersSection';
 import { ScannerSection } from '../panel/ScannerSection';
 import { SpeechSection } from '../panel/SpeechSection';
+import { chooseBrowserFile } from './chooseBrowserFile';
 import { drawElement } from './drawElement';
 
 declare global {
@@ -31,6 +32,7 @@ window.fakes = dependencies;
 dependencies.pushGateway.wrapGateway(new WebSocketPushGateway(dependencies.apiUrl));
 dependencies.fileSharing.onFileShared = ({ name, mimeType, base64 }) =>
   Object.assign(document.createElement('a'), { download: name, href: `data:${mimeType};base64,${base64}` }).click();
+dependencies.documentPicker.chooseFile = chooseBrowserFile;
 dependencies.viewCapture.drawView = drawElement;
 window.addEventListener('online', () => dependencies.networkMonitor.setOnline(true));
 window.addEventListener('offline', () => dependencies.networkMonitor.setOnline(false));

@@ -1,4 +1,5 @@
 export * from './averageCost';
+export * from './barcodeKey';
 export * from './bestSellers';
 export * from './businessDate';
 export * from './canChi';
@@ -11,6 +12,7 @@ export * from './eventSchedule';
 export * from './fortune';
 export * from './invoiceAmounts';
 export * from './invoiceRules';
+export * from './itemImport';
 export * from './limits';
 export * from './lunarCalendar';
 export * from './money';

@@ -7,6 +7,8 @@ import { registerCalendarRoutes } from './features/calendar/routes';
 import { registerChangeRoutes } from './features/changes/routes';
 import { registerCustomerRoutes } from './features/customers/routes';
 import { registerDisplayPartnerRoutes } from './features/displayPartner/routes';
+import { registerExportRoutes } from './features/exports/routes';
+import { registerItemImportRoutes } from './features/itemImports/routes';
 import { registerFortuneRoutes } from './features/fortune/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
@@ -41,6 +43,8 @@ export function registerRoutes(app: App): void {
   registerAccountRoutes(app);
   registerShopRoutes(app);
   registerItemRoutes(app);
+  registerItemImportRoutes(app);
+  registerExportRoutes(app);
   registerStockRoutes(app);
   registerPurchaseRoutes(app);
   registerReorderRoutes(app);

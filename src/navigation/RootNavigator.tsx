@@ -27,6 +27,7 @@ import { ProductFormScreen } from '../view/screens/products/ProductFormScreen';
 import { ProductsScreen } from '../view/screens/products/ProductsScreen';
 import { StampHistoryScreen } from '../view/screens/rewards/StampHistoryScreen';
 import { VouchersScreen } from '../view/screens/rewards/VouchersScreen';
+import { SpreadsheetsScreen } from '../view/screens/spreadsheets/SpreadsheetsScreen';
 import { PrinterScreen } from '../view/screens/receipt/PrinterScreen';
 import { ReceiptScreen } from '../view/screens/receipt/ReceiptScreen';
 import { ReminderCoordinator } from '../view/screens/reminders/ReminderCoordinator';
@@ -94,6 +95,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="SignatureForm" component={SignatureFormScreen} />
               <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
               <Stack.Screen name="Receipt" component={ReceiptScreen} />
+              <Stack.Screen name="Spreadsheets" component={SpreadsheetsScreen} />
               <Stack.Screen name="Printer" component={PrinterScreen} />
               <Stack.Screen name="EventForm" component={EventFormScreen} />
               <Stack.Screen name="Fortune" component={FortuneScreen} />

@@ -30,6 +30,7 @@ export type RootParamList = {
   Sales: undefined;
   SaleDetail: { saleId: string };
   Receipt: { saleId: string; printsOnOpen?: boolean };
+  Spreadsheets: undefined;
   Printer: undefined;
   /** Without `eventId` the form creates an event on `date`. */
   EventForm: { eventId?: string; date: BusinessDate };

@@ -8,6 +8,7 @@ import { systemClock } from './clock/Clock';
 import { createSentryCrashReporter } from './crashReporter/createSentryCrashReporter';
 import { readNativeDeviceInfo } from './deviceInfo/readNativeDeviceInfo';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { nativeDocumentPicker } from './documentPicker/nativeDocumentPicker';
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
 import { NativeGradientView } from './gradient/NativeGradientView';
 import { nativeHaptics } from './haptics/nativeHaptics';
@@ -31,6 +32,7 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     crashReporter: createSentryCrashReporter(sentryDsn),
     deviceInfo: readNativeDeviceInfo(),
     DatePicker: NativeDatePicker,
+    documentPicker: nativeDocumentPicker,
     fileSharing: nativeFileSharing,
     GradientView: NativeGradientView,
     haptics: nativeHaptics,

@@ -56,13 +56,24 @@ function roundToExcelPrecision(value: number): number {
   return Number(value.toPrecision(15));
 }
 
+function parseAmount(cell: NonNullable<Cell>): number {
+  if (typeof cell === 'number') {
+    return roundToExcelPrecision(cell);
+  }
+  const text = parseText(cell).toLowerCase().replace(CURRENCY, '');
+  return parseTypedPrice(text) ?? parseDecimal(text);
+}
+
+/** For a calculated amount, such as an average cost. */
+export function parseRoundedAmountVnd(cell: NonNullable<Cell>): number {
+  return Math.round(parseAmount(cell));
+}
+
 /** Reads "38.000 đ", "38,000", "38k" and "1,000,000.0". VND has no decimals, so these forms are unambiguous. */
 export function parseAmountVnd(cell: NonNullable<Cell>): number {
-  const text = parseText(cell).toLowerCase().replace(CURRENCY, '');
-  const amountVnd =
-    typeof cell === 'number' ? roundToExcelPrecision(cell) : (parseTypedPrice(text) ?? parseDecimal(text));
+  const amountVnd = parseAmount(cell);
   if (!Number.isInteger(amountVnd)) {
-    throw new CellError('fractional_amount', `"${text}" is not a whole number of VND`);
+    throw new CellError('fractional_amount', `"${parseText(cell)}" is not a whole number of VND`);
   }
   return amountVnd;
 }

@@ -1,5 +1,6 @@
 import { createSearchKey } from '@tiemloc/domain';
 import { ApiError } from '../http/ApiError';
+import { parseText } from './cellParsers';
 import { isBlank, type Cell, type Sheet } from './Sheet';
 
 const MAX_HEADER_ROW_NUMBER = 30;
@@ -7,6 +8,8 @@ const MAX_HEADER_ROW_NUMBER = 30;
 export interface ColumnDefinition {
   /** The accepted headers, the preferred one first. Case, accents, spaces and punctuation are ignored. */
   headers: readonly string[];
+  /** Matches headers with a variable part, such as a branch's name. It is preferred over `headers`. */
+  pattern?: RegExp;
   isRequired?: boolean;
 }
 
@@ -25,8 +28,12 @@ function normalizeHeader(cell: Cell): string {
 
 function matchColumns<Field extends string>(cells: readonly Cell[], columns: Columns<Field>): Map<Field, number> {
   const keys = cells.map(normalizeHeader);
-  const matches = Object.entries<ColumnDefinition>(columns).flatMap(([field, { headers }]) => {
-    const index = headers.map(header => keys.indexOf(normalizeHeader(header))).find(index => index !== -1);
+  const texts = cells.map(cell => (typeof cell === 'string' ? parseText(cell) : ''));
+  const matches = Object.entries<ColumnDefinition>(columns).flatMap(([field, { headers, pattern }]) => {
+    const index = [
+      texts.findIndex(text => pattern?.test(text)),
+      ...headers.map(header => keys.indexOf(normalizeHeader(header))),
+    ].find(index => index !== -1);
     return index === undefined ? [] : [[field as Field, index] as const];
   });
   return new Map(matches);

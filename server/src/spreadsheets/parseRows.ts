@@ -30,15 +30,17 @@ export interface RowFormat<Field extends string, Value> {
 
 type RowResult<Value> = { value: Value } | { errors: Omit<RowError, 'rowNumber'>[] };
 
-function parseRow<Field extends string, Value>(
-  cells: readonly Cell[],
+type CellsByField<Field extends string> = Partial<Record<Field, Cell>>;
+
+function parseCells<Field extends string, Value>(
+  cellsByField: CellsByField<Field>,
   { headers, columnIndexByField }: Table<Field>,
   { columns, schema }: RowFormat<Field, Value>,
 ): RowResult<Value> {
   const getHeader = (field: Field): string | null => headers[columnIndexByField[field] ?? -1] ?? null;
   const values: Partial<Record<Field, unknown>> = {};
   for (const field of Object.keys(columns) as Field[]) {
-    const cell = cells[columnIndexByField[field] ?? -1] ?? '';
+    const cell = cellsByField[field] ?? '';
     try {
       values[field] = isBlank(cell) ? undefined : columns[field].parse(cell);
     } catch (error) {
@@ -68,17 +70,36 @@ const extraCellsError = {
   message: 'The row has more cells than the header; put quotes around a value that contains the delimiter',
 };
 
+export function getCellsByField<Field extends string>(
+  table: Table<Field>,
+  cells: readonly Cell[],
+): CellsByField<Field> {
+  const entries = Object.entries<number | undefined>(table.columnIndexByField);
+  return Object.fromEntries(entries.map(([field, index = -1]) => [field, cells[index]])) as CellsByField<Field>;
+}
+
+/** The parser's second argument lets a caller fill in or omit cells before they are parsed. */
+export function createRowParser<Field extends string, Value>(
+  table: Table<Field>,
+  format: RowFormat<Field, Value>,
+): (cells: readonly Cell[], cellsByField?: CellsByField<Field>) => RowResult<Value> {
+  // A delimiter at the end of every row is harmless. One inside a value shifts the cells after it.
+  const maxWidth = Math.max(table.headers.length, findUsualWidth(table.rows.map(row => row.cells)));
+  return (cells, cellsByField = getCellsByField(table, cells)) => {
+    const hasExtraCells = cells.length > maxWidth || !cells.slice(table.headers.length).every(isBlank);
+    return hasExtraCells ? { errors: [extraCellsError] } : parseCells(cellsByField, table, format);
+  };
+}
+
 /** Every row of the table yields either a value or at least one error. */
 export function parseRows<Field extends string, Value>(
   table: Table<Field>,
   format: RowFormat<Field, Value>,
 ): ParsedRows<Value> {
   const parsedRows: ParsedRows<Value> = { rows: [], rowErrors: [] };
-  // A delimiter at the end of every row is harmless. One inside a value shifts the cells after it.
-  const maxWidth = Math.max(table.headers.length, findUsualWidth(table.rows.map(row => row.cells)));
+  const parseRow = createRowParser(table, format);
   for (const { rowNumber, cells } of table.rows) {
-    const hasExtraCells = cells.length > maxWidth || !cells.slice(table.headers.length).every(isBlank);
-    const result = hasExtraCells ? { errors: [extraCellsError] } : parseRow(cells, table, format);
+    const result = parseRow(cells);
     if ('value' in result) {
       parsedRows.rows.push({ rowNumber, value: result.value });
     } else {

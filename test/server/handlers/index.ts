@@ -13,6 +13,7 @@ import { orderHandlers } from './orderHandlers';
 import { returnHandlers } from './returnHandlers';
 import { saleHandlers } from './saleHandlers';
 import { stockHandlers } from './stockHandlers';
+import { spreadsheetHandlers } from './spreadsheetHandlers';
 import { taxHandlers } from './taxHandlers';
 import { supportHandlers } from './supportHandlers';
 import { voiceHandlers } from './voiceHandlers';
@@ -34,6 +35,7 @@ export const handlers: Handlers = {
   ...saleHandlers,
   ...customerHandlers,
   ...returnHandlers,
+  ...spreadsheetHandlers,
   ...taxHandlers,
   ...supportHandlers,
   ...voiceHandlers,

@@ -19,6 +19,7 @@ import { DebtsRow } from '../debts/DebtsRow';
 import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
 import { CalendarRows } from '../calendar/CalendarRows';
 import { ReorderRow } from '../reorder/ReorderRow';
+import { SpreadsheetsRow } from '../spreadsheets/SpreadsheetLinks';
 import { SupportRow } from '../support/SupportRow';
 
 export function MoreScreen(): ReactElement {
@@ -55,6 +56,7 @@ export function MoreScreen(): ReactElement {
             title={t('tax.title')}
             onPress={() => navigation.navigate('Tabs', { screen: 'TaxHelp' })}
           />
+          <SpreadsheetsRow />
         </RowGroup>
         <CalendarRows />
         <RowGroup title={t('more.appGroup')}>

@@ -14,6 +14,7 @@ import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator, ScreenToolbar } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { ImportItemsButton } from '../spreadsheets/SpreadsheetLinks';
 import { ProductRow } from './ProductRow';
 
 export function ProductsScreen(): ReactElement {
@@ -40,7 +41,9 @@ export function ProductsScreen(): ReactElement {
         }
       />
       {items.length === 0 ? (
-        <NoItemsState shape="row" />
+        <NoItemsState shape="row">
+          <ImportItemsButton />
+        </NoItemsState>
       ) : (
         <ScreenToolbar>
           <SearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} placeholder={t('products.search')} />

@@ -1,0 +1,69 @@
+import { addDays, calculateSaleTotals, getStartOfDay, type DateRange } from '@tiemloc/domain';
+import { and, eq, getTableColumns, gte, lt } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies';
+import { renderXlsx } from '../../documents/renderXlsx';
+import { customers } from '../customers/tables';
+import type { SaleLine } from '../sales/schemas';
+import { sales, type SaleRow } from '../sales/tables';
+import { createTableSheet, createTimeColumns, payMethodLabels, type ExportColumn } from './createTableSheet';
+
+type ExportedSale = SaleRow & { customerName: string | null };
+type ExportedLine = SaleLine & Pick<SaleRow, 'createdAt' | 'receiptNumber'> & { netVnd: number | undefined };
+
+const saleColumns: ExportColumn<ExportedSale>[] = [
+  ...createTimeColumns(),
+  { header: 'Số phiếu', width: 12, getValue: sale => sale.receiptNumber },
+  { header: 'Khách hàng', width: 24, getValue: sale => sale.customerName },
+  { header: 'Giảm giá', width: 14, getValue: sale => sale.discountVnd },
+  { header: 'Tổng tiền', width: 16, getValue: sale => sale.totalVnd },
+  { header: 'Ghi nợ', width: 14, getValue: sale => sale.creditVnd },
+  {
+    header: 'Trả bằng',
+    width: 14,
+    getValue: sale => (sale.creditVnd < sale.totalVnd ? payMethodLabels[sale.payMethod] : null),
+  },
+];
+
+const lineColumns: ExportColumn<ExportedLine>[] = [
+  ...createTimeColumns(),
+  { header: 'Số phiếu', width: 12, getValue: line => line.receiptNumber },
+  { header: 'Tên hàng', width: 40, getValue: line => line.name },
+  { header: 'ĐVT', width: 10, getValue: line => line.unit },
+  { header: 'Số lượng', width: 10, getValue: line => line.qty },
+  { header: 'Đơn giá', width: 14, getValue: line => line.unitPriceVnd },
+  { header: 'Thành tiền sau giảm giá', width: 24, getValue: line => line.netVnd },
+];
+
+const voidedSaleColumns: ExportColumn<ExportedSale>[] = [
+  ...saleColumns,
+  { header: 'Lý do hủy', width: 40, getValue: sale => sale.voidReason },
+];
+
+function listLines(sale: SaleRow): ExportedLine[] {
+  const { createdAt, receiptNumber } = sale;
+  const lineTotals = calculateSaleTotals(sale).lines;
+  return sale.lines.map((line, index) => ({ ...line, createdAt, receiptNumber, netVnd: lineTotals[index]?.netVnd }));
+}
+
+/** Voided sales have a sheet of their own, so that summing a column gives the amount sold. */
+export async function exportSales({ database }: Dependencies, shopId: string, range: DateRange): Promise<Buffer> {
+  const rows = await database
+    .select({ ...getTableColumns(sales), customerName: customers.name })
+    .from(sales)
+    .leftJoin(customers, and(eq(customers.shopId, sales.shopId), eq(customers.id, sales.customerId)))
+    .where(
+      and(
+        eq(sales.shopId, shopId),
+        gte(sales.createdAt, getStartOfDay(range.from)),
+        lt(sales.createdAt, getStartOfDay(addDays(range.to, 1))),
+      ),
+    )
+    .orderBy(sales.createdAt, sales.id);
+  const completedSales = rows.filter(sale => sale.status === 'completed');
+  const voidedSales = rows.filter(sale => sale.status === 'voided');
+  return renderXlsx([
+    createTableSheet('Đơn bán', saleColumns, completedSales),
+    createTableSheet('Chi tiết', lineColumns, completedSales.flatMap(listLines)),
+    createTableSheet('Đơn đã hủy', voidedSaleColumns, voidedSales),
+  ]);
+}

@@ -1,0 +1,88 @@
+import { createBarcodeKey } from '@tiemloc/domain';
+import { createValidationError } from '../../http/createValidationError';
+import { forEachBetweenTicks } from '../../spreadsheets/forEachBetweenTicks';
+import type { ParsedRow } from '../../spreadsheets/parseRows';
+import type { StoredItem } from './findStoredItems';
+import type { FileItem, RowRejection } from './groupItemRows';
+import { getImportStatus, mergeItem } from './mergeItem';
+import { itemFieldsSchema, type ImportItem, type ImportPreview } from './schemas';
+import { hashText, listBarcodes, ShopItemIndex } from './ShopItemIndex';
+
+type ImportPlan = Pick<ImportPreview, 'items' | 'rowErrors'>;
+
+/** The rows that were accepted so far. */
+interface AcceptedRows {
+  rowNumbersById: Map<string, number>;
+  rowNumbersByBarcode: Map<string, number>;
+}
+
+function findRepeatedItem({ id, name }: ImportItem, { rowNumbersById }: AcceptedRows): RowRejection | undefined {
+  const otherRowNumber = rowNumbersById.get(id);
+  return otherRowNumber === undefined
+    ? undefined
+    : { code: 'item_repeated', message: `"${name}" is already on row ${otherRowNumber}`, value: name, otherRowNumber };
+}
+
+function findBarcodeConflict(item: ImportItem, index: ShopItemIndex, accepted: AcceptedRows): RowRejection | undefined {
+  const itemKeys = new Set<string>();
+  for (const value of listBarcodes(item)) {
+    const key = createBarcodeKey(value);
+    const otherItem = index.findByBarcode(value)?.item;
+    const otherRowNumber = accepted.rowNumbersByBarcode.get(key);
+    if (otherRowNumber !== undefined) {
+      return {
+        code: 'barcode_repeated',
+        message: `${value} is already on row ${otherRowNumber}`,
+        value,
+        otherRowNumber,
+      };
+    }
+    if (otherItem && otherItem.id !== item.id) {
+      const otherItemName = otherItem.name;
+      return { code: 'barcode_taken', message: `${value} belongs to "${otherItemName}"`, value, otherItemName };
+    }
+    if (itemKeys.has(key)) {
+      return { code: 'barcode_shared', message: `${value} belongs to several units of this item`, value };
+    }
+    itemKeys.add(key);
+  }
+  return undefined;
+}
+
+/** Cells that are valid alone can exceed a limit once they are joined or merged with the stored item. */
+function findExceededLimit(item: ImportItem): RowRejection | undefined {
+  const { error } = itemFieldsSchema.safeParse(item);
+  return error && { code: 'limit_exceeded', message: createValidationError(error).message, value: item.name };
+}
+
+/** Decides for each of the file's items whether it is new, changes a stored item, or is rejected. */
+export async function planImport(
+  fileItems: readonly ParsedRow<FileItem>[],
+  storedItems: readonly StoredItem[],
+): Promise<ImportPlan> {
+  const index = new ShopItemIndex();
+  await forEachBetweenTicks(storedItems, stored => index.add(stored));
+  const accepted: AcceptedRows = { rowNumbersById: new Map(), rowNumbersByBarcode: new Map() };
+  const plan: ImportPlan = { items: [], rowErrors: [] };
+
+  await forEachBetweenTicks(fileItems, ({ rowNumber, value: fileItem }) => {
+    const fingerprint = hashText(JSON.stringify(fileItem));
+    const { id, stored } = index.match(fileItem, fingerprint);
+    const { stock = 0, costVnd = null } = fileItem;
+    const fields = { id, fingerprint, ...mergeItem(fileItem, stored?.item), stock, costVnd };
+    const item = { ...fields, status: getImportStatus(fields, stored), barcode: fields.barcodes[0] ?? null };
+    const rejection =
+      findRepeatedItem(item, accepted) ??
+      (item.status === 'unchanged'
+        ? undefined
+        : (findExceededLimit(item) ?? findBarcodeConflict(item, index, accepted)));
+    if (rejection) {
+      plan.rowErrors.push({ rowNumber, column: null, ...rejection });
+      return;
+    }
+    plan.items.push(item);
+    accepted.rowNumbersById.set(id, rowNumber);
+    listBarcodes(item).forEach(barcode => accepted.rowNumbersByBarcode.set(createBarcodeKey(barcode), rowNumber));
+  });
+  return plan;
+}

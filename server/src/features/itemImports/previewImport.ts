@@ -1,0 +1,45 @@
+import { importFields, itemImportLimits, NO_COLUMN, requiredImportFields } from '@tiemloc/domain';
+import type { Dependencies } from '../../dependencies';
+import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
+import { findItemTable, type ItemTable } from './findItemTable';
+import { findStoredItems } from './findStoredItems';
+import { groupItemRows } from './groupItemRows';
+import { planImport } from './planImport';
+import { quoteCell, readItemRows } from './readItemRows';
+import type { ImportPreview, MappingOverrides } from './schemas';
+
+const SAMPLE_ROW_COUNT = 20;
+
+function describeTable(table: ItemTable): Omit<ImportPreview, 'items' | 'rowErrors'> {
+  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
+  const mapping = Object.fromEntries(importFields.map(field => [field, table.columnIndexByField[field] ?? NO_COLUMN]));
+  return {
+    columns: table.headers.map((header, index) => ({
+      header: quoteCell(header),
+      sample: sampleRows.map(row => quoteCell(row.cells[index])).find(text => text !== '') ?? '',
+    })),
+    mapping: mapping as ImportPreview['mapping'],
+    missingFields: requiredImportFields.filter(field => mapping[field] === NO_COLUMN),
+  };
+}
+
+/** Writes nothing. The client sends the returned items to `importItems` once the owner has confirmed them. */
+export async function previewImport(
+  { database }: Dependencies,
+  shopId: string,
+  content: Buffer,
+  overrides: MappingOverrides,
+): Promise<ImportPreview> {
+  const table = findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
+  const description = describeTable(table);
+  if (description.missingFields.length > 0) {
+    const message = `No column was found for ${description.missingFields.join(' and ')}; pass the index in the query`;
+    const rowNumber = table.rows[0]?.rowNumber ?? 1;
+    return { ...description, items: [], rowErrors: [{ rowNumber, column: null, code: 'column_missing', message }] };
+  }
+  const parsed = await readItemRows(table);
+  const grouped = await groupItemRows(parsed.rows);
+  const plan = await planImport(grouped.fileItems, await findStoredItems(database, shopId));
+  const rowErrors = [...parsed.rowErrors, ...grouped.rowErrors, ...plan.rowErrors];
+  return { ...description, items: plan.items, rowErrors: rowErrors.sort((a, b) => a.rowNumber - b.rowNumber) };
+}

@@ -1,0 +1,43 @@
+import { createRoute } from '@hono/zod-openapi';
+import type { App } from '../../http/createHttpApp';
+import { describeJsonBody, describeJsonResponses, emptyResponseSchema } from '../../http/routeParts';
+import { shopAccess } from '../auth/authenticate';
+import { importItems } from './importItems';
+import { previewImport } from './previewImport';
+import { importBatchSchema, importPreviewSchema, mappingOverridesSchema } from './schemas';
+
+const previewImportRoute = createRoute({
+  ...shopAccess,
+  operationId: 'previewItemImport',
+  summary: 'Reads items from an .xlsx or CSV file and compares them with the stored ones, without writing',
+  method: 'post',
+  path: '/item-imports/preview',
+  request: {
+    query: mappingOverridesSchema,
+    body: { content: { 'application/octet-stream': { schema: { type: 'string', format: 'binary' } } } },
+  },
+  responses: describeJsonResponses(importPreviewSchema),
+});
+
+const importItemsRoute = createRoute({
+  ...shopAccess,
+  operationId: 'importItems',
+  summary: "Saves a batch of a preview's items, with their opening stock and cost",
+  method: 'post',
+  path: '/item-imports',
+  request: { body: describeJsonBody(importBatchSchema) },
+  responses: describeJsonResponses(emptyResponseSchema),
+});
+
+export function registerItemImportRoutes(app: App): void {
+  app.openapi(previewImportRoute, async context => {
+    const { dependencies, shopId } = context.var;
+    const content = Buffer.from(await context.req.arrayBuffer());
+    return context.json(await previewImport(dependencies, shopId, content, context.req.valid('query')), 200);
+  });
+
+  app.openapi(importItemsRoute, async context => {
+    await importItems(context.var.dependencies, context.var.shopId, context.req.valid('json').items);
+    return context.json({}, 200);
+  });
+}
