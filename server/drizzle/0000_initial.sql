@@ -168,6 +168,13 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_items" (
+	"shop_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	CONSTRAINT "imported_items_shop_id_item_id_pk" PRIMARY KEY("shop_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -468,6 +475,7 @@ ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_shop_id_shops_id_fk"
 ALTER TABLE "display_photos" ADD CONSTRAINT "display_photos_application_fk" FOREIGN KEY ("shop_id","application_id") REFERENCES "public"."display_applications"("shop_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fortune_draws" ADD CONSTRAINT "fortune_draws_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_items" ADD CONSTRAINT "imported_items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_links" ADD CONSTRAINT "product_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -72,6 +72,48 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    previewItemImport: build.mutation<PreviewItemImportApiResponse, PreviewItemImportApiArg>({
+      query: queryArg => ({
+        url: `/item-imports/preview`,
+        method: 'POST',
+        body: queryArg.body,
+        params: {
+          name: queryArg.name,
+          sellPriceVnd: queryArg.sellPriceVnd,
+          unit: queryArg.unit,
+          stock: queryArg.stock,
+          costVnd: queryArg.costVnd,
+          barcodes: queryArg.barcodes,
+          category: queryArg.category,
+          vatRate: queryArg.vatRate,
+          code: queryArg.code,
+          baseCode: queryArg.baseCode,
+          factor: queryArg.factor,
+        },
+      }),
+    }),
+    importItems: build.mutation<ImportItemsApiResponse, ImportItemsApiArg>({
+      query: queryArg => ({
+        url: `/item-imports`,
+        method: 'POST',
+        body: queryArg.importBatch,
+      }),
+    }),
+    exportItems: build.query<ExportItemsApiResponse, ExportItemsApiArg>({
+      query: () => ({ url: `/exports/items` }),
+    }),
+    exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
+      query: queryArg => ({
+        url: `/exports/sales`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportDebts: build.query<ExportDebtsApiResponse, ExportDebtsApiArg>({
+      query: () => ({ url: `/exports/debts` }),
+    }),
     getStockHistory: build.query<GetStockHistoryApiResponse, GetStockHistoryApiArg>({
       query: queryArg => ({
         url: `/items/${encodeURIComponent(String(queryArg.id))}/stock-movements`,
@@ -454,6 +496,45 @@ export type DeleteItemApiResponse = /** status 200 Success */ ShopItem;
 export type DeleteItemApiArg = {
   id: string;
 };
+export type PreviewItemImportApiResponse = /** status 200 Success */ ImportPreview;
+export type PreviewItemImportApiArg = {
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  name?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  sellPriceVnd?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  unit?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  stock?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  costVnd?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  barcodes?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  category?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  vatRate?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  code?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  baseCode?: number | null;
+  /** A zero-based column index that replaces the detected one, or -1 for no column */
+  factor?: number | null;
+  body: Blob;
+};
+export type ImportItemsApiResponse = /** status 200 Success */ EmptyResponse;
+export type ImportItemsApiArg = {
+  importBatch: ImportBatch;
+};
+export type ExportItemsApiResponse = /** status 200 The file */ Blob;
+export type ExportItemsApiArg = void;
+export type ExportSalesApiResponse = /** status 200 The file */ Blob;
+export type ExportSalesApiArg = {
+  from: string;
+  to: string;
+};
+export type ExportDebtsApiResponse = /** status 200 The file */ Blob;
+export type ExportDebtsApiArg = void;
 export type GetStockHistoryApiResponse = /** status 200 Success */ StockHistoryPage;
 export type GetStockHistoryApiArg = {
   id: string;
@@ -797,6 +878,93 @@ export type ItemInput = {
   picture?: string | null;
   barcodes?: string[];
   sellingUnits?: SellingUnit[];
+};
+export type ImportColumn = {
+  header: string;
+  sample: string;
+};
+export type ColumnMapping = {
+  name: number;
+  sellPriceVnd: number;
+  unit: number;
+  stock: number;
+  costVnd: number;
+  barcodes: number;
+  category: number;
+  vatRate: number;
+  code: number;
+  baseCode: number;
+  factor: number;
+};
+export type PreviewItem = {
+  id: string;
+  fingerprint: string;
+  status: 'new' | 'updated' | 'unchanged';
+  name: string;
+  unit: string;
+  sellPriceVnd: number;
+  vatRate: VatRate;
+  category: string | null;
+  barcodes: string[];
+  sellingUnits: SellingUnit[];
+  /** Applied only to an item whose stock has never moved */
+  stock: number;
+  /** Applied only to an item whose cost is unknown */
+  costVnd: number | null;
+  /** The first of barcodes */
+  barcode: string | null;
+};
+export type ImportRowError = {
+  rowNumber: number;
+  /** The header, or null when the error concerns the whole row */
+  column: string | null;
+  code: string;
+  message: string;
+  /** The rejected text */
+  value?: string;
+  /** The earlier row that this one repeats */
+  otherRowNumber?: number;
+  /** The shop's item that already has the barcode */
+  otherItemName?: string;
+};
+export type ImportPreview = {
+  columns: ImportColumn[];
+  mapping: ColumnMapping;
+  /** Required fields without a column. No row is read then */
+  missingFields: (
+    | 'name'
+    | 'sellPriceVnd'
+    | 'unit'
+    | 'stock'
+    | 'costVnd'
+    | 'barcodes'
+    | 'category'
+    | 'vatRate'
+    | 'code'
+    | 'baseCode'
+    | 'factor'
+  )[];
+  items: PreviewItem[];
+  rowErrors: ImportRowError[];
+};
+export type ImportItem = {
+  id: string;
+  fingerprint: string;
+  status: 'new' | 'updated' | 'unchanged';
+  name: string;
+  unit: string;
+  sellPriceVnd: number;
+  vatRate: VatRate;
+  category: string | null;
+  barcodes: string[];
+  sellingUnits: SellingUnit[];
+  /** Applied only to an item whose stock has never moved */
+  stock: number;
+  /** Applied only to an item whose cost is unknown */
+  costVnd: number | null;
+};
+export type ImportBatch = {
+  items: ImportItem[];
 };
 export type Purchase = {
   id: string;
@@ -1525,6 +1693,11 @@ export const {
   useSaveItemMutation,
   useGetItemQuery,
   useDeleteItemMutation,
+  usePreviewItemImportMutation,
+  useImportItemsMutation,
+  useExportItemsQuery,
+  useExportSalesQuery,
+  useExportDebtsQuery,
   useGetStockHistoryQuery,
   useCountStockMutation,
   useRecordPurchaseMutation,

@@ -1,8 +1,9 @@
-import { addDays, calculateSaleTotals, getStartOfDay, type DateRange } from '@tiemloc/domain';
-import { and, eq, getTableColumns, gte, lt } from 'drizzle-orm';
+import { addDays, calculateSaleTotals, getStartOfDay, type DateRange, type ReturnLine } from '@tiemloc/domain';
+import { and, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { renderXlsx } from '../../documents/renderXlsx';
 import { customers } from '../customers/tables';
+import { saleReturns } from '../returns/tables';
 import type { SaleLine } from '../sales/schemas';
 import { sales, type SaleRow } from '../sales/tables';
 import { createTableSheet, createTimeColumns, payMethodLabels, type ExportColumn } from './createTableSheet';
@@ -39,6 +40,27 @@ const voidedSaleColumns: ExportColumn<ExportedSale>[] = [
   { header: 'Lý do hủy', width: 40, getValue: sale => sale.voidReason },
 ];
 
+const returnColumns: ExportColumn<ReturnLine & Pick<SaleRow, 'createdAt' | 'receiptNumber'>>[] = [
+  ...createTimeColumns(),
+  { header: 'Số phiếu', width: 12, getValue: line => line.receiptNumber },
+  { header: 'Tên hàng', width: 40, getValue: line => line.name },
+  { header: 'ĐVT', width: 10, getValue: line => line.unit },
+  { header: 'Số lượng', width: 10, getValue: line => line.qty },
+  { header: 'Tiền trả lại', width: 16, getValue: line => line.refundVnd },
+];
+
+function matchShopAndRange(
+  table: typeof sales | typeof saleReturns,
+  shopId: string,
+  range: DateRange,
+): SQL | undefined {
+  return and(
+    eq(table.shopId, shopId),
+    gte(table.createdAt, getStartOfDay(range.from)),
+    lt(table.createdAt, getStartOfDay(addDays(range.to, 1))),
+  );
+}
+
 function listLines(sale: SaleRow): ExportedLine[] {
   const { createdAt, receiptNumber } = sale;
   const lineTotals = calculateSaleTotals(sale).lines;
@@ -51,19 +73,22 @@ export async function exportSales({ database }: Dependencies, shopId: string, ra
     .select({ ...getTableColumns(sales), customerName: customers.name })
     .from(sales)
     .leftJoin(customers, and(eq(customers.shopId, sales.shopId), eq(customers.id, sales.customerId)))
-    .where(
-      and(
-        eq(sales.shopId, shopId),
-        gte(sales.createdAt, getStartOfDay(range.from)),
-        lt(sales.createdAt, getStartOfDay(addDays(range.to, 1))),
-      ),
-    )
+    .where(matchShopAndRange(sales, shopId, range))
     .orderBy(sales.createdAt, sales.id);
+  const returns = await database
+    .select()
+    .from(saleReturns)
+    .where(matchShopAndRange(saleReturns, shopId, range))
+    .orderBy(saleReturns.createdAt, saleReturns.id);
+  const returnLines = returns.flatMap(({ lines, createdAt, receiptNumber }) =>
+    lines.map(line => ({ ...line, createdAt, receiptNumber })),
+  );
   const completedSales = rows.filter(sale => sale.status === 'completed');
   const voidedSales = rows.filter(sale => sale.status === 'voided');
   return renderXlsx([
     createTableSheet('Đơn bán', saleColumns, completedSales),
     createTableSheet('Chi tiết', lineColumns, completedSales.flatMap(listLines)),
+    createTableSheet('Trả hàng', returnColumns, returnLines),
     createTableSheet('Đơn đã hủy', voidedSaleColumns, voidedSales),
   ]);
 }
