@@ -22,6 +22,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/domain', '<rootDir>/test'],
+  // These tests need PostgreSQL; jest.sync.config.js runs them.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/sync/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -6,6 +6,8 @@ const MAX_KEYS_PER_CALL = 998;
 export class FakeStorage {
   failsReads = false;
   failsWrites = false;
+  /** Called once for each write. Replace it to fail single writes. */
+  shouldFailWrite = (): boolean => this.failsWrites;
   readonly databases = new Map<string, Map<string, string>>();
 
   readonly open = (databaseName: string): KeyValueStorage => {
@@ -28,7 +30,7 @@ export class FakeStorage {
     if (keys.length > MAX_KEYS_PER_CALL) {
       return Promise.reject(new Error(`${keys.length} keys exceed the limit of ${MAX_KEYS_PER_CALL}`));
     }
-    const shouldFail = kind === 'read' ? this.failsReads : this.failsWrites;
+    const shouldFail = kind === 'read' ? this.failsReads : this.shouldFailWrite();
     return shouldFail ? Promise.reject(new Error(`Simulated ${kind} failure`)) : Promise.resolve(operation());
   }
 }

@@ -1,40 +1,17 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import type { Pdu, Session } from 'smpp';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createTestServer } from '../test/createTestServer';
 import { createPhone } from '../test/owners';
-import { productionEnvironment } from '../test/productionEnvironment';
-import { acceptRequest, startSmppGateway, type SmppGateway } from '../test/startSmppGateway';
+import { startServerProcess } from '../test/ServerProcess';
+import { acceptRequest, startSmppGateway } from '../test/startSmppGateway';
 
 const { databaseUrl } = await createTestServer();
 
 function runScript(path: string, env: NodeJS.ProcessEnv): Promise<{ stdout: string }> {
   return promisify(execFile)(process.execPath, [path], { env });
 }
-
-interface BuiltServer {
-  child: ChildProcess;
-  url: string | undefined;
-  waitForLogEntry: (message: string) => Promise<unknown>;
-}
-
-async function startBuiltServer(gateway: SmppGateway): Promise<BuiltServer> {
-  const env = { ...productionEnvironment, DATABASE_URL: databaseUrl, SMPP_URL: gateway.url, PORT: '0' };
-  const child = spawn(process.execPath, ['dist/main.js'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const logEntries: Record<string, string>[] = [];
-  createInterface(child.stdout).on('line', line => logEntries.push(JSON.parse(line) as Record<string, string>));
-  const waitForLogEntry = async (message: string): Promise<Record<string, string> | undefined> => {
-    await expect.poll(() => logEntries.map(entry => entry.msg), { timeout: 20_000 }).toContain(message);
-    return logEntries.find(entry => entry.msg === message);
-  };
-  return { child, url: (await waitForLogEntry('Server started'))?.url, waitForLogEntry };
-}
-
-beforeAll(() => runScript('scripts/build.js', {}));
 
 test('the server does not start without its settings', async () => {
   await expect(runScript('dist/main.js', {})).rejects.toThrow('DATABASE_URL: Required, but not set');
@@ -45,7 +22,7 @@ test('the migrate command succeeds on a migrated database', async () => {
 });
 
 test('the server has no /dev routes', async () => {
-  const { url } = await startBuiltServer(await startSmppGateway());
+  const { url } = await startServerProcess({ DATABASE_URL: databaseUrl });
 
   const response = await fetch(`${url}/dev/sms-code?phone=0900000001`);
 
@@ -57,17 +34,16 @@ test('on SIGTERM the server finishes the request in progress and exits with 0', 
   const submission = new Promise<[Session, Pdu]>(resolve => {
     gateway.handleSubmit = (session, request) => resolve([session, request]);
   });
-  const { child, url, waitForLogEntry } = await startBuiltServer(gateway);
-  const exit = once(child, 'exit');
-  const response = fetch(`${url}/auth/request-code`, {
+  const serverProcess = await startServerProcess({ DATABASE_URL: databaseUrl, SMPP_URL: gateway.url });
+  const response = fetch(`${serverProcess.url}/auth/request-code`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ phone: createPhone() }),
   });
   const [session, request] = await submission;
 
-  child.kill('SIGTERM');
-  await waitForLogEntry('Server stopping');
+  const exit = serverProcess.kill('SIGTERM');
+  await serverProcess.waitForLogEntry('Server stopping');
   acceptRequest(session, request);
 
   expect((await response).status).toBe(200);

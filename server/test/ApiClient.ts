@@ -1,4 +1,7 @@
-import type { App } from '../src/http/createHttpApp';
+/** The app in process, or a running server. */
+export interface RequestTarget {
+  request(path: string, init: RequestInit, bindings: object): Response | Promise<Response>;
+}
 
 export interface ApiResponse<Body = unknown> {
   status: number;
@@ -11,10 +14,10 @@ export interface ApiClientOptions {
   clientAddress?: string;
 }
 
-/** Calls the app in process, through all of its middleware. */
+/** Calls the app through all of its middleware. */
 export class ApiClient {
   constructor(
-    private readonly app: App,
+    private readonly target: RequestTarget,
     private readonly options: ApiClientOptions = {},
   ) {}
 
@@ -59,7 +62,7 @@ export class ApiClient {
       headers.set('Authorization', `Bearer ${await getToken()}`);
     }
     const bindings = { incoming: { socket: { remoteAddress: clientAddress } } };
-    const response = await this.app.request(path, { ...init, headers }, bindings);
+    const response = await this.target.request(path, { ...init, headers }, bindings);
     const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
     const body = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
     return { status: response.status, body: body as Body };

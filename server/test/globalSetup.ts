@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { pino } from 'pino';
 import type { TestProject } from 'vitest/node';
 import { createTemporaryDatabase, dropDatabaseAndCopies } from '../dev/databaseAdmin';
@@ -13,6 +14,8 @@ declare module 'vitest' {
 
 /** Migrates one template database for the run. Its name is unique, so several checkouts can test at once. */
 export default async function createTemplateDatabase(project: TestProject): Promise<() => Promise<void>> {
+  // Several test files run dist/main.js at once, so it is built before any of them.
+  execFileSync(process.execPath, ['scripts/build.js']);
   const templateUrl = await createTemporaryDatabase('tiemloc_test').catch(exitOnSetupError);
   const dropDatabases = (): Promise<void> => dropDatabaseAndCopies(templateUrl);
   const database = connectDatabase(templateUrl, pino({ enabled: false }));

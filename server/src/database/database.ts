@@ -9,12 +9,15 @@ export type Queryable = Database | Transaction;
 
 const MAX_CONNECTIONS = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** An instance that freezes or loses its network inside a transaction holds its shop's lock for this long. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: '-c timezone=UTC',
   });
   // Without these listeners, a PostgreSQL restart terminates the process. The pool reconnects by itself.

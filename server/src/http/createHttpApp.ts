@@ -8,6 +8,7 @@ import { ApiError } from './ApiError';
 import type { AppEnv } from './AppEnv';
 import { createValidationError } from './createValidationError';
 import { handleError } from './handleError';
+import { limitJsonStructure } from './limitJsonStructure';
 
 export type App = OpenAPIHono<AppEnv>;
 
@@ -44,6 +45,7 @@ export function createHttpApp(dependencies: Dependencies): App {
       },
     }),
   );
+  app.use(limitJsonStructure);
   app.notFound(context =>
     handleError(
       new ApiError(404, 'route_not_found', `No route matches ${context.req.method} ${context.req.path}`),

@@ -14,7 +14,7 @@ export interface ApiClient {
 }
 
 export function createApiClient(
-  { apiUrl, httpAdapter, tokenStorage }: Pick<Dependencies, 'apiUrl' | 'httpAdapter' | 'tokenStorage'>,
+  { apiUrl, httpAdapter, tokenStorage, crashReporter }: Dependencies,
   onSessionExpired: () => void,
 ): ApiClient {
   const http = axios.create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
@@ -24,6 +24,18 @@ export function createApiClient(
   function sendWithToken(config: AxiosRequestConfig): Promise<RequestResult> {
     const authorization = credentials ? { Authorization: `Bearer ${credentials.accessToken}` } : {};
     return sendHttpRequest(http, { ...config, headers: { ...config.headers, ...authorization } });
+  }
+
+  /** A failed keychain write must not stop uploads. The stored refresh token is valid until its successor is used. */
+  async function storeTokens(expiredCredentials: Credentials, tokens: Tokens): Promise<Credentials> {
+    const refreshedCredentials = { ...expiredCredentials, ...tokens };
+    try {
+      await tokenStorage.save(refreshedCredentials);
+      return refreshedCredentials;
+    } catch (error) {
+      crashReporter.report(error);
+      return { ...expiredCredentials, accessToken: tokens.accessToken };
+    }
   }
 
   async function refreshTokens(expiredCredentials: Credentials): Promise<RequestResult> {
@@ -36,9 +48,11 @@ export function createApiClient(
     if (result.error?.status === 401) {
       onSessionExpired();
     } else if (!result.error) {
-      const refreshedCredentials = { ...expiredCredentials, ...(result.data as Tokens) };
-      await tokenStorage.save(refreshedCredentials);
-      credentials = refreshedCredentials;
+      const refreshedCredentials = await storeTokens(expiredCredentials, result.data as Tokens);
+      // The owner may have signed out during the write.
+      if (credentials === expiredCredentials) {
+        credentials = refreshedCredentials;
+      }
     }
     return result;
   }

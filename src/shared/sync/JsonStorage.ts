@@ -48,8 +48,12 @@ export class JsonStorage {
   }
 
   async remove(keys: readonly string[]): Promise<void> {
-    for (const chunk of splitIntoChunks(keys)) {
-      await this.storage.removeMany(chunk);
+    try {
+      for (const chunk of splitIntoChunks(keys)) {
+        await this.storage.removeMany(chunk);
+      }
+    } catch (cause) {
+      throw Object.assign(new StorageError(`Failed to remove ${keys.length} keys`), { cause });
     }
   }
 

@@ -23,7 +23,8 @@ export function applyEntry(
     const isWithheld = entry.status === 'rejected' && (currentRecord !== undefined || patch.add !== undefined);
     const baseRecord = currentRecord ?? patch.initial;
     if (baseRecord && !isIncluded && !isWithheld) {
-      (overlay[patch.collection] ??= {})[patch.id] = applyPatch(baseRecord, patch);
+      (overlay[patch.collection] ??= {})[patch.id] =
+        entry.status === 'rejected' ? baseRecord : applyPatch(baseRecord, patch);
     }
   }
 }

@@ -5,7 +5,7 @@ import type { Sale } from '../api/generated';
 import { completeSale } from '../redux/counter/completeSale';
 import { rejectedSaleReopened } from '../redux/counter/counterSlice';
 import { selectStock } from '../redux/items/itemSelectors';
-import { createSaleOperation } from '../redux/sales/saleOperations';
+import { createSaleOperation, voidSale } from '../redux/sales/saleOperations';
 import { selectDailyTotals, selectSale } from '../redux/sales/saleSelectors';
 import { recordOperation } from './recordOperation';
 import { discardEntry, resendEntry } from './resolveRejectedEntry';
@@ -146,4 +146,16 @@ test('a corrected sale replaces the rejected one and keeps its number and date',
     { receiptNumber: 'A0001', createdAt: sale.createdAt, payMethod: 'transfer' },
   ]);
   expect(selectUnsyncedEntries(phone.state)).toEqual([]);
+});
+
+test('a sale whose void was rejected is completed after a restart, before its day is loaded', async () => {
+  const phone = await createSignedInPhone();
+  const sale = await phone.sell(await phone.addItem());
+  await phone.dispatch(voidSale(sale.id, 'Nhập nhầm'));
+  phone.server.failOnce('voidSale', new HttpError(409, 'sale_has_returns'));
+  await phone.sync();
+
+  await phone.restart();
+
+  expect(selectSale(phone.state, sale.id)?.status).toBe('completed');
 });

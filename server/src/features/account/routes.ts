@@ -5,6 +5,7 @@ import { describeJsonResponses, emptyResponseSchema } from '../../http/routePart
 import { idParamsSchema } from '../../http/schemas';
 import { shopAccess, userAccess } from '../auth/authenticate';
 import { operationsAccess } from '../operations/operationsAccess';
+import { consumeExportQuota } from './consumeExportQuota';
 import { cancelDeletion, listDeletionRequests, requestDeletion } from './deletionRequests';
 import { exportAccount } from './exportAccount';
 import { deletionPolicySchema, deletionRequestListSchema } from './schemas';
@@ -59,6 +60,7 @@ const cancelDeletionRoute = createRoute({
 
 export function registerAccountRoutes(app: App): void {
   app.openapi(exportAccountRoute, async context => {
+    await consumeExportQuota(context.var.dependencies, context.var.shopId);
     const content = await exportAccount(context.var.dependencies, context.var.shopId);
     return createFileResponse({ name: 'tiem-loc.zip', mimeType: ZIP_MIME_TYPE, content });
   });

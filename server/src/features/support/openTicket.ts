@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../http/ApiError';
 import type { ShopTransaction } from '../changes/runShopTransaction';
+import { getOrder } from '../orders/findOrders';
 import { addTicketMessage } from './addTicketMessage';
 import { findTickets, getSupportTicket } from './findTickets';
 import type { SupportTicket, TicketInput } from './schemas';
@@ -14,6 +15,10 @@ export async function openTicket(
 ): Promise<SupportTicket> {
   const { transaction, shopId, markChanged } = shopTransaction;
   const [storedTicket] = await findTickets(transaction, shopId, [id]);
+  if (orderId !== undefined) {
+    // An agent acts on the ticket's order, so it must be this shop's.
+    await getOrder(transaction, shopId, orderId);
+  }
   if (!storedTicket) {
     await transaction
       .insert(tickets)

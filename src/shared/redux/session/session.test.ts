@@ -32,6 +32,14 @@ test('a refresh that fails on the network does not expire the session', async ()
   expect(phone.state.session.isExpired).toBe(false);
 });
 
+test('a keychain that cannot store refreshed tokens does not stop the sync', async () => {
+  const phone = await createSignedInPhone();
+  phone.server.usersByAccessToken.clear();
+  phone.dependencies.tokenStorage.save = () => Promise.reject(new Error('The keychain is locked'));
+
+  expect(await phone.sync()).toBe(true);
+});
+
 test('sales made while the session is expired upload after a new sign-in', async () => {
   const phone = await createSignedInPhone();
   const item = await phone.addItem();

@@ -1,0 +1,7 @@
+const appConfig = require('./jest.config');
+
+module.exports = {
+  ...appConfig,
+  testMatch: ['<rootDir>/test/sync/*.test.ts'],
+  testPathIgnorePatterns: [],
+};
