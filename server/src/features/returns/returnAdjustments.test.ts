@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { pullChanges } from '../../../test/changes';
 import { createTestServer } from '../../../test/createTestServer';
@@ -12,6 +13,7 @@ import {
 import { postReturn } from '../../../test/returns';
 import { runDueJobs } from '../../../test/runDueJobs';
 import { createTestSale } from '../../../test/sales';
+import { signatureRequests } from '../signatures/tables';
 
 const server = await createTestServer();
 
@@ -83,4 +85,17 @@ test('a rejected adjustment is issued by a retry', async () => {
   await runDueJobs(server);
 
   expect((await pullChanges(client)).records.saleReturns).toMatchObject([{ adjustmentStatus: 'issued' }]);
+});
+
+test('with an expired signature, a return is accepted without an adjustment', async () => {
+  const { client, saleId, taxCode, invoiceId } = await createInvoicedSale();
+  await server.database
+    .update(signatureRequests)
+    .set({ validUntil: '2027-01-09' })
+    .where(eq(signatureRequests.taxCode, taxCode));
+
+  const { status } = await postReturn(client, saleId);
+
+  expect(status).toBe(200);
+  expect((await fetchInvoice(client, invoiceId)).adjustments).toEqual([]);
 });
