@@ -49,6 +49,7 @@ export * from './taxProfile';
 export * from './taxRevenue';
 export * from './taxRules';
 export * from './taxSummary';
+export * from './textOrder';
 export * from './tiers';
 export * from './typedNumbers';
 export * from './vouchers';

@@ -1,4 +1,5 @@
 import { countDaysBetween, type BusinessDate } from './businessDate';
+import { compareStrings } from './textOrder';
 
 export const signatureStatuses = ['submitted', 'verifying', 'active', 'rejected'] as const;
 export type SignatureStatus = (typeof signatureStatuses)[number];
@@ -38,7 +39,7 @@ export function listActiveSignatures<Request extends SignatureState>(
 ): Request[] {
   return requests
     .filter(request => request.status === 'active' && (request.validUntil ?? '') >= today)
-    .sort((a, b) => (b.validUntil ?? '').localeCompare(a.validUntil ?? ''));
+    .sort((a, b) => compareStrings(b.validUntil ?? '', a.validUntil ?? ''));
 }
 
 /** Returns the signature that signs the invoices of the seller with `taxCode`, or the reason why there is none. */

@@ -6,6 +6,7 @@ export * from './components/DetailRow';
 export * from './components/Divider';
 export * from './components/Entrance';
 export * from './components/FieldFrame';
+export * from './components/FieldScrollView';
 export * from './components/Header';
 export * from './components/Icon';
 export * from './components/IconBadge';

@@ -26,6 +26,7 @@ export function TextField({
     <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textTertiary}
         {...inputProps}

@@ -11,8 +11,9 @@ import {
   type ReactElement,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -24,7 +25,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <OverlayCountContext value={setOverlayCount}>
       <PortalProvider>
-        <View style={styles.fill} aria-hidden={overlayCount > 0}>
+        {/* A collapsable view gains a native view with aria-hidden, which would reattach every screen. */}
+        <View collapsable={false} style={styles.fill} aria-hidden={overlayCount > 0}>
           {children}
         </View>
       </PortalProvider>
@@ -35,6 +37,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 /** Covers the app, above the tab bar and the keyboard. The backdrop and Android's back button call `onClose`. */
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   // The portal host renders overlays as a list. Without a key, one that replaces another would reuse its views and get no layout event.
   const key = useId();
   const setOverlayCount = useContext(OverlayCountContext);
@@ -52,11 +55,23 @@ export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () =
     };
   }, [setOverlayCount]);
 
+  // Typing must not reach a covered field. A field that a hardware scanner types into shows no keyboard, and keeps its focus.
+  useEffect(() => {
+    if (KeyboardController.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
   return (
     <Portal>
       <View key={key} style={styles.cover} aria-modal>
         <Pressable style={[styles.cover, styles.backdrop]} onPress={onClose} aria-hidden />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill} pointerEvents="box-none">
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+          pointerEvents="box-none"
+        >
           {children}
         </KeyboardAvoidingView>
       </View>

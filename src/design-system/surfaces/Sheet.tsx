@@ -2,8 +2,9 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldScrollView } from '../components/FieldScrollView';
 import { IconButton } from '../components/IconButton';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
@@ -19,6 +20,8 @@ interface SheetProps {
 }
 
 const HANDLE_HEIGHT = 24;
+/** The library ignores a move to position 0, so a sheet that filled its container would stay behind the keyboard. */
+const MIN_TOP_GAP = spacing.sm;
 const ANIMATION_CONFIG = { duration: motion.sheetDurationMs };
 
 /**
@@ -30,12 +33,12 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [containerHeight, setContainerHeight] = useState<number>();
-  const maxHeight = containerHeight && containerHeight - HANDLE_HEIGHT;
+  const maxHeight = containerHeight && containerHeight - HANDLE_HEIGHT - MIN_TOP_GAP;
 
   return (
     <Overlay onClose={onClose}>
       <View
-        style={[styles.container, { marginTop: insets.top + spacing.xl }]}
+        style={[styles.container, { marginTop: insets.top + spacing.lg }]}
         pointerEvents="box-none"
         onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
       >
@@ -58,9 +61,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
                 </Text>
                 <IconButton icon={X} label={t('common.close')} isRound onPress={onClose} />
               </Row>
-              <ScrollView contentContainerStyle={styles.section} keyboardShouldPersistTaps="handled">
-                {children}
-              </ScrollView>
+              <FieldScrollView contentContainerStyle={styles.section}>{children}</FieldScrollView>
               {footer ? <View style={styles.section}>{footer}</View> : null}
             </View>
           </BottomSheetView>

@@ -32,6 +32,8 @@ function VisionCameraView({ onBarcode, onUnavailable }: CameraViewProps): ReactE
   return device ? (
     <Camera
       device={device}
+      // Android's default SurfaceView supports neither the sheet's transform nor the views drawn over it.
+      implementationMode="compatible"
       isActive={isActive}
       outputs={outputs}
       onError={onUnavailable}

@@ -17,7 +17,12 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.background}>
+    // The keyboard covers the bottom inset, so the offset keeps the two paddings from adding up.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safePadding.paddingBottom}
+      style={styles.background}
+    >
       <View style={[styles.content, safePadding]}>{children}</View>
     </KeyboardAvoidingView>
   );

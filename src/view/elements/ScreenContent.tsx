@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Entrance, spacing } from '../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Entrance, FieldScrollView, spacing } from '../../design-system';
 
 export const contentStyles = StyleSheet.create({
   /** For the `contentContainerStyle` of a list. */
@@ -14,9 +14,9 @@ export const contentStyles = StyleSheet.create({
 /** The scrolling body of a screen, with the standard padding and gaps. */
 export function ScreenContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView contentContainerStyle={[contentStyles.list, contentStyles.grow]} keyboardShouldPersistTaps="handled">
+    <FieldScrollView contentContainerStyle={[contentStyles.list, contentStyles.grow]}>
       <Entrance style={contentStyles.sections}>{children}</Entrance>
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

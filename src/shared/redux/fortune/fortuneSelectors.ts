@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { convertSolarToLunar, formatLunarKey, type FortuneDraw } from '@tiemloc/domain';
+import { compareStrings, convertSolarToLunar, formatLunarKey, type FortuneDraw } from '@tiemloc/domain';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
 import { selectToday } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 
 /** Newest first. */
 export const selectFortuneDraws = createSelector([createCollectionSelector('fortuneDraws')], draws =>
-  [...draws].sort((first, second) => second.drawnAt.localeCompare(first.drawnAt)),
+  [...draws].sort((first, second) => compareStrings(second.drawnAt, first.drawnAt)),
 );
 
 const selectTodayLunarKey = createSelector([selectToday], today => formatLunarKey(convertSolarToLunar(today)));

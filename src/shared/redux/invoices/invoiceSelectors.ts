@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   chooseSignature,
+  compareStrings,
   isOpenSignatureRequest,
   isUninvoicedSale,
   listActiveSignatures,
@@ -19,7 +20,7 @@ const selectSignatureRequests = createCollectionSelector('signatureRequests');
 export const selectLatestSignatureRequest = createSelector(
   [selectSignatureRequests],
   (requests): SignatureRequest | undefined =>
-    requests.find(isOpenSignatureRequest) ?? [...requests].sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0],
+    requests.find(isOpenSignatureRequest) ?? [...requests].sort((a, b) => compareStrings(b.createdAt, a.createdAt))[0],
 );
 
 export const selectActiveSignature = createSelector(

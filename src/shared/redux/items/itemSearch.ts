@@ -1,3 +1,4 @@
+import { sortByName } from '@tiemloc/domain';
 import type { Item } from '../../api/generated';
 import { createSearchIndex, type SearchIndex } from '../../search/createSearchIndex';
 import { selectRecord } from '../../sync/syncSelectors';
@@ -7,10 +8,8 @@ export function createItemSearchIndex(items: readonly Item[]): SearchIndex<Item>
   return createSearchIndex(items, item => item.name);
 }
 
-const nameCollator = new Intl.Collator('vi');
-
 export function sortItemsByName(items: readonly Item[]): Item[] {
-  return [...items].sort((a, b) => nameCollator.compare(a.name, b.name));
+  return sortByName(items);
 }
 
 /** Most often sold first. */

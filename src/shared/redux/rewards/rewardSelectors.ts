@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getShopVoucherStatus, type VoucherContext } from '@tiemloc/domain';
+import { compareStrings, getShopVoucherStatus, type VoucherContext } from '@tiemloc/domain';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import { selectToday } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
@@ -16,7 +16,7 @@ export const selectShopVouchers = createSelector(
   (vouchers, today) =>
     vouchers
       .map(voucher => ({ ...voucher, status: getShopVoucherStatus(voucher, today) }))
-      .sort((a, b) => a.validTo.localeCompare(b.validTo) || a.code.localeCompare(b.code)),
+      .sort((a, b) => compareStrings(a.validTo, b.validTo) || compareStrings(a.code, b.code)),
 );
 
 export const selectOwnedVouchers = createSelector([selectShopVouchers], vouchers =>
@@ -25,5 +25,5 @@ export const selectOwnedVouchers = createSelector([selectShopVouchers], vouchers
 
 /** Newest first. */
 export const selectStampEvents = createSelector([createCollectionSelector('stampEvents')], events =>
-  [...events].sort((a, b) => b.at.localeCompare(a.at)),
+  [...events].sort((a, b) => compareStrings(b.at, a.at)),
 );

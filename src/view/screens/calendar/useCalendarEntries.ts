@@ -1,4 +1,4 @@
-import { listDates, listEventDates, type BusinessDate, type TaxDeadline } from '@tiemloc/domain';
+import { compareStrings, listDates, listEventDates, type BusinessDate, type TaxDeadline } from '@tiemloc/domain';
 import { useMemo } from 'react';
 import type { CalendarEvent } from '../../../shared/api/generated';
 import { listHolidays, type Holiday } from '../../../shared/content/holidayCatalog';
@@ -40,7 +40,7 @@ export function useCalendarEntries(from: BusinessDate, to: BusinessDate): Calend
       })),
     );
     return [...holidayEntries, ...taxEntries, ...eventEntries].sort((first, second) =>
-      first.date.localeCompare(second.date),
+      compareStrings(first.date, second.date),
     );
   }, [from, to, events, deadlines]);
 }

@@ -54,6 +54,7 @@ function DrawList(): ReactElement {
         renderItem={({ item }) => <DrawCard draw={item} />}
         ItemSeparatorComponent={ListSeparator}
         contentContainerStyle={contentStyles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
       />
     );
   }

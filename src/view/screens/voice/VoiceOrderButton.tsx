@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles, elevation, IconButton, radius, sizes, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
@@ -19,7 +19,6 @@ export function VoiceOrderButton(): ReactElement | null {
   const hasDraft = useAppSelector(state => selectVoiceDraft(state) !== null);
   const [isOpen, setIsOpen] = useState(false);
   const openSheets = useAsyncAction(async () => {
-    Keyboard.dismiss();
     setIsOpen((await dispatch(requestMicrophonePermission())) === 'granted');
   }, showToast);
 
