@@ -2,7 +2,12 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts', operations: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    migrate: 'src/migrate.ts',
+    operations: 'src/cli/main.ts',
+    workbookWorker: 'src/spreadsheets/workbookWorker.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

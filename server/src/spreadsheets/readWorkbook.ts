@@ -1,5 +1,6 @@
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
+import { Unzip, UnzipInflate } from 'fflate';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { ApiError } from '../http/ApiError';
 import type { Sheet, SpreadsheetLimits } from './Sheet';
 import { splitBetweenTicks } from './splitBetweenTicks';
@@ -75,13 +76,19 @@ function assertSheetsFit(xmlFiles: readonly Buffer[], maxRowCount: number): void
   }
 }
 
+/** The parser never yields, so on the main thread it would delay every other request. */
+async function parseInWorker(xmlFiles: Record<string, Buffer>): Promise<Sheet[]> {
+  const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), { workerData: xmlFiles, execArgv: [] });
+  const [sheets] = (await once(worker, 'message')) as [Sheet[]];
+  return sheets;
+}
+
 export async function readWorkbook(content: Buffer, limits: SpreadsheetLimits): Promise<Sheet[]> {
   try {
     const xmlFiles = await extractXmlFiles(content, limits.maxFileBytes * MAX_EXPANSION_FACTOR);
     assertSheetsFit(Object.values(xmlFiles), limits.maxRowCount);
     // The parser receives only the files that were measured.
-    const sheets = await readExcelFile(Buffer.from(zipSync(xmlFiles, { level: 0 })));
-    return sheets.map(({ data }) => ({ rows: data }));
+    return await parseInWorker(xmlFiles);
   } catch (error) {
     throw error instanceof ApiError ? error : createUnreadableError('The file is not a valid .xlsx workbook');
   }

@@ -8,6 +8,7 @@ import { expectError } from '../../../test/expectError';
 import { previewFile } from '../../../test/itemImports';
 import { createTestItem } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
+import { postReturn } from '../../../test/returns';
 import { createTestSale } from '../../../test/sales';
 
 const server = await createTestServer();
@@ -77,6 +78,15 @@ test("the sales export covers the range in Vietnam's time, with voided sales apa
     'Chi tiết': [['01/01/2027', '00:00', 'A1', 'Coca-Cola lon', 'lon', 2, 10_000, 19_000]],
     'Đơn đã hủy': [['01/01/2027', '00:00', null, null, 0, 10_000, 0, 'Tiền mặt', 'Nhầm']],
   });
+});
+
+test('the sales export lists a return with its refund', async () => {
+  const { client } = await createTestShop(server);
+  getSuccessBody(await postReturn(client, (await createTestSale(client, { lines: [{ qty: 2 }] })).id));
+
+  const [row] = (await downloadRows(client, '/exports/sales?from=2027-01-10&to=2027-01-10'))['Trả hàng'] ?? [];
+
+  expect(row?.slice(3)).toEqual(['Coca-Cola lon', 'lon', 1, 10_000]);
 });
 
 test('a sales range above 31 days is rejected', async () => {
