@@ -3,7 +3,9 @@ import type { Dependencies } from '../../dependencies';
 import { createKeyedHash } from '../../deriveKey';
 import { ApiError } from '../../http/ApiError';
 
-interface Quota {
+const KEY_PURPOSE = 'rate-limit';
+
+export interface Quota {
   name: string;
   maxCount: number;
   durationSeconds: number;
@@ -11,9 +13,8 @@ interface Quota {
   errorMessage: string;
 }
 
-/** Counts one use by `subject` across all instances, and throws a 429 error above the quota. It costs one write. */
-export async function consumeQuota({ database, settings }: Dependencies, quota: Quota, subject: string): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter({ database }: Dependencies, quota: Quota): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -23,8 +24,12 @@ export async function consumeQuota({ database, settings }: Dependencies, quota: 
     points: quota.maxCount,
     duration: quota.durationSeconds,
   });
+}
+
+/** Counts one use by `subject` across all instances, and throws a 429 error above the quota. It costs one write. */
+export async function consumeQuota(dependencies: Dependencies, quota: Quota, subject: string): Promise<void> {
   try {
-    await limiter.consume(createKeyedHash(settings, 'rate-limit', subject));
+    await createLimiter(dependencies, quota).consume(createKeyedHash(dependencies.settings, KEY_PURPOSE, subject));
   } catch (error) {
     if (error instanceof RateLimiterRes) {
       const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
@@ -32,4 +37,9 @@ export async function consumeQuota({ database, settings }: Dependencies, quota: 
     }
     throw error;
   }
+}
+
+/** Reverses one use that `consumeQuota` counted. */
+export async function refundQuota(dependencies: Dependencies, quota: Quota, subject: string): Promise<void> {
+  await createLimiter(dependencies, quota).reward(createKeyedHash(dependencies.settings, KEY_PURPOSE, subject));
 }

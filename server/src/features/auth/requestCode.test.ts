@@ -86,3 +86,14 @@ test('a failed delivery returns 503 and allows an immediate retry', async () => 
   expectError(await failingClient.post('/auth/request-code', { phone }), 503, 'sms_unavailable');
   expect((await client.post('/auth/request-code', { phone })).status).toBe(200);
 });
+
+test("failed deliveries do not count toward the phone's daily limit", async () => {
+  const phone = createPhone();
+  const smsSender = { send: () => Promise.reject(new Error('The gateway is down')) };
+  const failingClient = new ApiClient(createApp({ ...server, smsSender }));
+  for (let index = 0; index < 10; index++) {
+    await failingClient.post('/auth/request-code', { phone });
+  }
+
+  expect((await client.post('/auth/request-code', { phone })).status).toBe(200);
+});

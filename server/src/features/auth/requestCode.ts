@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { describeError } from '../../http/describeError';
-import { consumeDailyCodeQuota } from './consumeDailyCodeQuota';
+import { consumeDailyCodeQuota, refundDailyCodeQuota } from './dailyCodeQuota';
 import { calculateSecondsBetween, hashSignInCode, lockSignInCode } from './signInCode';
 import { signInCodes } from './tables';
 
@@ -28,7 +28,10 @@ async function startResendDelay({ database, clock }: Dependencies, phone: string
   });
 }
 
-async function sendCode({ smsSender, logger }: Dependencies, phone: string, code: string): Promise<void> {
+/** Only a delivered code counts toward the phone's quota, so retries during a gateway outage do not exhaust it. */
+async function sendCode(dependencies: Dependencies, phone: string, code: string): Promise<void> {
+  const { smsSender, logger } = dependencies;
+  await consumeDailyCodeQuota(dependencies, 'phone', phone);
   try {
     // Unaccented text fits one GSM-7 segment and displays on every handset.
     await smsSender.send(
@@ -37,6 +40,7 @@ async function sendCode({ smsSender, logger }: Dependencies, phone: string, code
     );
   } catch (error) {
     logger.error({ error: describeError(error as Error) }, 'SMS delivery failed');
+    await refundDailyCodeQuota(dependencies, 'phone', phone);
     throw new ApiError(503, 'sms_unavailable', 'The SMS gateway did not accept the message');
   }
 }
@@ -48,7 +52,6 @@ export async function requestCode(dependencies: Dependencies, phone: string, cli
   await startResendDelay(dependencies, phone);
   const code = String(randomInt(10 ** signInRules.codeLength)).padStart(signInRules.codeLength, '0');
   try {
-    await consumeDailyCodeQuota(dependencies, 'phone', phone);
     await sendCode(dependencies, phone, code);
   } catch (error) {
     // Nothing was sent, so the owner can retry at once.
