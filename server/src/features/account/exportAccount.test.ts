@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { getSuccessBody, type ApiClient } from '../../../test/ApiClient';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestApplication } from '../../../test/displayApplications';
-import { createSigningShop } from '../../../test/invoices';
+import { createSigningShop, createTestInvoice } from '../../../test/invoices';
 import { createTestItem } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
 import { buildSale, uploadSales } from '../../../test/sales';
@@ -68,6 +68,15 @@ test('a shelf photo is exported as its JPEG file', async () => {
   const files = await downloadExport(client);
 
   expect(Buffer.from(files[`display_photos/${id}.jpg`] ?? [])).toEqual((await client.get(photoUrl)).body);
+});
+
+test("the export holds the signed XML of this shop's invoices, and not of another shop with its tax code", async () => {
+  const { client, taxCode } = await createSigningShop(server);
+  const { id } = await createTestInvoice(server, client);
+  await createTestInvoice(server, (await createSigningShop(server, { taxCode })).client);
+  const xml = String(getSuccessBody(await client.get<Buffer>(`/invoices/${id}/xml`)));
+
+  expect(parseFile(await downloadExport(client), 'invoice_archive.json')).toMatchObject([{ number: 1, xml }]);
 });
 
 test('encrypted and hashed columns are omitted', async () => {

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import type { Dependencies } from '../../dependencies';
@@ -16,15 +16,23 @@ const OMITTED_TABLE_NAMES = ['changes', 'display_photos'];
 /** A shop-owned column that holds a secret must have such a name. */
 const SECRET_COLUMN_NAME = /^encrypted_|_hash$/;
 
-/** Yields the shop's rows as a JSON array, one row to a line. */
-async function* readTableAsJson(transaction: Transaction, shopId: string, table: ShopTable): AsyncGenerator<Buffer> {
+function createTableQuery(shopId: string, table: ShopTable): SQL {
   const columns = table.columnNames.filter(name => !SECRET_COLUMN_NAME.test(name)).map(name => sql.identifier(name));
+  return sql`select ${sql.join(columns, sql`, `)} from ${sql.identifier(table.name)} where shop_id = ${shopId}`;
+}
+
+/** The signed XML is the legal invoice, which the owner must keep. The archive has no shop_id, so a join finds it. */
+function createArchivedInvoiceQuery(shopId: string): SQL {
+  return sql`
+    select invoice_archive.* from invoices join invoice_archive using (seller_tax_code, form, series, number)
+    where invoices.shop_id = ${shopId}`;
+}
+
+/** Yields the rows of `query` as a JSON array, one row to a line. */
+async function* readRowsAsJson(transaction: Transaction, query: SQL): AsyncGenerator<Buffer> {
   await transaction.execute(sql`
     declare exported_rows no scroll cursor for
-    select row_to_json(exported_row)::text as json
-    from (
-      select ${sql.join(columns, sql`, `)} from ${sql.identifier(table.name)} where shop_id = ${shopId}
-    ) exported_row`);
+    select row_to_json(exported_row)::text as json from (${query}) exported_row`);
   const fetchRows = async (): Promise<{ json: string }[]> =>
     (await transaction.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_FETCH} from exported_rows`))).rows;
 
@@ -57,9 +65,10 @@ export function exportAccount({ database }: Dependencies, shopId: string): Promi
       await archive.addFile('account.json', [await readProfileAsJson(transaction, shopId)]);
       for (const table of await listShopTables(transaction)) {
         if (!OMITTED_TABLE_NAMES.includes(table.name)) {
-          await archive.addFile(`${table.name}.json`, readTableAsJson(transaction, shopId, table));
+          await archive.addFile(`${table.name}.json`, readRowsAsJson(transaction, createTableQuery(shopId, table)));
         }
       }
+      await archive.addFile('invoice_archive.json', readRowsAsJson(transaction, createArchivedInvoiceQuery(shopId)));
       for (const photo of await transaction.select().from(displayPhotos).where(eq(displayPhotos.shopId, shopId))) {
         await archive.addFile(`display_photos/${photo.applicationId}.jpg`, [photo.jpeg]);
       }
