@@ -3,6 +3,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { createPage } from '../../pagination';
 import { users } from '../auth/tables';
 import { runShopTransaction } from '../changes/runShopTransaction';
 import { shops } from '../shops/tables';
@@ -22,10 +23,9 @@ export async function listApplications(
     .where(and(eq(displayApplications.status, status), gt(displayApplications.number, cursor)))
     .orderBy(displayApplications.number)
     .limit(limit + 1);
-  const applications = rows
-    .slice(0, limit)
-    .map(({ application, ...shop }) => ({ ...convertToApplication(application), ...shop }));
-  return { applications, nextCursor: rows.length > limit ? (applications.at(-1)?.number ?? null) : null };
+  const { pageRows, nextCursor } = createPage(rows, limit, row => row.application.number);
+  const applications = pageRows.map(({ application, ...shop }) => ({ ...convertToApplication(application), ...shop }));
+  return { applications, nextCursor };
 }
 
 /** Repeating the current status only replaces its note. */

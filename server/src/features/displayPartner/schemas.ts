@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { displayLimits, displayStatuses } from '@tiemloc/domain';
 import { createTextSchema, idSchema } from '../../http/schemas';
+import { pageLimitSchema } from '../../pagination';
 
 const noteSchema = createTextSchema(displayLimits.noteLength);
 const numberSchema = z.coerce.number().pipe(z.int32().min(1)).openapi({ type: 'integer' });
@@ -32,7 +33,7 @@ export const applicationNumberParamsSchema = z.object({ number: numberSchema });
 export const applicationQueueQuerySchema = z.object({
   status: z.enum(displayStatuses).default('submitted'),
   cursor: numberSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(500).default(50).openapi({ type: 'integer' }),
+  limit: pageLimitSchema,
 });
 
 export const applicationQueueSchema = z

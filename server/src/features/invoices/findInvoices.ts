@@ -2,6 +2,7 @@ import { calculateInvoiceTotals, formatInvoiceNumber } from '@tiemloc/domain';
 import { and, asc, desc, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { createNotFoundError } from '../../http/ApiError';
+import { createPage } from '../../pagination';
 import type { Invoice, InvoicePage, InvoicesQuery, InvoiceSummary } from './schemas';
 import { invoices, type InvoiceRow } from './tables';
 
@@ -80,10 +81,10 @@ export async function getInvoicePage(
     )
     .orderBy(desc(invoices.sequence))
     .limit(INVOICE_PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, INVOICE_PAGE_SIZE);
+  const { pageRows, nextCursor } = createPage(rows, INVOICE_PAGE_SIZE, row => row.sequence);
   return {
     invoices: pageRows.map(convertRowToSummary),
-    nextCursor: rows.length > INVOICE_PAGE_SIZE ? (pageRows.at(-1)?.sequence ?? null) : null,
+    nextCursor,
     pendingCount: await database.$count(invoices, and(isListed, eq(invoices.status, 'pending'))),
     rejectedCount: await database.$count(invoices, and(isListed, eq(invoices.status, 'rejected'))),
   };

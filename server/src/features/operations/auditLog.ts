@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
+import { createPage } from '../../pagination';
 import type { AuditLogPage, AuditLogQuery } from './schemas';
 import { agents, auditEntries } from './tables';
 
@@ -32,6 +33,6 @@ export async function getAuditLogPage(database: Queryable, query: AuditLogQuery)
     )
     .orderBy(desc(auditEntries.id))
     .limit(query.limit + 1);
-  const entries = rows.slice(0, query.limit).map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
-  return { entries, nextCursor: rows.length > query.limit ? (entries.at(-1)?.id ?? null) : null };
+  const { pageRows, nextCursor } = createPage(rows, query.limit, row => row.id);
+  return { entries: pageRows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })), nextCursor };
 }

@@ -1,13 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import { limits } from '@tiemloc/domain';
 import { createTextSchema } from '../../http/schemas';
+import { pageLimitSchema } from '../../pagination';
 
 export const agentNameSchema = createTextSchema(limits.nameLength);
 
 export const auditLogQuerySchema = z.object({
   agentName: agentNameSchema.optional(),
   cursor: z.coerce.number().int().min(1).optional().openapi({ type: 'integer' }),
-  limit: z.coerce.number().int().min(1).max(500).default(50).openapi({ type: 'integer' }),
+  limit: pageLimitSchema,
 });
 
 const auditEntrySchema = z

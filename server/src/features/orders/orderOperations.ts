@@ -3,6 +3,7 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
+import { createPage } from '../../pagination';
 import { users } from '../auth/tables';
 import { shops } from '../shops/tables';
 import { cancelOrder } from './cancelOrder';
@@ -31,8 +32,8 @@ export async function getOrderPage(database: Queryable, query: OperationsOrderQu
     )
     .orderBy(desc(purchaseOrders.number))
     .limit(limit + 1);
-  const orders = rows.slice(0, limit).map(({ order, shop }) => ({ ...convertRowToOrder(order), shop }));
-  return { orders, nextCursor: rows.length > limit ? (orders.at(-1)?.number ?? null) : null };
+  const { pageRows, nextCursor } = createPage(rows, limit, row => row.order.number);
+  return { orders: pageRows.map(({ order, shop }) => ({ ...convertRowToOrder(order), shop })), nextCursor };
 }
 
 async function getOrderShopId(database: Queryable, id: string): Promise<string> {

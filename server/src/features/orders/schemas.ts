@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { deliveryStatuses, limits, MAX_LINES_PER_CHECKOUT, orderPayMethods, orderStatuses } from '@tiemloc/domain';
 import { amountSchema, createListSchema, createTextSchema, idSchema, priceSchema } from '../../http/schemas';
+import { pageLimitSchema } from '../../pagination';
 import { catalogProductSchema } from '../catalog/schemas';
 import { factorSchema } from '../items/schemas';
 
@@ -81,7 +82,7 @@ export const operationsOrderQuerySchema = z.object({
   shopId: idSchema.optional(),
   number: orderNumberSchema,
   cursor: orderNumberSchema,
-  limit: z.coerce.number().int().min(1).max(500).default(50).openapi({ type: 'integer' }),
+  limit: pageLimitSchema,
 });
 
 const operationsOrderSchema = z

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { supportLimits } from '@tiemloc/domain';
 import { createTextSchema, idSchema } from '../../http/schemas';
+import { pageLimitSchema } from '../../pagination';
 import { messageSenders, ticketStatuses } from './tables';
 
 const messageTextSchema = createTextSchema(supportLimits.messageLength);
@@ -56,7 +57,7 @@ export const ticketNumberParamsSchema = z.object({ number: ticketNumberSchema })
 export const ticketQueueQuerySchema = z.object({
   status: z.enum(ticketStatuses).default('open'),
   cursor: ticketNumberSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(500).default(50).openapi({ type: 'integer' }),
+  limit: pageLimitSchema,
 });
 
 const queuedTicketSchema = z

@@ -2,6 +2,7 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
+import { createPage } from '../../pagination';
 import { users } from '../auth/tables';
 import { runShopTransaction } from '../changes/runShopTransaction';
 import { shops } from '../shops/tables';
@@ -35,8 +36,8 @@ export async function listTickets(
   { status, cursor = 0, limit }: TicketQueueQuery,
 ): Promise<TicketQueue> {
   const rows = await selectTickets(database, and(eq(tickets.status, status), gt(tickets.number, cursor)), limit + 1);
-  const page = rows.slice(0, limit);
-  return { tickets: page, nextCursor: rows.length > limit ? (page.at(-1)?.number ?? null) : null };
+  const { pageRows, nextCursor } = createPage(rows, limit, row => row.number);
+  return { tickets: pageRows, nextCursor };
 }
 
 export async function getTicketDetail(database: Queryable, number: number): Promise<TicketDetail> {
