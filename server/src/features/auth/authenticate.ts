@@ -1,5 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { createMiddleware } from 'hono/factory';
+import { createMemoizedFunction } from '../../createMemoizedFunction';
+import type { Database } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { AppEnv } from '../../http/AppEnv';
@@ -14,17 +16,20 @@ interface Identity {
   shopId: string | null;
 }
 
+const getIdentityQuery = createMemoizedFunction((database: Database) =>
+  database
+    .select({ sessionId: sessions.id, userId: users.id, shopId: shops.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(shops, eq(shops.ownerId, users.id))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.deletionRequestedAt)))
+    .prepare('find_identity'),
+);
+
 /** Reads the session on every request, so that a sign-out or an account lock takes effect at once. */
 export async function findIdentity(dependencies: Dependencies, accessToken: string): Promise<Identity | undefined> {
   const sessionId = await verifyAccessToken(dependencies, accessToken);
-  const [identity] = sessionId
-    ? await dependencies.database
-        .select({ sessionId: sessions.id, userId: users.id, shopId: shops.id })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .leftJoin(shops, eq(shops.ownerId, users.id))
-        .where(and(eq(sessions.id, sessionId), isNull(users.deletionRequestedAt)))
-    : [];
+  const [identity] = sessionId ? await getIdentityQuery(dependencies.database).execute({ sessionId }) : [];
   return identity;
 }
 

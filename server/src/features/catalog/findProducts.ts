@@ -1,6 +1,6 @@
-import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { createMemoizedFunction } from '../../createMemoizedFunction';
 import type { Queryable } from '../../database/database';
-import { equalsAny } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
 import type { CatalogProduct } from './schemas';
 import { catalogProducts, suppliers } from './tables';
@@ -26,23 +26,37 @@ const productColumns = {
   createdAt: catalogProducts.createdAt,
 };
 
+function createProductQuery(database: Queryable) {
+  return database
+    .select(productColumns)
+    .from(catalogProducts)
+    .innerJoin(suppliers, eq(suppliers.id, catalogProducts.supplierId));
+}
+
+function convertRowToProduct(row: Omit<CatalogProduct, 'createdAt'> & { createdAt: Date }): CatalogProduct {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
 export async function selectProducts(
   database: Queryable,
   { where, orderBy = [], limit }: { where: SQL | undefined; orderBy?: SQL[]; limit: number },
 ): Promise<CatalogProduct[]> {
-  const rows = await database
-    .select(productColumns)
-    .from(catalogProducts)
-    .innerJoin(suppliers, eq(suppliers.id, catalogProducts.supplierId))
+  const rows = await createProductQuery(database)
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return rows.map(convertRowToProduct);
 }
 
+const getProductsByIdQuery = createMemoizedFunction((database: Queryable) =>
+  createProductQuery(database)
+    .where(sql`${catalogProducts.id} = any(${sql.placeholder('ids')})`)
+    .prepare('find_catalog_products'),
+);
+
 /** Returns the products that exist, inactive ones included, in no particular order. */
-export function findCatalogProducts(database: Queryable, ids: readonly string[]): Promise<CatalogProduct[]> {
-  return selectProducts(database, { where: equalsAny(catalogProducts.id, ids), limit: ids.length });
+export async function findCatalogProducts(database: Queryable, ids: readonly string[]): Promise<CatalogProduct[]> {
+  return (await getProductsByIdQuery(database).execute({ ids })).map(convertRowToProduct);
 }
 
 /** Returns the active products with this barcode, cheapest first. */

@@ -1,12 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
-import { selectRows } from '../../database/selectRows';
-import { getExcluded } from '../../database/sqlFragments';
 import { createNotifyExpression } from '../push/shopChangeChannel';
-import { shops } from '../shops/tables';
 import type { Collection } from './schemas';
-import { changes } from './tables';
 
 export interface ShopTransaction {
   transaction: Transaction;
@@ -20,6 +16,17 @@ interface ChangedRecord {
   recordId: string;
 }
 
+// Every shop write runs the next two statements. They are plain SQL, which costs less CPU than the query builder.
+
+/** Returns the shop's last change-feed cursor. */
+async function lockShop(transaction: Transaction, shopId: string): Promise<number> {
+  const { rows } = await transaction.execute<{ change_cursor: string }>(
+    sql`select change_cursor from shops where id = ${shopId} for no key update`,
+  );
+  return Number(getOnlyRow(rows).change_cursor);
+}
+
+/** Assigns the records' cursors, advances the shop's cursor and notifies its devices, in one round trip. */
 async function writeChanges(
   transaction: Transaction,
   shopId: string,
@@ -27,26 +34,20 @@ async function writeChanges(
   records: ChangedRecord[],
 ): Promise<void> {
   const rows = records.map(({ collection, recordId }, index) => ({
-    shopId,
     collection,
     recordId,
-    isSale: collection === 'sales',
     cursor: lastCursor + index + 1,
   }));
-  await transaction
-    .insert(changes)
-    .select(selectRows(changes, rows))
-    .onConflictDoUpdate({
-      target: [changes.shopId, changes.collection, changes.recordId],
-      set: { cursor: getExcluded(changes.cursor) },
-    });
   const collections = [...new Set(records.map(record => record.collection))];
-  await transaction
-    .update(shops)
-    .set({ changeCursor: lastCursor + rows.length })
-    .where(eq(shops.id, shopId))
-    // Notifying in this statement saves a round trip under the shop's lock.
-    .returning({ notification: createNotifyExpression({ shopId, collections }) });
+  await transaction.execute(sql`
+    with written_changes as (
+      insert into changes (shop_id, collection, record_id, is_sale, cursor)
+      select ${shopId}, collection, "recordId", collection = 'sales', cursor
+      from json_to_recordset(${JSON.stringify(rows)}) as input(collection text, "recordId" text, cursor bigint)
+      on conflict (shop_id, collection, record_id) do update set cursor = excluded.cursor
+    )
+    update shops set change_cursor = ${lastCursor + rows.length} where id = ${shopId}
+    returning ${createNotifyExpression({ shopId, collections })}`);
 }
 
 /**
@@ -59,13 +60,7 @@ export function runShopTransaction<Result>(
   write: (shopTransaction: ShopTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async transaction => {
-    const { changeCursor } = getOnlyRow(
-      await transaction
-        .select({ changeCursor: shops.changeCursor })
-        .from(shops)
-        .where(eq(shops.id, shopId))
-        .for('no key update'),
-    );
+    const lastCursor = await lockShop(transaction, shopId);
     const changedRecords = new Map<string, ChangedRecord>();
     const markChanged: ShopTransaction['markChanged'] = (collection, recordIds) => {
       for (const recordId of recordIds) {
@@ -74,7 +69,7 @@ export function runShopTransaction<Result>(
     };
     const result = await write({ transaction, shopId, markChanged });
     if (changedRecords.size > 0) {
-      await writeChanges(transaction, shopId, changeCursor, [...changedRecords.values()]);
+      await writeChanges(transaction, shopId, lastCursor, [...changedRecords.values()]);
     }
     return result;
   });

@@ -1,7 +1,6 @@
 import { findOrderQuantityError } from '@tiemloc/domain';
-import type { Queryable } from '../../database/database';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
-import { findCatalogProducts } from '../catalog/findProducts';
+import type { CatalogProduct } from '../catalog/schemas';
 import type { Checkout, OrderLine } from './schemas';
 
 /** `changedLines` holds the current products, so that the device can update its cart. */
@@ -33,12 +32,8 @@ function assertQuantitiesValid(lines: OrderLine[]): void {
   }
 }
 
-/** Prices the checkout's lines from the catalog, and throws when one of them cannot be ordered as sent. */
-export async function loadCheckoutLines(database: Queryable, checkout: Checkout): Promise<OrderLine[]> {
-  const products = await findCatalogProducts(
-    database,
-    checkout.lines.map(line => line.productId),
-  );
+/** Prices the checkout's lines from `products`, and throws when one of them cannot be ordered as sent. */
+export function createOrderLines(checkout: Checkout, products: CatalogProduct[]): OrderLine[] {
   const productsById = new Map(products.map(product => [product.id, product]));
   const lines = checkout.lines.map(({ productId, qty }): OrderLine => {
     const product = productsById.get(productId);

@@ -1,11 +1,12 @@
 import { calculateOrderTotals, groupBySupplier, limits, type OrderTotals } from '@tiemloc/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { findCatalogProducts } from '../catalog/findProducts';
 import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
-import { createCartChangedError, loadCheckoutLines } from './checkoutLines';
-import { convertRowToOrder, selectOrders } from './findOrders';
+import { createCartChangedError, createOrderLines } from './checkoutLines';
+import { convertRowToOrder, findOrders } from './findOrders';
 import { redeemVoucher } from './redeemVoucher';
 import type { Checkout, OrderLine, PurchaseOrder } from './schemas';
 import { purchaseOrders } from './tables';
@@ -26,9 +27,21 @@ async function findReplayedOrders(
   checkout: Checkout,
   idempotencyKey: string,
 ): Promise<PurchaseOrder[]> {
-  const orders = await selectOrders(transaction, shopId, eq(purchaseOrders.idempotencyKey, idempotencyKey));
+  // Almost no checkout is a replay, so this query reads only the ids.
+  const rows = await transaction
+    .select({ id: purchaseOrders.id })
+    .from(purchaseOrders)
+    .where(and(eq(purchaseOrders.shopId, shopId), eq(purchaseOrders.idempotencyKey, idempotencyKey)));
+  if (rows.length === 0) {
+    return [];
+  }
+  const orders = await findOrders(
+    transaction,
+    shopId,
+    rows.map(row => row.id),
+  );
   const storedLines = orders.flatMap(order => order.lines);
-  if (orders.length > 0 && serializeQuantities(storedLines) !== serializeQuantities(checkout.lines)) {
+  if (serializeQuantities(storedLines) !== serializeQuantities(checkout.lines)) {
     throw new ApiError(409, 'checkout_key_reused', `Idempotency-Key ${idempotencyKey} was used with different lines`);
   }
   return orders;
@@ -47,12 +60,16 @@ function assertTotalsValid({ subtotalVnd, totalVnd }: OrderTotals, checkout: Che
 }
 
 /** Creates one order for each supplier, all in one transaction. */
-export function placeOrders(
+export async function placeOrders(
   { database, clock }: Dependencies,
   shopId: string,
   checkout: Checkout,
   idempotencyKey?: string,
 ): Promise<PurchaseOrder[]> {
+  const productIds = checkout.lines.map(line => line.productId);
+  // The shop's lock does not cover the catalog, so the catalog is read before the transaction.
+  const products = await findCatalogProducts(database, productIds);
+
   return runShopTransaction(database, shopId, async shopTransaction => {
     const { transaction, markChanged } = shopTransaction;
     const replayedOrders = idempotencyKey ? await findReplayedOrders(shopTransaction, checkout, idempotencyKey) : [];
@@ -60,7 +77,7 @@ export function placeOrders(
       return replayedOrders;
     }
     const now = clock.now();
-    const lines = await loadCheckoutLines(transaction, checkout);
+    const lines = createOrderLines(checkout, products);
     const groups = groupBySupplier(lines);
     const applied = await redeemVoucher(shopTransaction, checkout, groups, now);
     assertTotalsValid(calculateOrderTotals(groups, applied), checkout, lines);
