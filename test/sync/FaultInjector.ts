@@ -6,7 +6,7 @@ const networkFaults = ['dropRequest', 'dropResponse', 'expireToken', 'proxyPage'
 async function sendRequest(url: string, config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
   const response = await fetch(url + axios.getUri(config), {
     method: config.method?.toUpperCase(),
-    headers: config.headers.toJSON(true) as Record<string, string>,
+    headers: config.headers.toJSON(true),
     body: config.data as string | undefined,
   });
   return { status: response.status, statusText: '', headers: {}, config, data: await response.text() };

@@ -39,6 +39,8 @@ export class Simulation {
 
   async openShop(): Promise<void> {
     for (const phone of this.phones) {
+      phone.dependencies.clock.setNow(getStartOfDay(this.date));
+      await phone.restart();
       await phone.signIn();
     }
     const phone = this.random.pickElement(this.phones);

@@ -72,6 +72,10 @@ export const syncSlice = createSlice({
       const outbox = state.outbox
         .map(entry => entriesById.get(entry.id) ?? entry)
         .sort((a, b) => a.sequence - b.sequence);
+      // An acknowledgement changes no patch, and a rebuild after each request would slow a long upload quadratically.
+      if (entries.every(entry => entry.status === 'acknowledged')) {
+        return { ...state, outbox };
+      }
       return rebuildState(state, {
         outbox,
         lastSequence: Math.max(state.lastSequence, ...entries.map(entry => entry.sequence)),
