@@ -9,7 +9,7 @@ const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 10);
 const STEPS_PER_DAY = 25;
 
-const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+const seeds = Array.from({ length: SEED_COUNT }, (_value, index) => FIRST_SEED + index);
 let server: RealServer;
 
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-// The fixture is a phone of the first release. When a test here fails, migrate the format and keep the fixture.
+// The fixture is a phone of the first release. When a test here fails, add a format migration and keep the fixture.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createSignedInPhone, TestPhone } from '../../../test/TestPhone';
