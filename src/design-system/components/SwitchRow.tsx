@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { useTheme } from '../theme/ThemeContext';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius } from '../tokens';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -12,23 +13,25 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the touch target. */
+/** The whole row is the touch target. The switch is drawn here, because Android's own is too small to read at a glance. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable role="switch" aria-label={rowProps.title} aria-checked={value} onPress={() => onChange(!value)}>
       <ListRow
         {...rowProps}
         trailing={
-          <View aria-hidden pointerEvents="none">
-            <Switch
-              value={value}
-              thumbColor={colors.onPrimary}
-              trackColor={{ false: colors.controlOff, true: colors.primary }}
-            />
+          <View style={[styles.track, value && styles.checkedTrack]}>
+            <View style={styles.thumb} />
           </View>
         }
       />
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { backgroundColor: colors.controlOff, borderRadius: radius.pill, padding: 3, width: 52 },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { backgroundColor: colors.onPrimary, borderRadius: radius.pill, height: 24, width: 24 },
+}));
