@@ -21,6 +21,8 @@ const transformedPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Jest's default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: '100%',
   roots: ['<rootDir>/src', '<rootDir>/domain', '<rootDir>/test'],
   // These tests need PostgreSQL; jest.sync.config.js runs them.
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/sync/'],
