@@ -23,7 +23,7 @@ export function isOpenSignatureRequest({ status }: Pick<SignatureState, 'status'
 }
 
 /** Returns the days left after `today`, or null for a request that was never activated. */
-export function countSignatureDaysLeft({ validUntil }: SignatureState, today: BusinessDate): number | null {
+function countSignatureDaysLeft({ validUntil }: SignatureState, today: BusinessDate): number | null {
   return validUntil === null ? null : countDaysBetween(today, validUntil);
 }
 

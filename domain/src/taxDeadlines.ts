@@ -16,7 +16,7 @@ export interface TaxDeadline {
 type Filing = Pick<TaxDeadline, 'kind' | 'period'>;
 
 /** Returns `date` itself when it is a working day. */
-export function getNextWorkingDay(date: BusinessDate, nonWorkingDates: readonly BusinessDate[]): BusinessDate {
+function getNextWorkingDay(date: BusinessDate, nonWorkingDates: readonly BusinessDate[]): BusinessDate {
   const isWorkingDay = getWeekdayIndex(date) < SATURDAY_INDEX && !nonWorkingDates.includes(date);
   return isWorkingDay ? date : getNextWorkingDay(addDays(date, 1), nonWorkingDates);
 }

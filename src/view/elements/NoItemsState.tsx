@@ -3,16 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, illustrations, SkeletonList, StateMessage } from '../../design-system';
-import { selectIsOnline } from '../../shared/redux/device/deviceSlice';
-import { useAppSelector } from '../../shared/redux/hooks';
-import { selectHasCompletedFirstSync } from '../../shared/sync/syncSelectors';
+import { useIsAwaitingFirstSync } from '../../hooks/useIsAwaitingFirstSync';
 import { ScreenContent } from './ScreenContent';
 
 /** For a shop with no items: a skeleton while a new device may still be downloading them, then the empty state. */
 export function NoItemsState({ shape, children }: PropsWithChildren<{ shape: 'row' | 'tile' }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isDownloading = useAppSelector(state => !selectHasCompletedFirstSync(state) && selectIsOnline(state));
+  const isDownloading = useIsAwaitingFirstSync();
   if (isDownloading) {
     return (
       <ScreenContent>

@@ -13,8 +13,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Button, Column, Gradient, gradients, occasionPictures, radius, Row, Text } from '../../../design-system';
 import { formatLunarDate } from '../../../shared/i18n/formatLunarDate';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
+import { LunarCard } from '../../elements/LunarCard';
 import { FortuneButton } from '../fortune/FortuneButton';
-import { LunarCard } from './LunarCard';
 
 export function SelectedDayCard({ date, today }: { date: BusinessDate; today: BusinessDate }): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, SkeletonList } from '../../../design-system';
-import { selectIsOnline } from '../../../shared/redux/device/deviceSlice';
+import { useIsAwaitingFirstSync } from '../../../hooks/useIsAwaitingFirstSync';
 import { selectLatestDisplayApplication } from '../../../shared/redux/displayPartner/displayApplications';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -20,7 +19,7 @@ export function DisplayPartnerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const application = useAppSelector(selectLatestDisplayApplication);
-  const isAwaitingFirstSync = useAppSelector(state => selectIsOnline(state) && !selectHasCompletedFirstSync(state));
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const isLoading = isAwaitingFirstSync && !application;
   const canApply = !isLoading && canApplyForDisplay(application ? [application] : []);
 

@@ -8,11 +8,11 @@ import type { PurchaseOrder } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOpenOrders, selectOrders } from '../../../shared/redux/orders/orderSelectors';
 import { ListCard } from '../../elements/ListCard';
+import { OfflineNotice } from '../../elements/OfflineNotice';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator, ScreenToolbar } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { BrowseSuppliersState } from './BrowseSuppliersState';
-import { OfflineNotice } from './OfflineNotice';
+import { BrowseSuppliersState } from '../../elements/sourcing/BrowseSuppliersState';
 import { OrderStatusPill } from './OrderStatusPill';
 
 export function PurchaseOrdersScreen(): ReactElement {

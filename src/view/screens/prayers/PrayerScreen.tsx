@@ -8,10 +8,10 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { fillPrayerParagraph, getPrayer } from '../../../shared/content/prayerCatalog';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectSettings, settingsChanged } from '../../../shared/redux/settings/settingsSlice';
+import { LunarCard } from '../../elements/LunarCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { LunarCard } from '../calendar/LunarCard';
 import { BookmarkButton } from './BookmarkButton';
 import { usePrayerDetails } from './usePrayerDetails';
 

@@ -16,10 +16,10 @@ import { formatLunarDate } from '../../../shared/i18n/formatLunarDate';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectBookmarkedPrayerIds } from '../../../shared/redux/prayers/prayerBookmarks';
+import { LunarCard } from '../../elements/LunarCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent, ScreenToolbar } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { LunarCard } from '../calendar/LunarCard';
 import { PrayerRow } from './PrayerRow';
 
 export function PrayersScreen({ route }: RootScreenProps<'Prayers'>): ReactElement {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount, Column, Icon, sizes, spacing, StatusPill, Text, Touchable } from '../../../design-system';
 import type { SourcingCartLine } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
+import { describeQuantity } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
-import { describeQuantity } from '../source/productTexts';
 
 /** Opens the product, where the owner can change the quantity or choose another supplier. */
 export function ReorderLineRow({ line, isInCart }: { line: SourcingCartLine; isInCart: boolean }): ReactElement {

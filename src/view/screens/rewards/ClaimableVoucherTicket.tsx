@@ -8,8 +8,8 @@ import type { Voucher } from '../../../shared/api/generated';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { claimVoucher } from '../../../shared/redux/rewards/claimVoucher';
 import { selectVoucherContext } from '../../../shared/redux/rewards/rewardSelectors';
-import { VoucherConditions } from './VoucherConditions';
-import { VoucherTicket } from './VoucherTicket';
+import { VoucherConditions } from '../../elements/vouchers/VoucherConditions';
+import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
 
 export function ClaimableVoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
   const { t } = useTranslation();

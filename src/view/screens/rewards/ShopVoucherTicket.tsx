@@ -6,9 +6,9 @@ import type { ShopVoucher } from '../../../shared/api/generated';
 import { voucherChosen } from '../../../shared/redux/checkout/checkoutSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectSourcingLines } from '../../../shared/redux/sourcingCart/sourcingCartSelectors';
-import { useOpenSourceTab } from '../orders/useOpenSourceTab';
-import { VoucherConditions } from './VoucherConditions';
-import { VoucherTicket } from './VoucherTicket';
+import { useOpenSourceTab } from '../../elements/sourcing/useOpenSourceTab';
+import { VoucherConditions } from '../../elements/vouchers/VoucherConditions';
+import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
 
 export function ShopVoucherTicket({ voucher }: { voucher: ShopVoucher }): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { selectStampEvents } from '../../../shared/redux/rewards/rewardSelectors
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { BrowseSuppliersState } from '../orders/BrowseSuppliersState';
+import { BrowseSuppliersState } from '../../elements/sourcing/BrowseSuppliersState';
 import { Medal } from './Medal';
 
 export function StampHistoryScreen(): ReactElement {

@@ -2,7 +2,7 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../design-system';
-import { VoucherCodeSheet } from './VoucherCodeSheet';
+import { VoucherCodeSheet } from '../../elements/vouchers/VoucherCodeSheet';
 
 export function VoucherCodeButton(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, spacing, StatusPill, Text, Touchable } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
+import { describeMinimum, describePack } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
-import { describeMinimum, describePack } from './productTexts';
 import { UnitPrice } from './UnitPrice';
 
 interface OfferRowProps {

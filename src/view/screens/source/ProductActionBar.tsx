@@ -5,9 +5,9 @@ import { ActionBar, Amount, Button, Column, Row, Text } from '../../../design-sy
 import type { CatalogProduct } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectSourcingQty } from '../../../shared/redux/sourcingCart/sourcingCartSelectors';
+import { describeQuantity } from '../../elements/sourcing/productTexts';
+import { QuantitySheet } from '../../elements/sourcing/QuantitySheet';
 import { ProductStepper } from './ProductStepper';
-import { describeQuantity } from './productTexts';
-import { QuantitySheet } from './QuantitySheet';
 
 export function ProductActionBar({ product }: { product: CatalogProduct }): ReactElement {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useTheme } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
+import { QuantitySheet } from '../../elements/sourcing/QuantitySheet';
 import { ProductTile } from './ProductTile';
-import { QuantitySheet } from './QuantitySheet';
 import type { CatalogSearch } from './useCatalogSearch';
 
 const MIN_TILE_WIDTH = 140;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, DetailRow, Divider, Text } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
+import { describePack, describeQuantity } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
-import { describePack, describeQuantity } from './productTexts';
 import { UnitPrice } from './UnitPrice';
 
 export function ProductSummary({ product }: { product: CatalogProduct }): ReactElement {

@@ -7,9 +7,9 @@ import type { CatalogProduct } from '../../../shared/api/generated';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
+import { describeMinimum, describePack } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
 import { ProductStepper } from './ProductStepper';
-import { describeMinimum, describePack } from './productTexts';
 import { UnitPrice } from './UnitPrice';
 
 const NEW_PRODUCT_DAYS = 14;

@@ -12,7 +12,7 @@ import { Amount, Column, createThemedStyles, radius, Row, spacing, Stepper, Text
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { sourcingQuantitySet, type SourcingCartLine } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
-import { describeQuantity } from '../source/productTexts';
+import { describeQuantity } from '../../elements/sourcing/productTexts';
 import { LineCorrection } from './LineCorrection';
 
 export function CartLine({

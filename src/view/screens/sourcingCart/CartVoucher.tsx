@@ -6,7 +6,7 @@ import { translateApiError } from '../../../shared/i18n/translateError';
 import { selectChosenVoucher, type ChosenVoucher } from '../../../shared/redux/checkout/checkoutSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOwnedVouchers } from '../../../shared/redux/rewards/rewardSelectors';
-import { VoucherTicket } from '../rewards/VoucherTicket';
+import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
 import { VoucherPickerSheet } from './VoucherPickerSheet';
 
 export function CartVoucher(): ReactElement {

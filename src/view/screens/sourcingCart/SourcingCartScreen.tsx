@@ -5,12 +5,12 @@ import type { CatalogProduct, PurchaseOrder } from '../../../shared/api/generate
 import { selectCartGroups } from '../../../shared/redux/checkout/checkoutSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectSourcingLines } from '../../../shared/redux/sourcingCart/sourcingCartSelectors';
+import { OfflineNotice } from '../../elements/OfflineNotice';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { BrowseSuppliersState } from '../orders/BrowseSuppliersState';
-import { OfflineNotice } from '../orders/OfflineNotice';
-import { QuantitySheet } from '../source/QuantitySheet';
+import { BrowseSuppliersState } from '../../elements/sourcing/BrowseSuppliersState';
+import { QuantitySheet } from '../../elements/sourcing/QuantitySheet';
 import { CartSummaryCard } from './CartSummaryCard';
 import { CartVoucher } from './CartVoucher';
 import { CheckoutBar } from './CheckoutBar';

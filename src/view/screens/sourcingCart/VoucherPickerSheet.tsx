@@ -13,9 +13,9 @@ import {
 import { voucherChosen } from '../../../shared/redux/checkout/checkoutSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectOwnedVouchers, selectVoucherContext } from '../../../shared/redux/rewards/rewardSelectors';
-import { VoucherCodeSheet } from '../rewards/VoucherCodeSheet';
-import { VoucherConditions } from '../rewards/VoucherConditions';
-import { VoucherTicket } from '../rewards/VoucherTicket';
+import { VoucherCodeSheet } from '../../elements/vouchers/VoucherCodeSheet';
+import { VoucherConditions } from '../../elements/vouchers/VoucherConditions';
+import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
 
 export function VoucherPickerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../elements/OfflineNotice';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { OfflineNotice } from '../orders/OfflineNotice';
 import { ChooseFileCard } from './ChooseFileCard';
 import { ExportGroup } from './ExportGroup';
 import { ImportSteps } from './ImportSteps';

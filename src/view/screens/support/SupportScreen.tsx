@@ -5,10 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import helpDeskPicture from '../../../../assets/pictures/helpDesk.webp';
 import { ActionBar, Button, SkeletonList, StateMessage } from '../../../design-system';
-import { selectIsOnline } from '../../../shared/redux/device/deviceSlice';
+import { useIsAwaitingFirstSync } from '../../../hooks/useIsAwaitingFirstSync';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectConversations } from '../../../shared/redux/support/ticketSelectors';
-import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator, ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -37,7 +36,7 @@ export function SupportScreen(): ReactElement {
 function TicketList(): ReactElement {
   const { t } = useTranslation();
   const conversations = useAppSelector(selectConversations);
-  const isLoading = useAppSelector(state => selectIsOnline(state) && !selectHasCompletedFirstSync(state));
+  const isLoading = useIsAwaitingFirstSync();
 
   if (conversations.length === 0) {
     return isLoading ? (

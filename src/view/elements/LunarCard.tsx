@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Card, createThemedStyles, lunarCardColors, spacing } from '../../../design-system';
+import { Card, createThemedStyles, lunarCardColors, spacing } from '../../design-system';
 
 /** The cream card for a lunar date or an occasion. */
 export function LunarCard({ children }: PropsWithChildren): ReactElement {

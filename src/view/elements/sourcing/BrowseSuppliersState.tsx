@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, SkeletonList, StateMessage } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
-import { ScreenContent } from '../../elements/ScreenContent';
-import { SyncNotice } from '../../elements/SyncNotice';
+import { ScreenContent } from '../ScreenContent';
+import { SyncNotice } from '../SyncNotice';
 import { useOpenSourceTab } from './useOpenSourceTab';
 
 /** An empty state that leads to the catalog. A new device shows skeletons until it has downloaded the shop. */

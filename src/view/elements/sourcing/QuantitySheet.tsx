@@ -9,9 +9,9 @@ import type { CatalogProduct } from '../../../shared/api/generated';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectSourcingQty } from '../../../shared/redux/sourcingCart/sourcingCartSelectors';
 import { sourcingQuantitySet } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
-import { createQuantitySchema, readQuantity } from '../../elements/form/fieldSchemas';
-import { FormQuantityField } from '../../elements/form/FormQuantityField';
-import { FormSheet } from '../../elements/form/FormSheet';
+import { createQuantitySchema, readQuantity } from '../form/fieldSchemas';
+import { FormQuantityField } from '../form/FormQuantityField';
+import { FormSheet } from '../form/FormSheet';
 import { describeMinimum, describePack } from './productTexts';
 
 /** Accepts a quantity that breaks the pack rules. The cart then offers the correction. */

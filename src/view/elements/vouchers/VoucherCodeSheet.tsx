@@ -9,9 +9,9 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ShopVoucher } from '../../../shared/api/generated';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { claimVoucher } from '../../../shared/redux/rewards/claimVoucher';
-import { createRequiredTextSchema } from '../../elements/form/fieldSchemas';
-import { FormSheet } from '../../elements/form/FormSheet';
-import { FormTextField } from '../../elements/form/FormTextField';
+import { createRequiredTextSchema } from '../form/fieldSchemas';
+import { FormSheet } from '../form/FormSheet';
+import { FormTextField } from '../form/FormTextField';
 
 interface VoucherCodeSheetProps {
   onClaimed?: (voucher: ShopVoucher) => void;
