@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { createBarcodeKey } from '@tiemloc/domain';
 import type { Item, SellingUnit } from '../../api/generated';
 import type { RootState } from '../rootReducer';
 import { selectItems } from './itemSelectors';
@@ -7,11 +8,6 @@ export interface BarcodeMatch {
   item: Item;
   /** Absent when the barcode belongs to the base unit. */
   sellingUnit?: SellingUnit;
-}
-
-/** Scanners report one UPC-A code with 12 digits or as an EAN-13 with a leading 0. Both forms share a key. */
-export function createBarcodeKey(barcode: string): string {
-  return barcode.trim().replace(/^\d{12}$/, '0$&');
 }
 
 /** True for text that has the form of a retail barcode, from EAN-8 to ITF-14. */

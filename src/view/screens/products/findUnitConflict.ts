@@ -1,6 +1,6 @@
+import { createBarcodeKey } from '@tiemloc/domain';
 import type { TFunction } from 'i18next';
 import type { Item } from '../../../shared/api/generated';
-import { createBarcodeKey } from '../../../shared/redux/items/itemBarcodes';
 import { parseBarcodes, type ProductFormValues } from './ProductFormValues';
 
 interface FieldError {
