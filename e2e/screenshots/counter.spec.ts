@@ -60,6 +60,8 @@ test('sales', async ({ page }) => {
   await press(page, /^Hôm nay/);
   await capture(page, 'sales-choose-day');
   await press(page, 'Đóng');
+  // Yesterday's demo sales have invoices, which rule out a void.
+  await press(page, 'Ngày trước');
   await press(page, 'Ngày trước');
   await expect(findText(page, /^Đơn Z/)).toBeVisible();
   await captureVariants(page, 'sales');
