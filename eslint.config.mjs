@@ -71,6 +71,7 @@ export default defineConfig(
           { object: 'crypto', property: 'randomUUID' },
           { property: 'toSorted' },
         ].map(restriction => ({ ...restriction, message: hermesMessage })),
+        { property: 'localeCompare', message: 'Slow on Android; use compareStrings or sortByName.' },
       ],
     },
   },

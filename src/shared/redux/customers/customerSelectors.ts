@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { calculateDebt, calculateTotalOwed, type DebtEntry } from '@tiemloc/domain';
+import { compareStrings, calculateDebt, calculateTotalOwed, type DebtEntry } from '@tiemloc/domain';
 import type { Customer } from '../../api/generated';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
@@ -30,7 +30,7 @@ export const selectCustomerAccounts = createSelector(
         const entries = entriesByCustomerId.get(customer.id) ?? [];
         return { ...customer, entries, debtVnd: calculateDebt(entries) };
       })
-      .sort((a, b) => b.debtVnd - a.debtVnd || a.name.localeCompare(b.name)),
+      .sort((a, b) => b.debtVnd - a.debtVnd || compareStrings(a.name, b.name)),
 );
 
 export function selectCustomerAccount(state: RootState, id: string | null): CustomerAccount | undefined {

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { convertFromThousandths } from '@tiemloc/domain';
+import { compareStrings, convertFromThousandths } from '@tiemloc/domain';
 import type { Item, StockLevel } from '../../api/generated';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
@@ -19,7 +19,7 @@ export const selectItemCategories = createSelector([selectItems], items => {
     }
   }
   return [...itemCounts]
-    .sort(([nameA, countA], [nameB, countB]) => countB - countA || nameA.localeCompare(nameB))
+    .sort(([nameA, countA], [nameB, countB]) => countB - countA || compareStrings(nameA, nameB))
     .map(([name]) => name);
 });
 
