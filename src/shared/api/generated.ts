@@ -966,6 +966,35 @@ export type ImportItem = {
 export type ImportBatch = {
   items: ImportItem[];
 };
+export type StockMovement = {
+  sourceId: string;
+  kind: 'sale' | 'void' | 'return' | 'count' | 'receipt' | 'relink';
+  stockThousandths: number;
+  balanceThousandths: number;
+  createdAt: string;
+  receiptNumber: string | null;
+  purchase: {
+    id: string;
+    itemId: string;
+    unit: string;
+    factor: number;
+    qty: number;
+    amountVnd: number;
+    createdAt: string;
+    previousCostVnd: number | null;
+    costVnd: number;
+    voided: boolean;
+  } | null;
+};
+export type StockHistoryPage = {
+  movements: StockMovement[];
+  nextCursor: number | null;
+};
+export type StockCount = {
+  id: string;
+  differenceQty: number;
+  createdAt: string;
+};
 export type Purchase = {
   id: string;
   itemId: string;
@@ -977,24 +1006,6 @@ export type Purchase = {
   previousCostVnd: number | null;
   costVnd: number;
   voided: boolean;
-};
-export type StockMovement = {
-  sourceId: string;
-  kind: 'sale' | 'void' | 'return' | 'count' | 'receipt' | 'relink';
-  stockThousandths: number;
-  balanceThousandths: number;
-  createdAt: string;
-  receiptNumber: string | null;
-  purchase: Purchase | (any | null);
-};
-export type StockHistoryPage = {
-  movements: StockMovement[];
-  nextCursor: number | null;
-};
-export type StockCount = {
-  id: string;
-  differenceQty: number;
-  createdAt: string;
 };
 export type PurchaseInput = {
   id: string;

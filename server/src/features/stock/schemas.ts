@@ -34,7 +34,7 @@ const stockMovementSchema = z
     /** Set when the source is a sale that has one. */
     receiptNumber: z.string().nullable(),
     /** Set when the source is a purchase from outside the catalog. */
-    purchase: z.union([purchaseSchema, z.null()]),
+    purchase: z.object(purchaseSchema.shape).nullable(),
   })
   .openapi('StockMovement');
 

@@ -1,5 +1,6 @@
 import { orderCart } from '../../../../test/orders';
 import { createPhoneWithCola } from '../../../../test/reorder';
+import { addCatalogProduct } from '../../../../test/server/catalog';
 import { selectSourcingLines } from '../sourcingCart/sourcingCartSelectors';
 import { sourcingQuantitySet } from '../sourcingCart/sourcingCartSlice';
 import { fillSourcingCart, refreshStaleReorderCandidates } from './reorderOperations';
@@ -41,8 +42,8 @@ test('the cart is filled in whole packs from the cheapest supplier', async () =>
 
 test('an item that the cart already holds from another supplier is not added', async () => {
   const { phone } = await createPhoneWithCola(5);
-  const [product] = phone.server.catalogProducts.values();
-  phone.dispatch(sourcingQuantitySet({ product: product!, qty: 12 }));
+  const product = addCatalogProduct(phone.server, { barcode: '893001', supplierName: 'Hill Depot' });
+  phone.dispatch(sourcingQuantitySet({ product, qty: 12 }));
 
   phone.dispatch(fillSourcingCart());
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
-import type { Item } from '../../api/generated';
+import type { Item, Purchase } from '../../api/generated';
 import { selectStockLevel } from '../items/itemSelectors';
 import { selectDailyTotals } from '../sales/saleSelectors';
 import { recordPurchase, voidPurchase } from './purchaseOperations';
@@ -9,6 +9,14 @@ import { selectOutboxMovements } from './stockHistorySelectors';
 function buyCases(phone: TestPhone, item: Item, qty: number, amountVnd: number): Promise<void> {
   const fields = { id: randomUUID(), itemId: item.id, unit: 'case', factor: 24, qty, amountVnd };
   return phone.dispatch(recordPurchase(fields, item.name));
+}
+
+function getLatestPurchase(phone: TestPhone, item: Item): Purchase {
+  const purchase = selectOutboxMovements(phone.state, item.id)[0]?.purchase;
+  if (!purchase) {
+    throw new Error(`The latest outbox movement of item ${item.id} is not a purchase`);
+  }
+  return purchase;
 }
 
 /** The item has 48 cans at 8,000 VND, from a purchase that is not synced. */
@@ -46,9 +54,9 @@ test('a sale carries the cost of an unsynced purchase', async () => {
 test('voiding an unsynced purchase restores the previous cost', async () => {
   const { phone, item } = await createPhoneWithPurchase();
   await buyCases(phone, item, 1, 2_640_000);
-  const [purchase] = selectOutboxMovements(phone.state, item.id).flatMap(movement => movement.purchase ?? []);
+  const purchase = getLatestPurchase(phone, item);
 
-  await phone.dispatch(voidPurchase(purchase!, item.name));
+  await phone.dispatch(voidPurchase(purchase, item.name));
 
   expect(selectStockLevel(phone.state, item.id)).toMatchObject({ stockThousandths: 48_000, costVnd: 8_000 });
 });

@@ -27,6 +27,8 @@ function identifyMovement({ request, patches }: OutboxEntry): Pick<StockMovement
       return { kind: 'count', sourceId: request.args.stockCount.id };
     case 'recordPurchase':
       return { kind: 'receipt', sourceId: request.args.purchaseInput.id };
+    case 'recordReturn':
+      return { kind: 'return', sourceId: request.args.returnInput.id };
     case 'voidPurchase':
     case 'voidSale':
       return { kind: 'void', sourceId: request.args.id };

@@ -4,7 +4,7 @@ import { createThemedStyles, radius, spacing } from '../../../design-system';
 import type { Item } from '../../../shared/api/generated';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
 
-const THUMBNAIL_SIZE = 32;
+const THUMBNAIL_SIZE = 30;
 
 /** A row of round pictures. Those that do not fit wrap out of view. */
 export function OverlappingThumbnails({ items }: { items: Item[] }): ReactElement {

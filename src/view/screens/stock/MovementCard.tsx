@@ -65,8 +65,8 @@ export function MovementCard({ movement, unit, onVoid }: MovementCardProps): Rea
 
   return (
     <Card style={styles.card}>
-      <Row accessible>
-        <IconBadge {...badges[type]} />
+      <Row gap="sm" accessible>
+        <IconBadge {...badges[type]} size={36} />
         <Column fill align="flex-start">
           <Text variant="label">{[t(`stock.movements.${type}`), receiptNumber].filter(Boolean).join(' · ')}</Text>
           {detail ? <Text color="textSecondary">{detail}</Text> : null}

@@ -1,5 +1,4 @@
 import { formatVnd } from '@tiemloc/domain';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -43,7 +42,6 @@ export function StockSummary({ item, link }: { item: Item; link?: ReactNode }): 
         />
         <Button
           label={t('stock.purchase.open')}
-          icon={PackagePlus}
           variant="gold"
           size="medium"
           fill
