@@ -6,8 +6,10 @@ import type { TestServer } from '../createTestServer';
 import { buildDebtEntry, createTestCustomer } from '../customers';
 import { createTestApplication } from '../displayApplications';
 import { createSigningShop, createTestInvoice, type SigningShop } from '../invoices';
+import { importFile } from '../itemImports';
 import { createTestItem } from '../items';
 import { placeTestOrder, receiveTestOrder } from '../orders';
+import { createTestPurchase } from '../purchases';
 import { postReturn } from '../returns';
 import { createTestSale } from '../sales';
 import { createTestTicket } from '../tickets';
@@ -35,6 +37,8 @@ export async function populateShop(server: TestServer): Promise<SigningShop> {
   await receiveTestOrder(server, client, [[product, 12]]);
   await placeTestOrder(client, [[product, 24]]);
   await claimTestVoucher(server.database, client);
+  await createTestPurchase(client, itemId);
+  await importFile(client, 'Tên hàng,Đơn vị,Giá bán\nMì gói,gói,4000');
   await createTestTicket(client);
   await createTestApplication(client);
   [

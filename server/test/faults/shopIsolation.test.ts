@@ -12,6 +12,7 @@ import { TEST_START_TIME } from '../FakeClock';
 import { createSigningShop } from '../invoices';
 import { createTestItem, itemInput } from '../items';
 import { listRoutes, type Route } from '../openApiRoutes';
+import { buildPurchase } from '../purchases';
 import { calendarEventInput, populateShop } from './populateShop';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -43,6 +44,7 @@ const upsertBodies: Record<string, object> = {
 const bodies: Record<string, object> = {
   ...upsertBodies,
   'POST /items/{id}/stock-counts': { id: randomUUID(), differenceQty: 1, createdAt: TEST_START_TIME },
+  'POST /purchases/{id}/void': { voidedAt: TEST_START_TIME },
   'POST /sales/{id}/void': { reason: 'Nhập nhầm' },
   'POST /sales/{id}/returns': {
     id: randomUUID(),
@@ -77,6 +79,7 @@ const routes = listRoutes(server.app).filter(
 
 const lookups: { name: string; send: SendWithId }[] = [
   ...routes.filter(route => !(route.name in upsertBodies)).map(route => ({ ...route, send: createSender(route) })),
+  { name: 'itemId of POST /purchases', send: (client, itemId) => client.post('/purchases', buildPurchase(itemId)) },
   { name: 'saleId of POST /invoices', send: (client, saleId) => client.post('/invoices', { saleId }) },
   { name: 'customerId of POST /debt-entries', send: (client, id) => client.post('/debt-entries', buildDebtEntry(id)) },
   { name: 'orderId of POST /tickets', send: (client, orderId) => client.post('/tickets', { subject: 'Hỏi', orderId }) },
