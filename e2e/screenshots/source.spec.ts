@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, fill, findText, press, test } from '../support/app';
+import { createOwner } from '../support/apiClient';
+import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { capture, captureVariants, openDemoShop, switchToEnglish } from './capture';
 
 const SEARCH_LABEL = 'Tìm hàng, nhà phân phối';
@@ -57,7 +58,9 @@ test('source while loading', async ({ page }) => {
 
 test('source without products', async ({ page }) => {
   await page.route(isSearchUrl, route => route.abort());
-  await openSource(page);
+  // The demo shop would show the products of its orders instead.
+  await signIn(page, (await createOwner()).phone);
+  await press(page, 'Nhập', 'tab');
   await expect(findText(page, 'Thử lại')).toBeVisible();
   await capture(page, 'source-error');
   await page.route(isSearchUrl, route => route.fulfill({ json: { products: [], nextCursor: null } }));
