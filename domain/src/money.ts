@@ -1,6 +1,9 @@
 /** Returns value × numerator ÷ denominator, rounded half up. Operands are non-negative integers. */
 export function scaleRoundHalfUp(value: number, numerator: number, denominator: number): number {
-  // The product can exceed 2^53.
+  // Below this bound a floating-point division is exact after flooring, and it is several times faster than BigInt.
+  if (value * numerator < 2 ** 50) {
+    return Math.floor((2 * value * numerator + denominator) / (2 * denominator));
+  }
   const product = BigInt(value) * BigInt(numerator);
   return Number((2n * product + BigInt(denominator)) / (2n * BigInt(denominator)));
 }

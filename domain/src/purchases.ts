@@ -44,7 +44,19 @@ export function calculatePurchaseTotals(
   };
 }
 
-/** When a receipt is reversed, the previous cost returns unless a later receipt has changed the cost. */
-export function calculateCostAfterReversal(currentCostVnd: number | null, change: CostChange): number | null {
-  return currentCostVnd === change.costVnd ? change.previousCostVnd : currentCostVnd;
+/**
+ * Returns the cost without `receipt`, given the stock level that still includes it. While the cost is as the receipt
+ * left it, the previous one returns. Otherwise the receipt's value leaves the average; null when no cost can be derived.
+ */
+export function calculateCostAfterReversal(
+  level: { stockThousandths: number; costVnd: number | null },
+  receipt: CostChange & ReceivedGoods,
+): number | null {
+  if (level.costVnd === null || level.costVnd === receipt.costVnd) {
+    return level.costVnd === null ? null : receipt.previousCostVnd;
+  }
+  const remainingQty = convertFromThousandths(level.stockThousandths - receipt.stockThousandths);
+  const remainingValueVnd = level.costVnd * convertFromThousandths(level.stockThousandths) - receipt.amountVnd;
+  const costVnd = Math.round(remainingValueVnd / remainingQty);
+  return remainingQty > 0 && costVnd > 0 && costVnd <= limits.priceVnd ? costVnd : null;
 }

@@ -3,7 +3,7 @@ import { calculateSum } from './money';
 import { calculateLineAmount, calculateSaleTotals, type PricedLine } from './saleTotals';
 
 interface ValidatedSale {
-  lines: readonly (PricedLine & { factor: number })[];
+  lines: readonly (PricedLine & { factor: number; costVnd: number | null })[];
   discountVnd: number;
   creditVnd: number;
   customerId: string | null;
@@ -42,6 +42,10 @@ export function findSaleViolation(sale: ValidatedSale): SaleViolation | null {
   const grossVnd = calculateSum(sale.lines.map(calculateLineAmount));
   if (grossVnd > limits.totalVnd) {
     return { code: 'sale_too_large', message: `lines total ${grossVnd} VND; the limit is ${limits.totalVnd}` };
+  }
+  const costOfGoodsVnd = calculateSum(sale.lines.map(line => (line.costVnd ?? 0) * line.qty * line.factor));
+  if (costOfGoodsVnd > limits.totalVnd) {
+    return { code: 'sale_too_large', message: `lines cost ${costOfGoodsVnd} VND; the limit is ${limits.totalVnd}` };
   }
   const { subtotalVnd, totalVnd } = calculateSaleTotals(sale);
   if (sale.discountVnd > subtotalVnd) {

@@ -54,7 +54,10 @@ export const stockHandlers = {
     if (!purchase) {
       throw new HttpError(404, 'not_found');
     }
-    const costVnd = calculateCostAfterReversal(getLevel(shop, purchase.itemId).costVnd, purchase);
+    const costVnd = calculateCostAfterReversal(getLevel(shop, purchase.itemId), {
+      ...purchase,
+      ...convertPurchaseToGoods(purchase),
+    });
     return purchase.voided
       ? purchase
       : applyPurchase(shop, { ...purchase, voided: true }, costVnd, purchaseVoid.voidedAt);

@@ -40,6 +40,7 @@ async function moveReceivedStock(
     kind: 'relink',
     sourceId,
     reversedAt: now,
+    amountVnd,
     stockThousandths: qty * convertToThousandths(receipt.factor),
   });
   const lines = [{ itemId: target.itemId, stockThousandths: qty * convertToThousandths(target.factor), amountVnd }];

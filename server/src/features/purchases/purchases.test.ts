@@ -102,14 +102,14 @@ test('a void that is sent twice reverses stock, cost and spending once', async (
   });
 });
 
-test('a void keeps the cost that a later purchase set', async () => {
+test("voiding the first of two purchases leaves the second one's cost", async () => {
   const { client, itemId } = await createShopWithItem();
   const { id } = await createTestPurchase(client, itemId);
   await createTestPurchase(client, itemId, { qty: 1, amountVnd: 264_000 });
 
   await client.post(`/purchases/${id}/void`, purchaseVoid);
 
-  expect(await getCost(client)).toBe(9_000);
+  expect(await getCost(client)).toBe(11_000);
 });
 
 test("a shop cannot void another shop's purchase", async () => {

@@ -41,7 +41,10 @@ export function voidPurchase(purchase: Purchase, itemName: string): AppThunk<Pro
     const { id, itemId } = purchase;
     const purchaseVoid = { voidedAt: dependencies.clock.now().toISOString() };
     const stockThousandths = -convertPurchaseToGoods(purchase).stockThousandths;
-    const costVnd = calculateCostAfterReversal(selectStockLevel(getState(), itemId).costVnd, purchase);
+    const costVnd = calculateCostAfterReversal(selectStockLevel(getState(), itemId), {
+      ...purchase,
+      ...convertPurchaseToGoods(purchase),
+    });
     const { date, totalsDelta } = calculatePurchaseTotals(purchase, 'void');
     return dispatch(
       recordOperation({
