@@ -1,8 +1,8 @@
-import Boxes from 'lucide-react-native/icons/boxes';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, createThemedStyles, Icon, radius, sizes, spacing, Touchable } from '../../../design-system';
+import { View } from 'react-native';
+import { createThemedStyles, Icon, radius, sizes, spacing, Touchable } from '../../../design-system';
 import type { Item } from '../../../shared/api/generated';
 
 /** Sits in a tile's corner, clear of its center. It names no unit, which would read as the unit of the tile's price. */
@@ -11,10 +11,9 @@ export function UnitButton({ item, onPress }: { item: Item; onPress: () => void 
   const styles = useStyles();
   return (
     <Touchable aria-label={t('sell.chooseUnit', { name: item.name })} onPress={onPress} style={styles.target}>
-      <Row style={styles.pill}>
-        <Icon icon={Boxes} size={18} color="link" />
-        <Icon icon={ChevronDown} size={14} color="link" />
-      </Row>
+      <View style={styles.badge}>
+        <Icon icon={Package} size={17} color="link" />
+      </View>
     </Touchable>
   );
 }
@@ -27,15 +26,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.sm,
     position: 'absolute',
     top: spacing.xs,
+    width: sizes.touchTarget,
   },
-  pill: {
+  badge: {
+    alignItems: 'center',
     backgroundColor: colors.card,
-    borderColor: colors.border,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    gap: 0,
-    paddingLeft: 6,
-    paddingRight: 2,
-    paddingVertical: 4,
+    height: 28,
+    justifyContent: 'center',
+    width: 28,
   },
 }));
