@@ -92,7 +92,7 @@ export class InMemoryServer {
   }
 }
 
-export function createRequestContext(server: InMemoryServer, user: User | undefined): RequestContext {
+function createRequestContext(server: InMemoryServer, user: User | undefined): RequestContext {
   return {
     server,
     get user() {

@@ -8,6 +8,7 @@ import { registerCatalogCommands } from './commands/catalog';
 import { registerOrderCommands } from './commands/orders';
 import { registerDisplayApplicationCommands } from './commands/displayApplications';
 import { registerInvoiceCommands } from './commands/invoices';
+import { registerRestoreCommands } from './commands/restores';
 import { registerSignatureCommands } from './commands/signatures';
 import { registerTicketCommands } from './commands/tickets';
 import { registerVoucherCommands } from './commands/vouchers';
@@ -17,7 +18,7 @@ const ENVIRONMENT_HELP = `
 Environment:
   OPERATIONS_URL    the server's address
   OPERATIONS_TOKEN  your agent token
-  DATABASE_URL      only for the "agents" commands`;
+  DATABASE_URL      only for the "agents" and "restores" commands`;
 
 function createProgram(cliProcess: CliProcess): Command {
   const program = new Command('operations')
@@ -43,6 +44,7 @@ function createProgram(cliProcess: CliProcess): Command {
   registerDisplayApplicationCommands(program, context);
   registerVoucherCommands(program, context);
   registerOrderCommands(program, context);
+  registerRestoreCommands(program, context);
   return program;
 }
 

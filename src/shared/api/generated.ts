@@ -1615,6 +1615,8 @@ export type ChangePage = {
   cursor: number;
   saleCursor: number;
   hasMore: boolean;
+  /** Changes when the database is restored from a backup, which invalidates earlier cursors */
+  restoreId?: string;
 };
 export type SupportTicket = {
   id: string;

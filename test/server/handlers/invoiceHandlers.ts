@@ -13,7 +13,7 @@ import type { Invoice, SignaturePackage } from '../../../src/shared/api/generate
 import type { ShopData } from '../ShopData';
 import { HttpError, type Handlers } from '../types';
 
-export const REJECTION_MESSAGE = '9999: The service is busy';
+const REJECTION_MESSAGE = '9999: The service is busy';
 
 const signaturePackage: SignaturePackage = {
   id: '1-year',

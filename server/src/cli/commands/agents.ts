@@ -1,12 +1,10 @@
 import { InvalidArgumentError, type Command } from 'commander';
-import { pino } from 'pino';
-import { connectDatabase, type Database } from '../../database/database';
 import { systemClock as clock } from '../../dependencies';
-import { databaseEnvironmentSchema, parseEnvironment } from '../../environment';
 import { createAgent, generateAgentToken, listAgents, revokeAgent } from '../../features/operations/agents';
 import { agentNameSchema } from '../../features/operations/schemas';
 import type { CliContext } from '../CliContext';
 import { formatInstant, formatTable } from '../formatTable';
+import { runWithDatabase } from '../runWithDatabase';
 
 function parseAgentName(text: string): string {
   const { data, error } = agentNameSchema.safeParse(text);
@@ -14,19 +12,6 @@ function parseAgentName(text: string): string {
     throw new InvalidArgumentError(error.issues.map(issue => issue.message).join('; '));
   }
   return data;
-}
-
-async function runWithDatabase<Result>(
-  environment: NodeJS.ProcessEnv,
-  run: (database: Database) => Promise<Result>,
-): Promise<Result> {
-  const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, environment);
-  const database = connectDatabase(DATABASE_URL, pino({ enabled: false }));
-  try {
-    return await run(database);
-  } finally {
-    await database.$client.end();
-  }
 }
 
 /** These commands use the database instead of the API, so that an agent's token cannot create further agents. */

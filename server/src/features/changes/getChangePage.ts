@@ -1,27 +1,11 @@
-import { getBusinessDate, getOldestDeviceSaleDate } from '@tiemloc/domain';
-import { and, asc, eq, gt } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
+import { findRestoreId } from '../restores/findRestoreId';
+import { findLastSaleCursor, listRecordChanges, listSaleChanges, type ChangeRow } from './listChanges';
 import { recordLoaders } from './recordLoaders';
 import type { ChangedRecords, ChangePage, ChangesQuery, Collection } from './schemas';
-import { changes } from './tables';
 
-export const CHANGE_PAGE_SIZE = 500;
-
-type ChangeRow = typeof changes.$inferSelect;
-
-function listChanges(
-  database: Queryable,
-  shopId: string,
-  range: { isSale: boolean; cursor: number; limit: number },
-): Promise<ChangeRow[]> {
-  return database
-    .select()
-    .from(changes)
-    .where(and(eq(changes.shopId, shopId), eq(changes.isSale, range.isSale), gt(changes.cursor, range.cursor)))
-    .orderBy(asc(changes.cursor))
-    .limit(range.limit);
-}
+const CHANGE_PAGE_SIZE = 500;
 
 async function loadRecords(database: Queryable, shopId: string, rows: ChangeRow[]): Promise<ChangedRecords> {
   const records: ChangedRecords = {};
@@ -41,30 +25,18 @@ async function readChangePage(
   query: ChangesQuery,
   now: Date,
 ): Promise<ChangePage> {
-  const recordRows = await listChanges(database, shopId, {
-    isSale: false,
-    cursor: query.cursor,
-    limit: CHANGE_PAGE_SIZE,
-  });
-  const saleRows = await listChanges(database, shopId, {
-    isSale: true,
-    cursor: query.saleCursor,
-    limit: CHANGE_PAGE_SIZE - recordRows.length,
-  });
-  const records = await loadRecords(database, shopId, [...recordRows, ...saleRows]);
-  const oldestSaleDate = getOldestDeviceSaleDate(getBusinessDate(now));
-  // An old sale that was voided, or whose invoice was cancelled, is still returned, because a device may be showing it.
-  const sales = records.sales?.filter(
-    sale =>
-      sale.status === 'voided' ||
-      sale.invoiceStatus === 'cancelled' ||
-      getBusinessDate(sale.createdAt) >= oldestSaleDate,
-  );
+  const recordRows = await listRecordChanges(database, shopId, { cursor: query.cursor, limit: CHANGE_PAGE_SIZE });
+  const saleRange = { cursor: query.saleCursor, limit: CHANGE_PAGE_SIZE - recordRows.length };
+  const saleRows = await listSaleChanges(database, shopId, saleRange, now);
+  const hasMore = saleRows.length === saleRange.limit;
+  // The last page moves the cursor past omitted sales too, so that later pulls do not scan them again.
+  const saleCursor = hasMore ? saleRows.at(-1)?.cursor : await findLastSaleCursor(database, shopId);
   return {
-    records: { ...records, sales },
+    records: await loadRecords(database, shopId, [...recordRows, ...saleRows]),
     cursor: recordRows.at(-1)?.cursor ?? query.cursor,
-    saleCursor: saleRows.at(-1)?.cursor ?? query.saleCursor,
-    hasMore: recordRows.length + saleRows.length === CHANGE_PAGE_SIZE,
+    saleCursor: saleCursor ?? query.saleCursor,
+    hasMore,
+    restoreId: await findRestoreId(database),
   };
 }
 

@@ -49,7 +49,16 @@ const cursorSchema = z.coerce.number().int().min(0).default(0).openapi({ type: '
 export const changesQuerySchema = z.object({ cursor: cursorSchema, saleCursor: cursorSchema });
 
 export const changePageSchema = z
-  .object({ records: recordsSchema, cursor: z.int(), saleCursor: z.int(), hasMore: z.boolean() })
+  .object({
+    records: recordsSchema,
+    cursor: z.int(),
+    saleCursor: z.int(),
+    hasMore: z.boolean(),
+    restoreId: z
+      .string()
+      .optional()
+      .describe('Changes when the database is restored from a backup, which invalidates earlier cursors'),
+  })
   .openapi('ChangePage');
 
 export type ChangedRecords = z.infer<typeof recordsSchema>;
