@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createMemoizedFunction } from '../createMemoizedFunction';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -27,11 +28,12 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', client => client.on('error', logConnectionError));
 
   const database = drizzle(pool);
+  const wrapConnection = createMemoizedFunction((client: pg.PoolClient) => drizzle(client));
   // Drizzle 0.45 never releases a pooled connection whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
   database.transaction = async (run, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client).transaction(run, config);
+      return await wrapConnection(client).transaction(run, config);
     } finally {
       client.release();
     }

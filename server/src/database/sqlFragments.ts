@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** The value that an upsert tried to insert into `column`. */
@@ -12,6 +12,6 @@ export function addExcluded(column: PgColumn): SQL {
 }
 
 /** Like `inArray`, with one array parameter instead of one parameter per value. */
-export function equalsAny(column: PgColumn, values: readonly string[]): SQL {
+export function equalsAny(column: PgColumn, values: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }

@@ -1,6 +1,4 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
-import { limits } from '@tiemloc/domain';
-import { bodyLimit } from 'hono/body-limit';
 import { routePath } from 'hono/route';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../dependencies';
@@ -8,6 +6,7 @@ import { ApiError } from './ApiError';
 import type { AppEnv } from './AppEnv';
 import { createValidationError } from './createValidationError';
 import { handleError } from './handleError';
+import { limitBodySize } from './limitBodySize';
 import { limitJsonStructure } from './limitJsonStructure';
 
 export type App = OpenAPIHono<AppEnv>;
@@ -37,14 +36,7 @@ export function createHttpApp(dependencies: Dependencies): App {
       durationMs: Math.round(performance.now() - startMs),
     });
   });
-  app.use(
-    bodyLimit({
-      maxSize: limits.bodyBytes,
-      onError: () => {
-        throw new ApiError(413, 'body_too_large', `The request body exceeds ${limits.bodyBytes} bytes`);
-      },
-    }),
-  );
+  app.use(limitBodySize);
   app.use(limitJsonStructure);
   app.notFound(context =>
     handleError(

@@ -1,7 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { createMiddleware } from 'hono/factory';
-import { createMemoizedFunction } from '../../createMemoizedFunction';
-import type { Database } from '../../database/database';
+import { defineQuery } from '../../database/defineQuery';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { AppEnv } from '../../http/AppEnv';
@@ -16,14 +15,13 @@ interface Identity {
   shopId: string | null;
 }
 
-const getIdentityQuery = createMemoizedFunction((database: Database) =>
+const getIdentityQuery = defineQuery('find_identity', database =>
   database
     .select({ sessionId: sessions.id, userId: users.id, shopId: shops.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(shops, eq(shops.ownerId, users.id))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.deletionRequestedAt)))
-    .prepare('find_identity'),
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.deletionRequestedAt))),
 );
 
 /** Reads the session on every request, so that a sign-out or an account lock takes effect at once. */

@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { createMemoizedFunction } from '../../createMemoizedFunction';
 import type { Queryable } from '../../database/database';
+import { defineQuery } from '../../database/defineQuery';
+import { equalsAny } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
 import type { CatalogProduct } from './schemas';
 import { catalogProducts, suppliers } from './tables';
@@ -48,10 +49,8 @@ export async function selectProducts(
   return rows.map(convertRowToProduct);
 }
 
-const getProductsByIdQuery = createMemoizedFunction((database: Queryable) =>
-  createProductQuery(database)
-    .where(sql`${catalogProducts.id} = any(${sql.placeholder('ids')})`)
-    .prepare('find_catalog_products'),
+const getProductsByIdQuery = defineQuery('find_catalog_products', database =>
+  createProductQuery(database).where(equalsAny(catalogProducts.id, sql.placeholder('ids'))),
 );
 
 /** Returns the products that exist, inactive ones included, in no particular order. */

@@ -1,8 +1,13 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/database';
+import { defineQuery } from '../../database/defineQuery';
 import { getOnlyRow } from '../../database/getOnlyRow';
-import { createNotifyExpression } from '../push/shopChangeChannel';
+import { bindRows, selectBoundRows } from '../../database/selectRows';
+import { getExcluded } from '../../database/sqlFragments';
+import { createNotifyExpression, type ShopChange } from '../push/shopChangeChannel';
+import { shops } from '../shops/tables';
 import type { Collection } from './schemas';
+import { changes } from './tables';
 
 export interface ShopTransaction {
   transaction: Transaction;
@@ -16,15 +21,29 @@ interface ChangedRecord {
   recordId: string;
 }
 
-// Every shop write runs the next two statements. They are plain SQL, which costs less CPU than the query builder.
+const getLockShopQuery = defineQuery('lock_shop', database =>
+  database
+    .select({ lastCursor: shops.changeCursor })
+    .from(shops)
+    .where(eq(shops.id, sql.placeholder('shopId')))
+    .for('no key update'),
+);
 
-/** Returns the shop's last change-feed cursor. */
-async function lockShop(transaction: Transaction, shopId: string): Promise<number> {
-  const { rows } = await transaction.execute<{ change_cursor: string }>(
-    sql`select change_cursor from shops where id = ${shopId} for no key update`,
-  );
-  return Number(getOnlyRow(rows).change_cursor);
-}
+const getWriteChangesQuery = defineQuery('write_changes', database => {
+  const upsertChanges = database
+    .insert(changes)
+    .select(selectBoundRows(changes))
+    .onConflictDoUpdate({
+      target: [changes.shopId, changes.collection, changes.recordId],
+      set: { cursor: getExcluded(changes.cursor) },
+    });
+  return database
+    .with(database.$with('written_changes').as(upsertChanges))
+    .update(shops)
+    .set({ changeCursor: sql`${sql.placeholder('changeCursor')}` })
+    .where(eq(shops.id, sql.placeholder('shopId')))
+    .returning({ notification: createNotifyExpression(sql.placeholder('notification')) });
+});
 
 /** Assigns the records' cursors, advances the shop's cursor and notifies its devices, in one round trip. */
 async function writeChanges(
@@ -34,20 +53,19 @@ async function writeChanges(
   records: ChangedRecord[],
 ): Promise<void> {
   const rows = records.map(({ collection, recordId }, index) => ({
+    shopId,
     collection,
     recordId,
+    isSale: collection === 'sales',
     cursor: lastCursor + index + 1,
   }));
-  const collections = [...new Set(records.map(record => record.collection))];
-  await transaction.execute(sql`
-    with written_changes as (
-      insert into changes (shop_id, collection, record_id, is_sale, cursor)
-      select ${shopId}, collection, "recordId", collection = 'sales', cursor
-      from json_to_recordset(${JSON.stringify(rows)}) as input(collection text, "recordId" text, cursor bigint)
-      on conflict (shop_id, collection, record_id) do update set cursor = excluded.cursor
-    )
-    update shops set change_cursor = ${lastCursor + rows.length} where id = ${shopId}
-    returning ${createNotifyExpression({ shopId, collections })}`);
+  const notification: ShopChange = { shopId, collections: [...new Set(records.map(record => record.collection))] };
+  await getWriteChangesQuery(transaction).execute({
+    shopId,
+    changeCursor: lastCursor + rows.length,
+    notification: JSON.stringify(notification),
+    ...bindRows<typeof changes>(rows),
+  });
 }
 
 /**
@@ -60,7 +78,7 @@ export function runShopTransaction<Result>(
   write: (shopTransaction: ShopTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async transaction => {
-    const lastCursor = await lockShop(transaction, shopId);
+    const { lastCursor } = getOnlyRow(await getLockShopQuery(transaction).execute({ shopId }));
     const changedRecords = new Map<string, ChangedRecord>();
     const markChanged: ShopTransaction['markChanged'] = (collection, recordIds) => {
       for (const recordId of recordIds) {

@@ -1,5 +1,6 @@
 import { chooseSignature, getBusinessDate } from '@tiemloc/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery } from '../../database/defineQuery';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
@@ -14,15 +15,19 @@ export interface AutomaticInvoicesPayload {
   saleIds: string[];
 }
 
+const getSettingQuery = defineQuery('find_automatic_invoice_setting', database =>
+  database
+    .select({ isEnabled: shops.autoIssuesInvoices })
+    .from(shops)
+    .where(eq(shops.id, sql.placeholder('shopId'))),
+);
+
 /** One job for the whole batch keeps the upload of sales fast. */
 export async function enqueueAutomaticInvoices(
   { transaction, shopId }: ShopTransaction,
   saleIds: string[],
 ): Promise<void> {
-  const [shop] = await transaction
-    .select({ isEnabled: shops.autoIssuesInvoices })
-    .from(shops)
-    .where(eq(shops.id, shopId));
+  const [shop] = await getSettingQuery(transaction).execute({ shopId });
   if (shop?.isEnabled && saleIds.length > 0) {
     await enqueueJob(transaction, 'startAutomaticInvoices', { shopId, saleIds });
   }

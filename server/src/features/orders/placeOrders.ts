@@ -1,15 +1,30 @@
 import { calculateOrderTotals, groupBySupplier, limits, type OrderTotals } from '@tiemloc/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { findCatalogProducts } from '../catalog/findProducts';
 import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
 import { createCartChangedError, createOrderLines } from './checkoutLines';
-import { convertRowToOrder, findOrders } from './findOrders';
+import { findOrders } from './findOrders';
+import { insertOrders, type NewOrder } from './insertOrders';
 import { redeemVoucher } from './redeemVoucher';
 import type { Checkout, OrderLine, PurchaseOrder } from './schemas';
 import { purchaseOrders } from './tables';
+
+/** Almost no checkout is a replay, so this query reads only the ids. */
+const getReplayQuery = defineQuery(UNNAMED_STATEMENT, database =>
+  database
+    .select({ id: purchaseOrders.id })
+    .from(purchaseOrders)
+    .where(
+      and(
+        eq(purchaseOrders.shopId, sql.placeholder('shopId')),
+        eq(purchaseOrders.idempotencyKey, sql.placeholder('idempotencyKey')),
+      ),
+    ),
+);
 
 function serializeQuantities(lines: readonly { productId: string; qty: number }[]): string {
   return lines
@@ -27,11 +42,7 @@ async function findReplayedOrders(
   checkout: Checkout,
   idempotencyKey: string,
 ): Promise<PurchaseOrder[]> {
-  // Almost no checkout is a replay, so this query reads only the ids.
-  const rows = await transaction
-    .select({ id: purchaseOrders.id })
-    .from(purchaseOrders)
-    .where(and(eq(purchaseOrders.shopId, shopId), eq(purchaseOrders.idempotencyKey, idempotencyKey)));
+  const rows = await getReplayQuery(transaction).execute({ shopId, idempotencyKey });
   if (rows.length === 0) {
     return [];
   }
@@ -71,7 +82,6 @@ export async function placeOrders(
   const products = await findCatalogProducts(database, productIds);
 
   return runShopTransaction(database, shopId, async shopTransaction => {
-    const { transaction, markChanged } = shopTransaction;
     const replayedOrders = idempotencyKey ? await findReplayedOrders(shopTransaction, checkout, idempotencyKey) : [];
     if (replayedOrders.length > 0) {
       return replayedOrders;
@@ -82,10 +92,9 @@ export async function placeOrders(
     const applied = await redeemVoucher(shopTransaction, checkout, groups, now);
     assertTotalsValid(calculateOrderTotals(groups, applied), checkout, lines);
 
-    const newRows = groups.map((group): typeof purchaseOrders.$inferInsert => ({
+    const newOrders = groups.map((group): NewOrder => ({
       shopId,
       id: randomUUID(),
-      idempotencyKey,
       supplierId: group.supplierId,
       supplierName: group.lines[0].product.supplierName,
       lines: group.lines,
@@ -94,13 +103,9 @@ export async function placeOrders(
       payMethod: checkout.payMethod,
       status: 'placed',
       statusHistory: [{ status: 'placed', at: now.toISOString() }],
-      createdAt: now,
+      cancelReason: null,
+      createdAt: now.toISOString(),
     }));
-    const rows = await transaction.insert(purchaseOrders).values(newRows).returning();
-    markChanged(
-      'purchaseOrders',
-      rows.map(row => row.id),
-    );
-    return rows.map(convertRowToOrder);
+    return insertOrders(shopTransaction, newOrders, idempotencyKey ?? null);
   });
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../../dependencies';
@@ -12,9 +12,9 @@ export interface ShopChange {
   collections: string[];
 }
 
-/** An expression that announces `change` to every instance if its transaction commits. */
-export function createNotifyExpression(change: ShopChange): SQL {
-  return sql`pg_notify(${CHANNEL_NAME}, ${JSON.stringify(change)})`;
+/** An expression that announces a ShopChange, given as JSON, to every instance if its transaction commits. */
+export function createNotifyExpression(changeJson: Placeholder): SQL {
+  return sql`pg_notify(${CHANNEL_NAME}, ${changeJson})`;
 }
 
 interface ShopChangeListener {

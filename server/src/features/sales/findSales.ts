@@ -1,6 +1,7 @@
 import { addDays, getStartOfDay, type BusinessDate } from '@tiemloc/domain';
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
+import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
 import { equalsAny } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
 import type { Sale } from './schemas';
@@ -10,11 +11,15 @@ function convertRowToSale(row: SaleRow): Sale {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-export async function findSales(database: Queryable, shopId: string, ids: string[]): Promise<Sale[]> {
-  const rows = await database
+const getSalesByIdQuery = defineQuery(UNNAMED_STATEMENT, database =>
+  database
     .select()
     .from(sales)
-    .where(and(eq(sales.shopId, shopId), equalsAny(sales.id, ids)));
+    .where(and(eq(sales.shopId, sql.placeholder('shopId')), equalsAny(sales.id, sql.placeholder('ids')))),
+);
+
+export async function findSales(database: Queryable, shopId: string, ids: string[]): Promise<Sale[]> {
+  const rows = await getSalesByIdQuery(database).execute({ shopId, ids });
   return rows.map(convertRowToSale);
 }
 

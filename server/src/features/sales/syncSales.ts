@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { selectRows } from '../../database/selectRows';
+import { defineQuery } from '../../database/defineQuery';
+import { bindRows, selectBoundRows } from '../../database/selectRows';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { runShopTransaction, type ShopTransaction } from '../changes/runShopTransaction';
@@ -14,8 +15,10 @@ function isReplayOf(storedSale: Sale, sale: Sale): boolean {
   return storedSale.totalVnd === sale.totalVnd && isDeepStrictEqual(storedSale.lines, sale.lines);
 }
 
+const getInsertQuery = defineQuery('insert_sales', database => database.insert(sales).select(selectBoundRows(sales)));
+
 async function insertSales(shopTransaction: ShopTransaction, newSales: Required<Sale>[]): Promise<void> {
-  await shopTransaction.transaction.insert(sales).select(selectRows(sales, newSales));
+  await getInsertQuery(shopTransaction.transaction).execute(bindRows<typeof sales>(newSales));
   await applySaleEffects(
     shopTransaction,
     'sale',

@@ -1,9 +1,27 @@
-import { selectRows, type JsonRow } from '../../database/selectRows';
+import { defineQuery } from '../../database/defineQuery';
+import { bindRows, selectBoundRows, type JsonRow } from '../../database/selectRows';
 import { addExcluded } from '../../database/sqlFragments';
 import type { ShopTransaction } from '../changes/runShopTransaction';
 import { stockLevels, stockMovements } from './tables';
 
 export type StockMovement = Omit<JsonRow<typeof stockMovements>, 'shopId'> & { saleCount?: number };
+
+const getInsertMovementsQuery = defineQuery('insert_stock_movements', database =>
+  database.insert(stockMovements).select(selectBoundRows(stockMovements)),
+);
+
+const getAddLevelsQuery = defineQuery('add_stock_levels', database =>
+  database
+    .insert(stockLevels)
+    .select(selectBoundRows(stockLevels))
+    .onConflictDoUpdate({
+      target: [stockLevels.shopId, stockLevels.itemId],
+      set: {
+        stockThousandths: addExcluded(stockLevels.stockThousandths),
+        saleCount: addExcluded(stockLevels.saleCount),
+      },
+    }),
+);
 
 /** Appends the movements and adds them to the stock levels, in two statements for any number of movements. */
 export async function applyStockMovements(
@@ -20,21 +38,9 @@ export async function applyStockMovements(
     delta.saleCount += saleCount;
     deltasByItem.set(itemId, delta);
   }
-  await transaction.insert(stockMovements).select(
-    selectRows(
-      stockMovements,
-      movements.map(movement => ({ shopId, ...movement })),
-    ),
+  await getInsertMovementsQuery(transaction).execute(
+    bindRows<typeof stockMovements>(movements.map(movement => ({ shopId, ...movement }))),
   );
-  await transaction
-    .insert(stockLevels)
-    .select(selectRows(stockLevels, [...deltasByItem.values()]))
-    .onConflictDoUpdate({
-      target: [stockLevels.shopId, stockLevels.itemId],
-      set: {
-        stockThousandths: addExcluded(stockLevels.stockThousandths),
-        saleCount: addExcluded(stockLevels.saleCount),
-      },
-    });
+  await getAddLevelsQuery(transaction).execute(bindRows<typeof stockLevels>([...deltasByItem.values()]));
   markChanged('stockLevels', [...deltasByItem.keys()]);
 }
