@@ -4,6 +4,7 @@ import { syncSlice } from '../sync/syncSlice';
 import { catalogSlice } from './catalog/catalogSlice';
 import { saleCompletionSlice } from './counter/saleCompletionSlice';
 import { deviceSlice } from './device/deviceSlice';
+import { invoiceRequestsSlice } from './invoices/invoiceRequestsSlice';
 import { localReducer } from './localReducer';
 import { reminderPermissionSlice } from './reminders/reminderPermissionSlice';
 import { signedOut } from './session/sessionActions';
@@ -14,6 +15,7 @@ const reduceSlices = combineSlices(
   baseApi,
   catalogSlice,
   deviceSlice,
+  invoiceRequestsSlice,
   reminderPermissionSlice,
   saleCompletionSlice,
   sessionSlice,
