@@ -20,7 +20,7 @@ Environment:
   OPERATIONS_TOKEN  your agent token
   DATABASE_URL      only for the "agents" and "restores" commands`;
 
-function createProgram(cliProcess: CliProcess): Command {
+export function createProgram(cliProcess: CliProcess): Command {
   const program = new Command('operations')
     .description('Tiệm Lộc operations. Times are in UTC+7.')
     .option('--json', 'print JSON instead of text')

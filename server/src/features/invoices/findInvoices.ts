@@ -6,7 +6,7 @@ import { createPage } from '../../pagination';
 import type { Invoice, InvoicePage, InvoicesQuery, InvoiceSummary } from './schemas';
 import { invoices, type InvoiceRow } from './tables';
 
-export const INVOICE_PAGE_SIZE = 30;
+const INVOICE_PAGE_SIZE = 30;
 
 export function matchInvoice({ shopId, id }: Pick<InvoiceRow, 'shopId' | 'id'>): SQL | undefined {
   return and(eq(invoices.shopId, shopId), eq(invoices.id, id));
