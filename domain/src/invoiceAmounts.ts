@@ -40,7 +40,7 @@ export function getInvoiceForm(taxRegime: TaxRegime): InvoiceForm {
 }
 
 /** `netVnd` is what the customer pays for the line, after all discounts and including VAT. */
-export function createInvoiceLine(form: InvoiceForm, line: NamedLine, netVnd: number): InvoiceLine {
+function createInvoiceLine(form: InvoiceForm, line: NamedLine, netVnd: number): InvoiceLine {
   const { name, unit, qty, unitPriceVnd, vatRate } = line;
   const discountVnd = calculateLineAmount(line) - netVnd;
   if (form === 'sales') {

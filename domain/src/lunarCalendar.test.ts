@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { addDays, listDates } from './businessDate';
-import { convertLunarToSolar, convertSolarToLunar, formatLunarKey } from './lunarCalendar';
+import { addDays } from './businessDate';
+import { convertSolarToLunar, formatLunarKey } from './lunarCalendar';
 
 /** Their new moons are within 80 s of midnight, so either day is defensible. */
 const AMBIGUOUS_START_DATES = ['2054-05-08', '2072-12-09', '2077-11-15', '2085-10-18'];
@@ -26,25 +26,12 @@ test('every day of lunar years 1968 to 2100 matches the ephemeris, apart from fo
   expect(days.filter(day => formatLunarKey(convertSolarToLunar(day.solarDate)) !== day.expectedKey)).toEqual([]);
 });
 
-test('every day from 1968 to 2100 converts back to itself', () => {
-  const dates = listDates('1968-01-01', '2100-12-31');
-
-  expect(dates.filter(date => convertLunarToSolar(convertSolarToLunar(date)) !== date)).toEqual([]);
-});
-
 test('2028-06-23 is day 1 of leap month 5', () => {
   expect(convertSolarToLunar('2028-06-23')).toEqual({ year: 2028, month: 5, day: 1, isLeapMonth: true });
 });
 
 test('the day before a late new moon is day 30, not day 0', () => {
   expect(convertSolarToLunar('2062-04-09').day).toBe(30);
-});
-
-test.each([
-  ['day 30 of a 29-day month', { year: 2026, month: 12, day: 30, isLeapMonth: false }],
-  ['a leap month that the year lacks', { year: 2027, month: 5, day: 1, isLeapMonth: true }],
-])('%s has no solar date', (_title, lunarDate) => {
-  expect(convertLunarToSolar(lunarDate)).toBeNull();
 });
 
 test('text that is not a date is rejected with its value', () => {

@@ -77,12 +77,6 @@ function getMonths(solsticeYear: number): LunarMonth[] {
   return months;
 }
 
-function findMonth({ year, month, isLeapMonth }: Omit<LunarDate, 'day'>): LunarMonth | undefined {
-  return getMonths(month >= 11 ? year : year - 1).find(
-    candidate => candidate.month === month && candidate.isLeapMonth === isLeapMonth,
-  );
-}
-
 export function convertSolarToLunar(solarDate: BusinessDate): LunarDate {
   const dayNumber = getDayNumber(solarDate);
   const solarYear = getSolarYear(solarDate);
@@ -96,17 +90,11 @@ export function convertSolarToLunar(solarDate: BusinessDate): LunarDate {
   return { year, month, day: dayNumber - startDayNumber + 1, isLeapMonth };
 }
 
-/** Returns null for a date that does not exist: day 30 of a 29-day month, or a leap month that the year lacks. */
-export function convertLunarToSolar(lunarDate: LunarDate): BusinessDate | null {
-  const lunarMonth = findMonth(lunarDate);
-  return lunarMonth && lunarDate.day >= 1 && lunarDate.day <= lunarMonth.dayCount
-    ? addDays(DAY_ZERO, lunarMonth.startDayNumber + lunarDate.day - 1)
-    : null;
-}
-
 /** A yearly lunar date falls in the regular month, never the leap month, and day 30 falls back to day 29. */
 export function getLunarAnniversary({ month, day }: Pick<LunarDate, 'month' | 'day'>, lunarYear: number): BusinessDate {
-  const lunarMonth = findMonth({ year: lunarYear, month, isLeapMonth: false });
+  const lunarMonth = getMonths(month >= 11 ? lunarYear : lunarYear - 1).find(
+    candidate => candidate.month === month && !candidate.isLeapMonth,
+  );
   if (!lunarMonth) {
     throw new RangeError(`month must be from 1 through 12, received ${month}`);
   }

@@ -36,7 +36,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   INVOICE_PROVIDER_TAX_CODE: taxCodeSchema,
 });
 
-export class EnvironmentError extends Error {}
+class EnvironmentError extends Error {}
 
 /** An empty variable counts as unset. The error names each invalid variable and never quotes a value. */
 export function parseEnvironment<Schema extends z.ZodType>(

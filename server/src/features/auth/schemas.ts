@@ -3,7 +3,7 @@ import { normalizePhone, signInRules } from '@tiemloc/domain';
 import { createNormalizedSchema } from '../../http/schemas';
 import { shopSchema } from '../shops/schemas';
 
-export const phoneSchema = createNormalizedSchema(normalizePhone, 'Expected a Vietnamese mobile number');
+const phoneSchema = createNormalizedSchema(normalizePhone, 'Expected a Vietnamese mobile number');
 
 export const codeRequestSchema = z.object({ phone: phoneSchema }).openapi('CodeRequest');
 
