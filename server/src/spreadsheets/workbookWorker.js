@@ -4,5 +4,5 @@ import { Buffer } from 'node:buffer';
 import { parentPort, workerData } from 'node:worker_threads';
 import readExcelFile from 'read-excel-file/node';
 
-const sheets = await readExcelFile(Buffer.from(zipSync(workerData, { level: 0 })));
+const sheets = await readExcelFile(Buffer.from(zipSync(workerData, { level: 0 }).buffer));
 parentPort.postMessage(sheets.map(({ data }) => ({ rows: data })));

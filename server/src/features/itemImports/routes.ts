@@ -2,8 +2,10 @@ import { createRoute } from '@hono/zod-openapi';
 import type { App } from '../../http/createHttpApp';
 import { describeJsonBody, describeJsonResponses, emptyResponseSchema } from '../../http/routeParts';
 import { shopAccess } from '../auth/authenticate';
+import { consumeQuota } from '../auth/consumeQuota';
 import { importItems } from './importItems';
 import { previewImport } from './previewImport';
+import { previewQuota } from './previewQuota';
 import { importBatchSchema, importPreviewSchema, mappingOverridesSchema } from './schemas';
 
 const previewImportRoute = createRoute({
@@ -32,6 +34,7 @@ const importItemsRoute = createRoute({
 export function registerItemImportRoutes(app: App): void {
   app.openapi(previewImportRoute, async context => {
     const { dependencies, shopId } = context.var;
+    await consumeQuota(dependencies, previewQuota, shopId);
     const content = Buffer.from(await context.req.arrayBuffer());
     return context.json(await previewImport(dependencies, shopId, content, context.req.valid('query')), 200);
   });

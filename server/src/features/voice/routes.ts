@@ -2,9 +2,11 @@ import { createRoute } from '@hono/zod-openapi';
 import type { App } from '../../http/createHttpApp';
 import { describeJsonBody, describeJsonResponses } from '../../http/routeParts';
 import { shopAccess } from '../auth/authenticate';
+import { consumeQuota } from '../auth/consumeQuota';
 import { parseVoiceOrder } from './parseVoiceOrder';
 import { saveVoiceAlias } from './saveVoiceAlias';
 import { voiceAliasSchema, voiceOrderSchema, voiceTranscriptSchema } from './schemas';
+import { voiceQuota } from './voiceQuota';
 
 const parseVoiceOrderRoute = createRoute({
   ...shopAccess,
@@ -29,6 +31,7 @@ const saveVoiceAliasRoute = createRoute({
 export function registerVoiceRoutes(app: App): void {
   app.openapi(parseVoiceOrderRoute, async context => {
     const { dependencies, shopId } = context.var;
+    await consumeQuota(dependencies, voiceQuota, shopId);
     return context.json(await parseVoiceOrder(dependencies, shopId, context.req.valid('json').transcript), 200);
   });
 

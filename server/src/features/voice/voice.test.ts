@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import type { ApiClient } from '../../../test/ApiClient';
 import { createTestServer } from '../../../test/createTestServer';
+import { exhaustQuota } from '../../../test/exhaustQuota';
 import { expectError } from '../../../test/expectError';
 import { createTestItem } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
 import type { VoiceLine, VoiceOrder } from './schemas';
+import { voiceQuota } from './voiceQuota';
 
 const server = await createTestServer();
 
@@ -87,4 +89,12 @@ test('the log omits the transcript', async () => {
   await parseLines(client, 'hai lon Coca cho chị Nguyệt');
 
   expect(server.logLines.join()).not.toContain('Nguyệt');
+});
+
+test('a transcript above the hourly limit of the shop returns 429', async () => {
+  const { client } = await createTestShop(server);
+  await parseLines(client, 'hai lon bia');
+  await exhaustQuota(server, voiceQuota);
+
+  expectError(await client.post('/voice/parse', { transcript: 'hai lon bia' }), 429, 'voice_hourly_limit');
 });

@@ -1,0 +1,12 @@
+import type { Quota } from '../auth/consumeQuota';
+
+const MAX_TRANSCRIPTS_PER_HOUR = 2000;
+
+/** Each transcript indexes all of the shop's items. */
+export const voiceQuota: Quota = {
+  name: 'voice-parse',
+  maxCount: MAX_TRANSCRIPTS_PER_HOUR,
+  durationSeconds: 60 * 60,
+  errorCode: 'voice_hourly_limit',
+  errorMessage: `The shop has reached the limit of ${MAX_TRANSCRIPTS_PER_HOUR} transcripts an hour`,
+};
