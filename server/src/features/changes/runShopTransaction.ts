@@ -1,10 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
+import { createMemoizedFunction } from '../../createMemoizedFunction';
 import type { Database, Transaction } from '../../database/database';
 import { defineQuery } from '../../database/defineQuery';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import { bindRows, selectBoundRows } from '../../database/selectRows';
 import { getExcluded } from '../../database/sqlFragments';
-import { createNotifyExpression, type ShopChange } from '../push/shopChangeChannel';
+import { ShopChangePublisher } from '../push/ShopChangePublisher';
 import { shops } from '../shops/tables';
 import type { Collection } from './schemas';
 import { changes } from './tables';
@@ -20,6 +21,8 @@ interface ChangedRecord {
   collection: Collection;
   recordId: string;
 }
+
+const getPublisher = createMemoizedFunction((database: Database) => new ShopChangePublisher(database.$client));
 
 const getLockShopQuery = defineQuery('lock_shop', database =>
   database
@@ -41,11 +44,10 @@ const getWriteChangesQuery = defineQuery('write_changes', database => {
     .with(database.$with('written_changes').as(upsertChanges))
     .update(shops)
     .set({ changeCursor: sql`${sql.placeholder('changeCursor')}` })
-    .where(eq(shops.id, sql.placeholder('shopId')))
-    .returning({ notification: createNotifyExpression(sql.placeholder('notification')) });
+    .where(eq(shops.id, sql.placeholder('shopId')));
 });
 
-/** Assigns the records' cursors, advances the shop's cursor and notifies its devices, in one round trip. */
+/** Assigns the records' cursors and advances the shop's cursor, in one round trip. */
 async function writeChanges(
   transaction: Transaction,
   shopId: string,
@@ -59,11 +61,9 @@ async function writeChanges(
     isSale: collection === 'sales',
     cursor: lastCursor + index + 1,
   }));
-  const notification: ShopChange = { shopId, collections: [...new Set(records.map(record => record.collection))] };
   await getWriteChangesQuery(transaction).execute({
     shopId,
     changeCursor: lastCursor + rows.length,
-    notification: JSON.stringify(notification),
     ...bindRows<typeof changes>(rows),
   });
 }
@@ -72,23 +72,28 @@ async function writeChanges(
  * Runs `write` under the shop's row lock. The lock serializes all writes of one shop, so a check that
  * `write` makes stays true until it commits, and change-feed cursors are in commit order.
  */
-export function runShopTransaction<Result>(
+export async function runShopTransaction<Result>(
   database: Database,
   shopId: string,
   write: (shopTransaction: ShopTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async transaction => {
+  const changedRecords = new Map<string, ChangedRecord>();
+  const markChanged: ShopTransaction['markChanged'] = (collection, recordIds) => {
+    for (const recordId of recordIds) {
+      changedRecords.set(`${collection}/${recordId}`, { collection, recordId });
+    }
+  };
+  const result = await database.transaction(async transaction => {
     const { lastCursor } = getOnlyRow(await getLockShopQuery(transaction).execute({ shopId }));
-    const changedRecords = new Map<string, ChangedRecord>();
-    const markChanged: ShopTransaction['markChanged'] = (collection, recordIds) => {
-      for (const recordId of recordIds) {
-        changedRecords.set(`${collection}/${recordId}`, { collection, recordId });
-      }
-    };
-    const result = await write({ transaction, shopId, markChanged });
+    const writeResult = await write({ transaction, shopId, markChanged });
     if (changedRecords.size > 0) {
       await writeChanges(transaction, shopId, lastCursor, [...changedRecords.values()]);
     }
-    return result;
+    return writeResult;
   });
+  const collections = new Set([...changedRecords.values()].map(record => record.collection));
+  if (collections.size > 0) {
+    getPublisher(database).publishChange({ shopId, collections: [...collections] });
+  }
+  return result;
 }

@@ -1,20 +1,14 @@
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../../dependencies';
 import { describeError } from '../../http/describeError';
 
-const CHANNEL_NAME = 'shop_changes';
+export const CHANNEL_NAME = 'shop_changes';
 const RECONNECT_DELAY_MS = 1000;
 
 export interface ShopChange {
   shopId: string;
   collections: string[];
-}
-
-/** An expression that announces a ShopChange, given as JSON, to every instance if its transaction commits. */
-export function createNotifyExpression(changeJson: Placeholder): SQL {
-  return sql`pg_notify(${CHANNEL_NAME}, ${changeJson})`;
 }
 
 interface ShopChangeListener {
