@@ -24,7 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     // One worker, because parallel sign-ins to the demo account would replace each other's code.
-    { name: 'screenshots', testDir: 'e2e/screenshots', workers: 1, use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'e2e/screenshots', workers: 1, timeout: 600_000, use: { deviceScaleFactor: 2 } },
   ],
   webServer: [
     {

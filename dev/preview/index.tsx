@@ -12,11 +12,15 @@ import { ScannerSection } from '../panel/ScannerSection';
 import { SpeechSection } from '../panel/SpeechSection';
 import { chooseBrowserFile } from './chooseBrowserFile';
 import { drawElement } from './drawElement';
+import { readNativeProps } from './readNativeProps';
+import { setFontScale } from './setFontScale';
 
 declare global {
   interface Window {
     /** Playwright drives the fakes through this. */
     fakes: FakeDependencies;
+    readNativeProps: typeof readNativeProps;
+    setFontScale: typeof setFontScale;
   }
 }
 
@@ -28,7 +32,7 @@ const dependencies = createFakeDependencies({
   openStorage: createAsyncStorage,
   crashReporter: { report: error => reportError(error) },
 });
-window.fakes = dependencies;
+Object.assign(window, { fakes: dependencies, readNativeProps, setFontScale });
 dependencies.pushGateway.wrapGateway(new WebSocketPushGateway(dependencies.apiUrl));
 dependencies.fileSharing.onFileShared = ({ name, mimeType, base64 }) =>
   Object.assign(document.createElement('a'), { download: name, href: `data:${mimeType};base64,${base64}` }).click();
