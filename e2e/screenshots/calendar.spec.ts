@@ -12,7 +12,7 @@ async function openShopOnFullMoon(page: Page): Promise<void> {
 
 test('calendar', async ({ page, context }) => {
   await openShopOnFullMoon(page);
-  await captureVariants(page, 'home-full-moon');
+  await capture(page, 'home-full-moon');
   await press(page, /Rằm tháng Chạp/);
   await findText(page, 'Bật thông báo để được nhắc đúng ngày').scrollIntoViewIfNeeded();
   await capture(page, 'calendar-no-events');
@@ -34,6 +34,11 @@ test('calendar', async ({ page, context }) => {
   await capture(page, 'calendar-offline');
   await context.setOffline(false);
   await expect(findText(page, /^Đã lưu/)).toBeHidden();
+  await press(page, /^Giỗ ông nội/);
+  await press(page, 'Xóa việc');
+  await capture(page, 'calendar-event-delete');
+  await press(page, 'Giữ lại');
+  await press(page, 'Quay lại');
   await press(page, /^22\/01\/2027/, 'radio');
   await captureVariants(page, 'calendar');
   await press(page, /^Chọn tháng/);

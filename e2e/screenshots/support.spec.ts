@@ -4,10 +4,10 @@ import { createAgentClient } from '../support/agent';
 import { createOwner } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish } from './capture';
+import { withFailingRequests, withPendingRequests } from './requestStates';
 
 test('tickets and chat', async ({ page }) => {
   await openDemoShop(page);
-  await capture(page, 'support-home');
   await press(page, 'Hỗ trợ');
   await captureVariants(page, 'support');
   await press(page, /Thùng mì bị móp/);
@@ -15,6 +15,15 @@ test('tickets and chat', async ({ page }) => {
   await press(page, 'Quay lại');
   await press(page, /Cách in hóa đơn/);
   await capture(page, 'ticket-closed');
+  await press(page, 'Quay lại');
+  await press(page, 'Quay lại');
+  await switchToEnglish(page);
+  await press(page, 'Support');
+  await capture(page, 'support-en');
+  await press(page, 'Back');
+  await press(page, 'More', 'tab');
+  await press(page, /Display partner/);
+  await capture(page, 'display-en');
 });
 
 test('a first ticket, offline', async ({ page, context }) => {
@@ -45,7 +54,7 @@ test('a display application', async ({ page }) => {
   await capture(page, 'display-form-errors');
   await press(page, 'Chụp ảnh');
   await press(page, 'Cạnh cửa ra vào', 'radio');
-  await captureVariants(page, 'display-form');
+  await capture(page, 'display-form');
   await page.evaluate(() => (window.fakes.imagePicker.image = { mimeType: 'application/pdf', base64: 'JVBERg==' }));
   await press(page, 'Chọn ảnh');
   await capture(page, 'display-form-invalid-photo');
@@ -89,9 +98,17 @@ test('diagnostics, export and deletion', async ({ page, context }) => {
   await context.setOffline(true);
   await press(page, 'Xóa tài khoản');
   await capture(page, 'delete-account-offline');
-  await context.setOffline(false);
+  await withFailingRequests(page, /deletion-policy/, async () => {
+    await context.setOffline(false);
+    await press(page, 'Thử lại');
+    await capture(page, 'delete-account-error');
+  });
+  await withPendingRequests(page, /deletion-policy/, async () => {
+    await press(page, 'Thử lại');
+    await capture(page, 'delete-account-loading');
+  });
   await expect(findText(page, 'Đổi ý vẫn kịp')).toBeVisible();
-  await captureVariants(page, 'delete-account');
+  await capture(page, 'delete-account');
   const download = page.waitForEvent('download');
   await page
     .getByRole('button', { name: /Tải toàn bộ dữ liệu/ })
@@ -103,15 +120,4 @@ test('diagnostics, export and deletion', async ({ page, context }) => {
   await press(page, 'Khóa và xóa');
   await expect(findText(page, /Đã khóa tài khoản/)).toBeVisible();
   await capture(page, 'delete-account-done');
-});
-
-test('English', async ({ page }) => {
-  await openDemoShop(page);
-  await switchToEnglish(page);
-  await press(page, 'Support');
-  await capture(page, 'support-en');
-  await press(page, 'Back');
-  await press(page, 'More', 'tab');
-  await press(page, /Display partner/);
-  await capture(page, 'display-en');
 });

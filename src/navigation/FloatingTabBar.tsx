@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import {
@@ -27,6 +27,9 @@ export interface TabButton {
   icon: IconComponent;
 }
 
+/** Below this width the standard margin would make a tab narrower than a touch target. */
+const NARROW_WINDOW_WIDTH = 340;
+
 export function FloatingTabBar({
   state,
   navigation,
@@ -37,6 +40,7 @@ export function FloatingTabBar({
   const styles = useStyles();
   const { isDark } = useTheme();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const [trackWidth, setTrackWidth] = useState(0);
   const buttonIndex = buttons.findIndex(button => button.name === state.routes[state.index]?.name);
   const activeIndex = buttonIndex === -1 ? buttons.length - 1 : buttonIndex;
@@ -50,7 +54,7 @@ export function FloatingTabBar({
     return null;
   }
   return (
-    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={[styles.container, isNarrow && styles.narrow, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <View style={styles.bar}>
         <View role="tablist" style={styles.track} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
           <Animated.View style={[styles.indicator, { width: buttonWidth }, indicatorStyle]}>
@@ -85,6 +89,7 @@ export function FloatingTabBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignSelf: 'center', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.md, width: '100%' },
+  narrow: { paddingHorizontal: spacing.sm },
   bar: {
     ...elevation.floating,
     backgroundColor: colors.card,

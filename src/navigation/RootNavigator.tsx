@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayProvider, useTheme } from '../design-system';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectSessionStatus } from '../shared/redux/session/sessionSlice';
@@ -60,6 +61,7 @@ const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
   const status = useAppSelector(selectSessionStatus);
+  const isMotionReduced = useReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   if (status === 'loading' || status === 'unreadable' || status === 'unsupportedFormat') {
@@ -73,7 +75,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <OverlayProvider>
-        <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Navigator screenOptions={isMotionReduced ? { ...screenOptions, animation: 'none' } : screenOptions}>
           {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
           {status === 'needsShop' && <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />}
           {status === 'ready' && (

@@ -27,7 +27,7 @@ export function Amount({
       numberOfLines={1}
       adjustsFontSizeToFit
       {...props}
-      style={[{ fontSize }, style]}
+      style={[{ fontSize, maxWidth: '100%' }, style]}
     >
       {digits}
       <NativeText style={isLarge && { fontSize: fontSize * LARGE_AMOUNT_SIGN_SCALE }}>{'\u00a0₫'}</NativeText>

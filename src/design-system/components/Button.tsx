@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Gradient } from '../surfaces/Gradient';
 import { useTheme } from '../theme/ThemeContext';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { gradients, radius, sizes, spacing, type ColorName, type GradientStops } from '../tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -53,6 +54,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const appearance: Appearance = isDisabled ? disabledAppearance : appearances[variant];
   return (
     <Touchable
@@ -72,7 +74,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[appearance.text]} />
       ) : (
-        icon && <Icon icon={icon} size={20} color={appearance.text} />
+        icon && !isLargeText && <Icon icon={icon} size={20} color={appearance.text} />
       )}
       <Text
         variant={size === 'large' ? 'subtitle' : 'body'}

@@ -53,7 +53,7 @@ const rowStyles = StyleSheet.create({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  target: { justifyContent: 'center', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
   chip: {
     alignItems: 'center',
     backgroundColor: colors.card,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { elevation, radius, spacing } from '../tokens';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -14,15 +15,16 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, leading, actions }: HeaderProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="sm" style={styles.header}>
       {leading}
       <Column fill style={leading ? styles.titlesAfterLeading : styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading" numberOfLines={isLargeText ? 2 : 1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         ) : null}

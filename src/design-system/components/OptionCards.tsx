@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Gradient } from '../surfaces/Gradient';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { gradients, radius, spacing } from '../tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
@@ -22,8 +23,9 @@ export function OptionCards<Value extends string>({
   onChange,
 }: OptionCardsProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch">
+    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap={isLargeText}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'textSecondary';

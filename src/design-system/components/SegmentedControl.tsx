@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { radius, sizes, spacing } from '../tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,8 +20,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrap]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -29,7 +31,11 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isLargeText ? styles.contentWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'} align="center">
               {option.label}
@@ -52,10 +58,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   segment: {
     borderRadius: radius.button,
-    flex: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
   },
+  wrap: { flexWrap: 'wrap' },
+  equalWidth: { flex: 1, paddingHorizontal: spacing.xs },
+  contentWidth: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary },
 }));

@@ -17,7 +17,7 @@ export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors[tones[tone].fill] }]}>
       {icon && <Icon icon={icon} size={14} color={tones[tone].text} />}
-      <Text variant="small" weight="bold" color={tones[tone].text} maxFontSizeMultiplier={1.5}>
+      <Text variant="small" weight="bold" color={tones[tone].text} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -25,5 +25,6 @@ export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.pill, paddingHorizontal: 10, paddingVertical: spacing.xs },
+  label: { flexShrink: 1 },
+  pill: { borderRadius: radius.pill, maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs },
 });

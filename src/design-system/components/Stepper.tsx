@@ -62,5 +62,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
-  value: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', minWidth: 36 },
+  value: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', minWidth: sizes.touchTarget },
 }));

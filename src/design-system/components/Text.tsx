@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
-import { fonts, textVariants, type ColorName, type FontWeight, type TextVariant } from '../tokens';
+import { fonts, maxFontScales, textVariants, type ColorName, type FontWeight, type TextVariant } from '../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
       {...props}
       style={[
         styles[variant],

@@ -3,7 +3,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useState,
   type Dispatch,
@@ -11,10 +10,11 @@ import {
   type ReactElement,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useBackButton } from './useBackButton';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -41,18 +41,11 @@ export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () =
   // The portal host renders overlays as a list. Without a key, one that replaces another would reuse its views and get no layout event.
   const key = useId();
   const setOverlayCount = useContext(OverlayCountContext);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
 
   useEffect(() => {
     setOverlayCount?.(count => count + 1);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      setOverlayCount?.(count => count - 1);
-      subscription.remove();
-    };
+    return () => setOverlayCount?.(count => count - 1);
   }, [setOverlayCount]);
 
   // Typing must not reach a covered field. A field that a hardware scanner types into shows no keyboard, and keeps its focus.

@@ -17,6 +17,8 @@ interface SheetProps {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Set while `onClose` may leave the sheet open, because a swipe would already have hidden it. */
+  isSwipeDisabled?: boolean;
 }
 
 const HANDLE_HEIGHT = 24;
@@ -28,7 +30,13 @@ const ANIMATION_CONFIG = { duration: motion.sheetDurationMs };
  * Open while it is mounted. Its content renders in a portal, one commit after the parent, so a text
  * input must keep its state inside the content (as form fields do), or typing would lose accents.
  */
-export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isSwipeDisabled,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,13 +58,13 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enableContentPanningGesture={false}
-          enablePanDownToClose
+          enablePanDownToClose={!isSwipeDisabled}
           onClose={onClose}
         >
           <BottomSheetView>
             <View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom: insets.bottom + spacing.sm }}>
               <Row style={styles.header}>
-                <Text variant="heading" role="heading" fill>
+                <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3} fill>
                   {title}
                 </Text>
                 <IconButton icon={X} label={t('common.close')} isRound onPress={onClose} />

@@ -21,5 +21,13 @@ export const textVariants = {
   display: { fontSize: 38, lineHeight: 50, fontFamily: fonts.extrabold },
 } as const;
 
+/** Text that is already large grows less with the system's font scale, as on Android 14. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  title: 1.8,
+  heading: 1.7,
+  amount: 1.4,
+  display: 1.2,
+};
+
 export type FontWeight = keyof typeof fonts;
 export type TextVariant = keyof typeof textVariants;

@@ -24,7 +24,7 @@ export function ListCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="sm" wrap>
-        <Text variant="subtitle" style={styles.title}>
+        <Text variant="subtitle" style={styles.flexible}>
           {title}
         </Text>
         {children}
@@ -32,8 +32,8 @@ export function ListCard({
       <Text color="textSecondary" numberOfLines={2}>
         {summary}
       </Text>
-      <Row>
-        <Text color="textTertiary" fill>
+      <Row wrap style={styles.footer}>
+        <Text color="textTertiary" style={styles.flexible}>
           {caption}
         </Text>
         <Amount
@@ -49,6 +49,7 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  footer: { justifyContent: 'flex-end', rowGap: 0 },
   cancelled: { textDecorationLine: 'line-through' },
 });

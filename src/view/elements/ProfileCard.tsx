@@ -4,7 +4,7 @@ import Award from 'lucide-react-native/icons/award';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Icon, Logo, Row, SummaryCard, Text, Touchable } from '../../design-system';
+import { Column, Icon, Logo, Row, SummaryCard, Text, Touchable, useIsLargeText } from '../../design-system';
 import { useShop } from '../../hooks/useShop';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectAccount } from '../../shared/redux/session/sessionSlice';
@@ -12,21 +12,22 @@ import { selectAccount } from '../../shared/redux/session/sessionSlice';
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const shop = useShop();
   const phone = useAppSelector(selectAccount)?.phone ?? '';
   return (
     <Touchable accessibilityHint={t('settings.shopProfile')} onPress={() => navigation.navigate('ShopProfile')}>
       <SummaryCard>
         <Row>
-          <Logo size={60} />
+          {!isLargeText && <Logo size={60} />}
           <Column fill gap="xs">
             <Text variant="title" color="onPrimary" numberOfLines={2}>
               {shop.name}
             </Text>
-            <Text color="onPrimaryMuted">{`${shop.ownerName} · ${formatPhone(phone)}`}</Text>
+            <Text color="onPrimaryMuted">{`${shop.ownerName} · ${formatPhone(phone).replaceAll(' ', '\u00a0')}`}</Text>
             <Row gap="xs">
               <Icon icon={Award} size={16} color="gold" />
-              <Text weight="bold" color="gold">
+              <Text weight="bold" color="gold" fill>
                 {t(`shop.tierTitles.${shop.tier}`)}
               </Text>
             </Row>

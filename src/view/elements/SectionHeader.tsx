@@ -7,8 +7,8 @@ import { Icon, Row, sizes, spacing, Text, Touchable } from '../../design-system'
 export function SectionHeader({ title, onViewAll }: { title: string; onViewAll?: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Text variant="subtitle" role="heading" fill>
+    <Row wrap>
+      <Text variant="subtitle" role="heading" style={styles.title}>
         {title}
       </Text>
       {onViewAll && (
@@ -24,6 +24,7 @@ export function SectionHeader({ title, onViewAll }: { title: string; onViewAll?:
 }
 
 const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1 },
   link: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,14 +1,13 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, ConfirmDialog, type HeaderProps } from '../../../design-system';
+import { ActionBar, Button, type HeaderProps } from '../../../design-system';
 import type { AsyncAction } from '../../../hooks/useAsyncAction';
 import { ErrorNotice } from '../ErrorNotice';
 import { Screen } from '../Screen';
 import { ScreenContent } from '../ScreenContent';
 import { ScreenHeader } from '../ScreenHeader';
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormScreenProps extends Omit<HeaderProps, 'leading'> {
   submitLabel: string;
@@ -27,7 +26,6 @@ export function FormScreen({
   children,
   ...headerProps
 }: PropsWithChildren<FormScreenProps>): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -53,16 +51,7 @@ export function FormScreen({
         <Button label={submitLabel} icon={Check} isLoading={submit.isRunning || isDone} onPress={submit.run} />
       </ActionBar>
       {blockedAction && (
-        <ConfirmDialog
-          icon={PencilOff}
-          title={t('common.form.discardTitle')}
-          message={t('common.form.discardMessage')}
-          confirmLabel={t('common.form.discard')}
-          cancelLabel={t('common.form.keepEditing')}
-          isDestructive
-          onConfirm={() => discardInput(blockedAction)}
-          onCancel={() => setBlockedAction(undefined)}
-        />
+        <DiscardDialog onDiscard={() => discardInput(blockedAction)} onCancel={() => setBlockedAction(undefined)} />
       )}
     </Screen>
   );

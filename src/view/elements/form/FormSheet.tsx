@@ -1,13 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Button, Sheet, type ButtonProps } from '../../../design-system';
 import type { AsyncAction } from '../../../hooks/useAsyncAction';
 import { ErrorNotice } from '../ErrorNotice';
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormSheetProps {
   title: string;
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
   submit: AsyncAction<[]>;
+  /** While true, closing asks first. A sheet that takes a single number omits it. */
+  isDirty?: boolean;
   onClose: () => void;
 }
 
@@ -16,9 +19,11 @@ export function FormSheet({
   submitLabel,
   submitVariant,
   submit,
+  isDirty,
   onClose,
   children,
 }: PropsWithChildren<FormSheetProps>): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
   const footer = (
     <>
       <ErrorNotice message={submit.errorMessage} />
@@ -26,8 +31,16 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
-      {children}
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        footer={footer}
+        isSwipeDisabled={isDirty}
+        onClose={isDirty ? () => setIsConfirming(true) : onClose}
+      >
+        {children}
+      </Sheet>
+      {isConfirming && <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />}
+    </>
   );
 }

@@ -1,13 +1,13 @@
 import { findProvince } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, SelectField } from '../../../design-system';
 import { FormTextField } from '../form/FormTextField';
 import { ProvinceSheet } from './ProvinceSheet';
 import type { ShopFormValues } from './useShopForm';
 
-export function ShopFields({ control }: { control: Control<ShopFormValues> }): ReactElement {
+export function ShopFields({ form: { control, setFocus } }: { form: UseFormReturn<ShopFormValues> }): ReactElement {
   const { t } = useTranslation();
   const province = useController({ control, name: 'province' });
   const [isChoosingProvince, setIsChoosingProvince] = useState(false);
@@ -25,6 +25,9 @@ export function ShopFields({ control }: { control: Control<ShopFormValues> }): R
         label={t('shop.name')}
         placeholder={t('shop.namePlaceholder')}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('ownerName')}
       />
       <FormTextField
         control={control}
@@ -32,6 +35,8 @@ export function ShopFields({ control }: { control: Control<ShopFormValues> }): R
         label={t('shop.ownerName')}
         autoCapitalize="words"
         autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setIsChoosingProvince(!province.field.value)}
       />
       <SelectField
         label={t('shop.province')}

@@ -9,11 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Column, createThemedStyles, radius, Row, spacing, Text } from '../../../design-system';
+import { Card, Column, createThemedStyles, radius, Row, spacing, Text, useIsLargeText } from '../../../design-system';
 
 export function AuspiciousHoursCard({ date }: { date: BusinessDate }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const lunarDate = convertSolarToLunar(date);
 
   return (
@@ -32,7 +33,7 @@ export function AuspiciousHoursCard({ date }: { date: BusinessDate }): ReactElem
       </Column>
       <Row gap="sm" align="stretch" wrap>
         {listAuspiciousHours(date).map(({ branch, startHour, endHour }) => (
-          <View key={branch} accessible style={styles.hour}>
+          <View key={branch} accessible style={[styles.hour, isLargeText && styles.halfWidth]}>
             <Text variant="label" weight="bold" color="warning">
               {branch}
             </Text>
@@ -47,6 +48,7 @@ export function AuspiciousHoursCard({ date }: { date: BusinessDate }): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  halfWidth: { flexBasis: '45%' },
   hour: {
     alignItems: 'center',
     backgroundColor: isDark ? colors.tint : colors.warningFill,

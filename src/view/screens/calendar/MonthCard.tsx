@@ -1,10 +1,10 @@
-import { addMonths, getIntervalStart, getSolarYear, isInCalendarRange, type BusinessDate } from '@tiemloc/domain';
+import { addMonths, getIntervalStart, getYear, isInCalendarRange, type BusinessDate } from '@tiemloc/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '../../../design-system';
 import { EntryDot } from './EntryDot';
 import { MonthGrid } from './MonthGrid';
@@ -17,16 +17,19 @@ interface MonthCardProps {
 }
 
 const entryKinds = ['holiday', 'event', 'tax'] as const;
+/** Below this width the card's margin and padding shrink, to keep each day as wide as a touch target. */
+const MIN_PADDED_WINDOW_WIDTH = 386;
 
 export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
   const monthStart = getIntervalStart(selectedDate, 'month');
   const todayMonthStart = getIntervalStart(today, 'month');
   const previousMonthStart = addMonths(monthStart, -1);
   const nextMonthStart = addMonths(monthStart, 1);
   const monthName = t('calendar.monthNames').split(', ')[Number(monthStart.slice(5, 7)) - 1];
-  const title = t('calendar.monthTitle', { month: monthName, year: getSolarYear(monthStart) });
+  const title = t('calendar.monthTitle', { month: monthName, year: getYear(monthStart) });
 
   function selectMonth(firstDate: BusinessDate): void {
     setIsSheetOpen(false);
@@ -34,7 +37,7 @@ export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): Re
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.wideCard]}>
       <Row gap="xs">
         <IconButton
           icon={ChevronLeft}
@@ -84,6 +87,7 @@ export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): Re
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm, paddingTop: spacing.xs },
+  wideCard: { marginHorizontal: -spacing.sm, paddingHorizontal: 3 },
   title: {
     alignItems: 'center',
     flex: 1,

@@ -1,7 +1,7 @@
 import {
   addMonths,
   FIRST_CALENDAR_YEAR,
-  getSolarYear,
+  getYear,
   getYearCanChi,
   isInCalendarRange,
   LAST_CALENDAR_YEAR,
@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, IconButton, Row, Sheet, sizes, Text, TextField } from '../../../design-system';
+import { Button, Column, IconButton, Row, Sheet, sizes, Text, TextField, useIsLargeText } from '../../../design-system';
 
 interface MonthSheetProps {
   monthStart: BusinessDate;
@@ -31,7 +31,8 @@ export function MonthSheet({ onClose, ...props }: MonthSheetProps): ReactElement
 
 function MonthChoices({ monthStart, onSelect }: Omit<MonthSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  const [yearText, setYearText] = useState(String(getSolarYear(monthStart)));
+  const isLargeText = useIsLargeText();
+  const [yearText, setYearText] = useState(String(getYear(monthStart)));
   const year = Number(yearText);
   const yearStart = `${yearText}-01-01`;
   const isYearValid = /^\d{4}$/.test(yearText) && isInCalendarRange(yearStart);
@@ -52,7 +53,7 @@ function MonthChoices({ monthStart, onSelect }: Omit<MonthSheetProps, 'onClose'>
             label={t('calendar.yearLabel')}
             value={yearText}
             onChangeText={setYearText}
-            keyboardType="number-pad"
+            inputMode="numeric"
             maxLength={4}
             selectTextOnFocus
           />
@@ -75,7 +76,7 @@ function MonthChoices({ monthStart, onSelect }: Omit<MonthSheetProps, 'onClose'>
         {t('calendar.monthNames')
           .split(', ')
           .map((name, index) => (
-            <View key={name} style={styles.month}>
+            <View key={name} style={[styles.month, isLargeText && styles.halfWidth]}>
               <Button
                 label={name}
                 size="medium"
@@ -90,4 +91,4 @@ function MonthChoices({ monthStart, onSelect }: Omit<MonthSheetProps, 'onClose'>
   );
 }
 
-const styles = StyleSheet.create({ month: { flexBasis: '30%', flexGrow: 1 } });
+const styles = StyleSheet.create({ month: { flexBasis: '30%', flexGrow: 1 }, halfWidth: { flexBasis: '45%' } });

@@ -13,8 +13,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Button, Column, Gradient, gradients, occasionPictures, radius, Row, Text } from '../../../design-system';
 import { formatLunarDate } from '../../../shared/i18n/formatLunarDate';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
+import { FortuneButton } from '../../elements/FortuneButton';
 import { LunarCard } from '../../elements/LunarCard';
-import { FortuneButton } from '../fortune/FortuneButton';
 
 export function SelectedDayCard({ date, today }: { date: BusinessDate; today: BusinessDate }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function SelectedDayCard({ date, today }: { date: BusinessDate; today: Bu
           </Text>
         </Column>
       </Row>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" stackOnLargeText>
         <Button
           label={t('prayers.title')}
           icon={BookOpen}

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { SupportButton } from '../support/SupportButton';
+import { SupportButton } from '../../elements/SupportButton';
 import { ApplicationCard } from './ApplicationCard';
 import { ProgramCard } from './ProgramCard';
 import { ProgramDetails } from './ProgramDetails';

@@ -43,7 +43,7 @@ export function PhotoField({ photo, error, onChange }: PhotoFieldProps): ReactEl
         </Text>
       </PhotoFrame>
       <ErrorNotice message={pickPhoto.errorMessage ?? error} />
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" stackOnLargeText>
         <Button
           label={t(photo ? 'displayPartner.retakePhoto' : 'displayPartner.takePhoto')}
           icon={Camera}

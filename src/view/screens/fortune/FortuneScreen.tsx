@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Column, fortuneColors, IconButton, spacing, Text, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -24,13 +25,14 @@ export function FortuneScreen({ navigation }: RootScreenProps<'Fortune'>): React
   const today = useAppSelector(selectToday);
   const draw = useAppSelector(selectTodayFortuneDraw);
   const [isShaking, setIsShaking] = useState(false);
+  const isMotionReduced = useReducedMotion();
   const canDraw = isFortuneDate(today);
   const slip = draw && !isShaking ? getFortuneSlip(draw.slipId) : undefined;
   const nextDate = findNextFortuneDate(today);
 
   // The draw is stored at once; only showing it waits for the animation.
   const drawAction = useAsyncAction(() => {
-    setIsShaking(true);
+    setIsShaking(!isMotionReduced);
     return dispatch(drawFortune());
   }, useToast());
 
@@ -57,7 +59,7 @@ export function FortuneScreen({ navigation }: RootScreenProps<'Fortune'>): React
       footer={
         <>
           {(slip || !canDraw) && (
-            <Text align="center" style={styles.goldText}>
+            <Text align="center" maxFontSizeMultiplier={1.3} style={styles.goldText}>
               {t('fortune.nextDraw', {
                 lunarDate: formatLunarDate(t, convertSolarToLunar(nextDate)),
                 date: formatDayAndMonth(nextDate),

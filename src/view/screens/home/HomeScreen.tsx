@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Logo, Row } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
+import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
+import { SupportButton } from '../../elements/SupportButton';
 import { SyncNotice } from '../../elements/SyncNotice';
-import { LunarDayCard } from '../calendar/LunarDayCard';
 import { OpenOrdersCard } from '../orders/OpenOrdersCard';
-import { SupportButton } from '../support/SupportButton';
 import { FirstStepsCard } from './FirstStepsCard';
+import { LunarDayCard } from './LunarDayCard';
 import { ProductsCard } from './ProductsCard';
 import { RevenueCard } from './RevenueCard';
 import { TierCard } from './TierCard';
@@ -26,11 +27,12 @@ export function HomeScreen(): ReactElement {
       />
       <ScreenContent>
         <SyncNotice />
+        <UnsentInvoiceNotice />
         <RevenueCard />
-        <LunarDayCard />
         <FirstStepsCard />
+        <LunarDayCard />
         <OpenOrdersCard />
-        <Row align="stretch">
+        <Row align="stretch" stackOnLargeText>
           <TierCard />
           <ProductsCard />
         </Row>

@@ -11,8 +11,8 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectItems } from '../../../shared/redux/items/itemSelectors';
 import { refreshStaleReorderCandidates } from '../../../shared/redux/reorder/reorderOperations';
 import { selectLowStockItems } from '../../../shared/redux/reorder/reorderSelectors';
-import { OverlappingThumbnails } from '../reorder/OverlappingThumbnails';
 import { HalfCard } from './HalfCard';
+import { OverlappingThumbnails } from './OverlappingThumbnails';
 
 const THUMBNAIL_COUNT = 3;
 

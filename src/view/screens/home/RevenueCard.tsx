@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, formatVnd } from '@tiemloc/domain';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Amount, Icon, Row, sizes, SummaryCard, Text, Touchable } from '../../../design-system';
+import { Amount, Icon, Row, SummaryCard, Text, Touchable, useIsLargeText } from '../../../design-system';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
+import { SummaryLink } from './SummaryLink';
 import { WeekBars } from './WeekBars';
 
 export function RevenueCard(): ReactElement {
@@ -19,6 +18,13 @@ export function RevenueCard(): ReactElement {
   const yesterdayVnd = useAppSelector(state => selectDailyTotals(state, addDays(today, -1)).salesVnd);
   const isAhead = salesVnd > yesterdayVnd;
   const openRevenue = (): void => navigation.navigate('Tabs', { screen: 'Revenue' });
+  const isLargeText = useIsLargeText();
+  const salesLink = (
+    <SummaryLink label={t('sales.count', { count: saleCount })} onPress={() => navigation.navigate('Sales')} />
+  );
+  const detailsLink = (
+    <SummaryLink label={t('revenue.details')} aria-label={t('revenue.openDetails')} onPress={openRevenue} />
+  );
 
   return (
     <SummaryCard>
@@ -26,12 +32,7 @@ export function RevenueCard(): ReactElement {
         <Text weight="bold" color="gold" fill>
           {t('home.revenueToday')}
         </Text>
-        <Touchable onPress={() => navigation.navigate('Sales')} style={styles.link}>
-          <Text weight="semibold" color="onPrimaryMuted">
-            {t('sales.count', { count: saleCount })}
-          </Text>
-          <Icon icon={ChevronRight} size={18} color="onPrimaryMuted" />
-        </Touchable>
+        {!isLargeText && salesLink}
       </Row>
       <Amount
         variant="display"
@@ -46,27 +47,18 @@ export function RevenueCard(): ReactElement {
             ? t('home.aheadOfYesterday', { amount: formatVnd(salesVnd - yesterdayVnd) })
             : t('home.yesterday', { amount: formatVnd(yesterdayVnd) })}
         </Text>
-        <Touchable aria-label={t('revenue.openDetails')} onPress={openRevenue} style={styles.link}>
-          <Text weight="semibold" color="onPrimaryMuted">
-            {t('revenue.details')}
-          </Text>
-          <Icon icon={ChevronRight} size={18} color="onPrimaryMuted" />
-        </Touchable>
+        {!isLargeText && detailsLink}
       </Row>
-      {/* A larger target for the link above. Screen readers read the bars instead. */}
+      {/* A larger target for the details link. Screen readers read the bars instead. */}
       <Touchable role="none" accessible={false} tabIndex={-1} onPress={openRevenue}>
         <WeekBars today={today} />
       </Touchable>
+      {isLargeText && (
+        <Row justify="space-between" wrap>
+          {salesLink}
+          {detailsLink}
+        </Row>
+      )}
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    marginVertical: -14,
-    minHeight: sizes.touchTarget,
-    paddingLeft: 12,
-  },
-});

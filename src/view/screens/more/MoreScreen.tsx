@@ -16,11 +16,11 @@ import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { DayCloseRow } from '../dayClose/DayCloseRow';
 import { DebtsRow } from '../debts/DebtsRow';
-import { DisplayPartnerRow } from '../displayPartner/DisplayPartnerRow';
-import { CalendarRows } from '../calendar/CalendarRows';
 import { ReorderRow } from '../reorder/ReorderRow';
 import { SpreadsheetsRow } from '../spreadsheets/SpreadsheetLinks';
-import { SupportRow } from '../support/SupportRow';
+import { CalendarRows } from './CalendarRows';
+import { DisplayPartnerRow } from './DisplayPartnerRow';
+import { SupportRow } from './SupportRow';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();

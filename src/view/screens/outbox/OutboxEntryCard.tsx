@@ -13,15 +13,15 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
   const operationKey = findFeatureKey('outboxTitles', entry.request.endpoint) ?? 'outbox.change';
   return (
     <Card>
-      <Row>
-        <Column fill>
-          <Text variant="label" weight="bold">
-            {t(operationKey, { label: entry.label })}
-          </Text>
+      <Column gap="xs">
+        <Text variant="label" weight="bold">
+          {t(operationKey, { label: entry.label })}
+        </Text>
+        <Row gap="xs" justify="space-between" wrap>
           <Text color="textSecondary">{formatDateTime(entry.createdAt)}</Text>
-        </Column>
-        {entry.status === 'pending' && <StatusPill tone="warning" icon={CloudOff} label={t('outbox.notSynced')} />}
-      </Row>
+          {entry.status === 'pending' && <StatusPill tone="warning" icon={CloudOff} label={t('outbox.notSynced')} />}
+        </Row>
+      </Column>
       {entry.rejection && (
         <>
           <Notice tone="danger" message={translateApiError(i18n, entry.rejection)} />

@@ -30,7 +30,10 @@ export function OutboxScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('outbox.title')} subtitle={t('outbox.unsyncedCount', { count: entries.length })} />
+      <ScreenHeader
+        title={t('outbox.title')}
+        subtitle={entries.length > 0 ? t('outbox.unsyncedCount', { count: entries.length }) : undefined}
+      />
       {entries.length === 0 ? (
         <StateMessage
           illustration={illustrations.sprout}

@@ -48,7 +48,7 @@ export function RejectedEntryActions({ entry }: { entry: OutboxEntry }): ReactEl
   }, showToast);
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" stackOnLargeText>
       {openCorrection && (
         <Button label={t('common.edit')} variant="tonal" size="medium" fill onPress={openCorrection} />
       )}

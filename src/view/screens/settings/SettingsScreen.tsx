@@ -7,8 +7,8 @@ import { ProfileCard } from '../../elements/ProfileCard';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { ReminderSettings } from '../reminders/ReminderSettings';
 import { AccountGroup } from './AccountGroup';
+import { ReminderSettings } from './ReminderSettings';
 import { SignOutButton } from './SignOutButton';
 
 const languages = ['vi', 'en'] as const;

@@ -16,10 +16,10 @@ export function ShopProfileScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const shop = useShop();
-  const { control, handleSubmit, formState } = useShopForm(shop);
+  const form = useShopForm(shop);
   const [isDone, setIsDone] = useState(false);
   const submit = useAsyncAction<[]>(
-    handleSubmit(async values => {
+    form.handleSubmit(async values => {
       await dispatch(updateShop(convertToShopInput(values)));
       showToast(t('shop.saved'));
       setIsDone(true);
@@ -32,12 +32,12 @@ export function ShopProfileScreen(): ReactElement {
       subtitle={shop.name}
       submitLabel={t('common.save')}
       submit={submit}
-      isDirty={formState.isDirty}
+      isDirty={form.formState.isDirty}
       isDone={isDone}
     >
       <SyncStatusNotice collection="shops" id={shop.id} />
       <BankAccountCard />
-      <ShopFields control={control} />
+      <ShopFields form={form} />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { formatPhone, signInRules } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Text } from '../../../design-system';
+import { Button, Column, Text, useBackButton } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signIn } from '../../../shared/redux/session/signIn';
@@ -22,6 +22,7 @@ export function CodeStep({ phone, onChangePhone, onSignedIn }: CodeStepProps): R
   const requestCode = useRequestCode();
   const [code, setCode] = useState('');
   const { remainingSeconds, restart } = useCountdown(signInRules.resendDelaySeconds);
+  useBackButton(onChangePhone);
 
   const verify = useAsyncAction(
     async (completeCode: string) => {

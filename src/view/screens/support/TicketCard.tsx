@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import type { Conversation } from '../../../shared/redux/support/ticketSelectors';
 import { selectSyncStatus } from '../../../shared/sync/syncSelectors';
 import { SyncBadge } from '../../elements/SyncBadge';
-import { UnreadBadge } from './UnreadBadge';
+import { UnreadBadge } from '../../elements/UnreadBadge';
 
 const statusTones = { open: 'info', answered: 'success', closed: 'neutral' } as const;
 

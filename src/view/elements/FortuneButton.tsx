@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../design-system';
-import { selectTodayFortuneDraw } from '../../../shared/redux/fortune/fortuneSelectors';
-import { useAppSelector } from '../../../shared/redux/hooks';
+import { Button } from '../../design-system';
+import { selectTodayFortuneDraw } from '../../shared/redux/fortune/fortuneSelectors';
+import { useAppSelector } from '../../shared/redux/hooks';
 
 export function FortuneButton({ fill }: { fill?: boolean }): ReactElement {
   const { t } = useTranslation();

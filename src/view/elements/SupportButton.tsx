@@ -3,9 +3,9 @@ import Headset from 'lucide-react-native/icons/headset';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../design-system';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectUnreadReplyCount } from '../../../shared/redux/support/ticketSelectors';
+import { IconButton } from '../../design-system';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { selectUnreadReplyCount } from '../../shared/redux/support/ticketSelectors';
 import { UnreadBadge } from './UnreadBadge';
 
 /** A header action that opens Support and shows the number of unread replies. */

@@ -22,8 +22,8 @@ import { formatLunarDate } from '../../../shared/i18n/formatLunarDate';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { FortuneButton } from '../../elements/FortuneButton';
 import { LunarCard } from '../../elements/LunarCard';
-import { FortuneButton } from '../fortune/FortuneButton';
 
 /** Today's lunar date on Home, with the fortune button on days 1 and 15. */
 export function LunarDayCard(): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectUnreadReplyCount } from '../../../shared/redux/support/ticketSelectors';
-import { UnreadBadge } from './UnreadBadge';
+import { UnreadBadge } from '../../elements/UnreadBadge';
 
 export function SupportRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, radius, Text } from '../../../design-system';
+import { createThemedStyles, radius, Text } from '../../design-system';
 
 export function UnreadBadge({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, useToast } from '../../../design-system';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDependencies } from '../../../hooks/useDependencies';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { Notice, useToast } from '../../design-system';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import {
   requestReminderPermission,
   selectReminderPermission,
-} from '../../../shared/redux/reminders/reminderPermissionSlice';
-import { selectSettings } from '../../../shared/redux/settings/settingsSlice';
+} from '../../shared/redux/reminders/reminderPermissionSlice';
+import { selectSettings } from '../../shared/redux/settings/settingsSlice';
 
 /** Shown while a reminder switch is on but the system would block the notification. */
 export function ReminderPermissionNotice(): ReactElement | null {

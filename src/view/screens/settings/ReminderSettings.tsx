@@ -7,7 +7,7 @@ import { IconBadge, RowGroup, SwitchRow } from '../../../design-system';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { requestReminderPermission } from '../../../shared/redux/reminders/reminderPermissionSlice';
 import { selectSettings, settingsChanged } from '../../../shared/redux/settings/settingsSlice';
-import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { ReminderPermissionNotice } from '../../elements/ReminderPermissionNotice';
 
 const switches = [
   { name: 'hasEventReminders', icon: CalendarClock, tone: 'info' },

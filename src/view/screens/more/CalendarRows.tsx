@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../design-system';
 
-/** The More tab's group for the calendar, fortune and prayers. */
 export function CalendarRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
