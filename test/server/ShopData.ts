@@ -1,4 +1,5 @@
 import { emptyTotals, sumTotals, type BusinessDate, type Totals } from '@tiemloc/domain';
+import { randomUUID } from 'node:crypto';
 import type { Purchase, Shop, StockMovement } from '../../src/shared/api/generated';
 import { createRecordKey, type Collection, type RecordOf, type SyncedRecord } from '../../src/shared/sync/records';
 import { HttpError } from './types';
@@ -17,7 +18,9 @@ export class ShopData {
   readonly purchases = new Map<string, Purchase>();
   /** Newest first. */
   readonly purchaseMovements: (Omit<StockMovement, 'receiptNumber' | 'purchase'> & { itemId: string })[] = [];
-  private readonly changes = new Map<string, Change>();
+  /** Set by `restoreBackup`. */
+  restoreId?: string;
+  private changes = new Map<string, Change>();
   private lastCursor = 0;
 
   constructor(shop: Shop) {
@@ -57,6 +60,13 @@ export class ShopData {
 
   listChanges(): Change[] {
     return [...this.changes.values()];
+  }
+
+  /** Replaces the synced records with `backup`, an earlier result of `listChanges`. */
+  restoreBackup(backup: Change[]): void {
+    this.changes = new Map(backup.map(change => [createRecordKey(change.collection, change.record.id), change]));
+    this.lastCursor = backup.at(-1)?.cursor ?? 0;
+    this.restoreId = randomUUID();
   }
 
   addStock(itemId: string, stockThousandths: number, saleCount = 0): void {

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import type { SeededRandom } from '../../server/dev/seed/seededRandom';
 import { api } from '../../src/shared/api/generated';
 import { signIn } from '../../src/shared/redux/session/signIn';
@@ -13,7 +14,7 @@ export class ConnectedPhone extends TestPhone {
   readonly faults: FaultInjector;
 
   constructor(
-    private readonly serverUrl: string,
+    serverUrl: string,
     private readonly phoneNumber: string,
     random: SeededRandom,
   ) {
@@ -26,8 +27,11 @@ export class ConnectedPhone extends TestPhone {
   override async signIn(): Promise<void> {
     const phone = this.phoneNumber;
     await this.dispatch(api.endpoints.requestCode.initiate({ codeRequest: { phone } }, { track: false })).unwrap();
-    const { code } = (await (await fetch(`${this.serverUrl}/dev/sms-code?phone=${phone}`)).json()) as { code: string };
-    await this.dispatch(signIn({ phone, code }));
+    const { data } = await axios.get<{ code: string }>('/dev/sms-code', {
+      params: { phone },
+      adapter: this.faults.adapter,
+    });
+    await this.dispatch(signIn({ phone, code: data.code }));
     if (this.state.session.status === 'needsShop') {
       await this.dispatch(createShop({ name: 'Tạp hóa Mẫu', ownerName: 'Hạnh', province: '79', address: '12 Lê Lợi' }));
     }

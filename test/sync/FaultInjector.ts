@@ -1,16 +1,8 @@
-import axios, { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 import type { SeededRandom } from '../../server/dev/seed/seededRandom';
+import { sendRequest } from './sendRequest';
 
 const networkFaults = ['dropRequest', 'dropResponse', 'expireToken', 'proxyPage'] as const;
-
-async function sendRequest(url: string, config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-  const response = await fetch(url + axios.getUri(config), {
-    method: config.method?.toUpperCase(),
-    headers: config.headers.toJSON(true),
-    body: config.data as string | undefined,
-  });
-  return { status: response.status, statusText: '', headers: {}, config, data: await response.text() };
-}
 
 /** Decides which requests and storage writes of one phone fail. */
 export class FaultInjector {
@@ -19,7 +11,7 @@ export class FaultInjector {
   /** After this many requests and writes all further ones fail, as if the process had died. */
   operationsUntilCrash = Infinity;
   /** Runs after the server has handled a request, and before the phone receives the response. */
-  onResponsePending: () => Promise<void> = () => Promise.resolve();
+  onResponsePending: (response: AxiosResponse<string>) => Promise<void> = () => Promise.resolve();
   private isTokenExpired = false;
 
   constructor(
@@ -43,7 +35,7 @@ export class FaultInjector {
       config.headers.setAuthorization('Bearer expired');
     }
     const response = await sendRequest(this.serverUrl, config);
-    await this.onResponsePending();
+    await this.onResponsePending(response);
     if (fault === 'dropResponse') {
       throw networkError;
     }

@@ -23,6 +23,8 @@ export class Simulation {
   readonly phones: ConnectedPhone[];
   /** The server's clock is real and its feed omits old sales, so the dates are relative to today. */
   readonly dates: BusinessDate[] = [addDays(getBusinessDate(new Date()), FIRST_DAY_OFFSET)];
+  /** Returns the actions other than sales that the owner takes on `phone`. */
+  listCorrectionActions: (phone: ConnectedPhone) => OwnerAction[] = () => Object.values(correctionActions);
   private readonly items: Item[] = [];
   private readonly customers: Customer[] = [];
   private readonly confirmedEvents: { event: ShopEvent; entryId: string | undefined }[] = [];
@@ -43,16 +45,24 @@ export class Simulation {
       await phone.restart();
       await phone.signIn();
     }
-    const phone = this.random.pickElement(this.phones);
     for (const sellPriceVnd of ITEM_PRICES_VND) {
-      this.items.push(await phone.addItem({ name: `Hàng ${sellPriceVnd}`, sellPriceVnd, vatRate: 8 }));
+      await this.addItem(sellPriceVnd);
     }
     for (const name of ['Chị Lan', 'Anh Tư']) {
-      const customer = { id: randomUUID(), name, phone: null };
-      await phone.dispatch(saveCustomer(customer));
-      this.customers.push(customer);
+      await this.addCustomer(name);
     }
     await this.syncAllPhones();
+  }
+
+  async addItem(sellPriceVnd: number): Promise<void> {
+    const phone = this.random.pickElement(this.phones);
+    this.items.push(await phone.addItem({ name: `Hàng ${sellPriceVnd}`, sellPriceVnd, vatRate: 8 }));
+  }
+
+  async addCustomer(name: string): Promise<void> {
+    const customer = { id: randomUUID(), name, phone: null };
+    await this.random.pickElement(this.phones).dispatch(saveCustomer(customer));
+    this.customers.push(customer);
   }
 
   startNextDay(): void {
@@ -118,7 +128,7 @@ export class Simulation {
 
   private runRandomAction(phone: ConnectedPhone): Promise<void> {
     const isSale = this.random.getInteger(1, 5) <= 2;
-    return this.runAction(phone, isSale ? sellItems : this.random.pickElement(correctionActions));
+    return this.runAction(phone, isSale ? sellItems : this.random.pickElement(this.listCorrectionActions(phone)));
   }
 
   private async syncWhileActing(phone: ConnectedPhone): Promise<void> {
@@ -136,4 +146,10 @@ export class Simulation {
       await phone.revokeSession();
     }
   }
+}
+
+export async function createSimulation(serverUrl: string, seed: string, phoneCount: number): Promise<Simulation> {
+  const simulation = new Simulation(serverUrl, seed, phoneCount);
+  await simulation.openShop();
+  return simulation;
 }

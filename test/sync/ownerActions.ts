@@ -85,4 +85,4 @@ const recordRepayment: OwnerAction = async (phone, { random, customers }) => {
   return { kind: 'repayment', customerId: customer.id, amountVnd };
 };
 
-export const correctionActions = [voidRecentSale, returnRecentLine, countItemStock, recordRepayment];
+export const correctionActions = { voidRecentSale, returnRecentLine, countItemStock, recordRepayment };

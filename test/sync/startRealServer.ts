@@ -3,16 +3,22 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-export interface RealServer {
+/** Relative to the working directory, because the benchmarks run from a bundle. */
+export const SERVER_DIRECTORY = join(process.cwd(), 'server');
+
+interface ServerAddresses {
   url: string;
+  databaseUrl: string;
+}
+
+export interface RealServer extends ServerAddresses {
   stop: () => Promise<unknown>;
 }
 
 /** Starts the server in a process of its own, on a free port and a database that `stop` drops. */
 export function startRealServer(): Promise<RealServer> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/startTemporaryServer.ts'], {
-    cwd: join(__dirname, '../../server'),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/startEmptyServer.ts'], {
+    cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
@@ -22,13 +28,9 @@ export function startRealServer(): Promise<RealServer> {
   };
   return new Promise((resolve, reject) => {
     child.on('exit', exitCode => reject(new Error(`The server exited with code ${exitCode} before it listened`)));
-    createInterface(child.stdout).on('line', line => {
-      const url = /^Server: (.+)/.exec(line)?.[1];
-      if (url) {
-        resolve({ url, stop });
-      } else if (line.startsWith('{')) {
-        process.stderr.write(`${line}\n`);
-      }
+    const outputLines = createInterface(child.stdout).once('line', firstLine => {
+      resolve({ ...(JSON.parse(firstLine) as ServerAddresses), stop });
+      outputLines.on('line', logLine => process.stderr.write(`${logLine}\n`));
     });
   });
 }

@@ -1,15 +1,13 @@
-import { StorageError } from '../../src/shared/sync/JsonStorage';
+import { expectConvergence } from './expectConvergence';
 import { correctionActions, sellItems } from './ownerActions';
-import { readPhoneFigures, readServerFigures } from './readFigures';
-import { calculateFigures, hasConflict } from './ShopModel';
-import { Simulation } from './Simulation';
+import { readPhoneFigures } from './readFigures';
+import { seeds } from './seeds';
+import { calculateFigures } from './ShopModel';
+import { createSimulation } from './Simulation';
 import { startRealServer, type RealServer } from './startRealServer';
 
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
-const SEED_COUNT = Number(process.env.SEED_COUNT ?? 10);
 const STEPS_PER_DAY = 25;
 
-const seeds = Array.from({ length: SEED_COUNT }, (_value, index) => FIRST_SEED + index);
 let server: RealServer;
 
 beforeAll(async () => {
@@ -17,35 +15,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function createSimulation(seed: string, phoneCount: number): Promise<Simulation> {
-  const simulation = new Simulation(server.url, seed, phoneCount);
-  await simulation.openShop();
-  return simulation;
-}
-
-async function expectConvergence(simulation: Simulation): Promise<void> {
-  await simulation.syncAllPhones();
-  const { acceptedEvents, rejectedEvents } = simulation.partitionEvents();
-  const expectedFigures = calculateFigures(acceptedEvents);
-
-  expect(rejectedEvents.filter(event => !hasConflict(event, acceptedEvents))).toEqual([]);
-  expect(acceptedEvents.filter((event, index) => hasConflict(event, acceptedEvents.slice(0, index)))).toEqual([]);
-  expect(await readServerFigures(simulation.random.pickElement(simulation.phones), simulation.dates)).toEqual(
-    expectedFigures,
-  );
-  for (const phone of simulation.phones) {
-    expect(phone.state.sync.outbox.filter(entry => entry.status !== 'rejected')).toEqual([]);
-    expect(phone.reportedErrors.filter(error => !(error instanceof StorageError))).toEqual([]);
-    // Offline, so that the figures are the phone's own.
-    phone.setOnline(false);
-    expect(await readPhoneFigures(phone, simulation.dates)).toEqual(expectedFigures);
-    await phone.restart();
-    expect(await readPhoneFigures(phone, simulation.dates)).toEqual(expectedFigures);
-  }
-}
-
 test.concurrent.each(seeds)("seed %i: two phones and the server end with the model's figures", async seed => {
-  const simulation = await createSimulation(`two-phones/${seed}`, 2);
+  const simulation = await createSimulation(server.url, `two-phones/${seed}`, 2);
 
   for (let stepNumber = 1; stepNumber <= 2 * STEPS_PER_DAY; stepNumber++) {
     await simulation.runRandomStep();
@@ -58,7 +29,7 @@ test.concurrent.each(seeds)("seed %i: two phones and the server end with the mod
 });
 
 test.concurrent.each(seeds)("seed %i: a shop's only phone shows the model's figures after every step", async seed => {
-  const simulation = await createSimulation(`one-phone/${seed}`, 1);
+  const simulation = await createSimulation(server.url, `one-phone/${seed}`, 1);
   const phone = simulation.random.pickElement(simulation.phones);
 
   for (let stepNumber = 1; stepNumber <= STEPS_PER_DAY; stepNumber++) {
@@ -71,7 +42,7 @@ test.concurrent.each(seeds)("seed %i: a shop's only phone shows the model's figu
 });
 
 test('1,400 sales from one week offline reach the server and a second phone over a faulty connection', async () => {
-  const simulation = await createSimulation('offline-week', 2);
+  const simulation = await createSimulation(server.url, 'offline-week', 2);
   const phone = simulation.random.pickElement(simulation.phones);
   phone.setOnline(false);
   for (let dayNumber = 1; dayNumber <= 7; dayNumber++) {
@@ -79,7 +50,7 @@ test('1,400 sales from one week offline reach the server and a second phone over
     for (let saleNumber = 1; saleNumber <= 200; saleNumber++) {
       await simulation.runAction(phone, sellItems);
       if (saleNumber % 20 === 0) {
-        await simulation.runAction(phone, simulation.random.pickElement(correctionActions));
+        await simulation.runAction(phone, simulation.random.pickElement(Object.values(correctionActions)));
       }
     }
     await phone.restart();

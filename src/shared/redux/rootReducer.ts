@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
-import { syncSlice } from '../sync/syncSlice';
+import { syncReducer } from '../sync/syncReducer';
 import { catalogSlice } from './catalog/catalogSlice';
 import { saleCompletionSlice } from './counter/saleCompletionSlice';
 import { deviceSlice } from './device/deviceSlice';
@@ -20,9 +20,9 @@ const reduceSlices = combineSlices(
   saleCompletionSlice,
   sessionSlice,
   settingsSlice,
-  syncSlice,
   {
     local: localReducer,
+    sync: syncReducer,
   },
 );
 

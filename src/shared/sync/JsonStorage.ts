@@ -1,15 +1,8 @@
 import type { KeyValueStorage } from '../../services/keyValueStorage/KeyValueStorage';
-
-const KEYS_PER_CALL = 900;
+import { splitIntoChunks } from './splitIntoChunks';
 
 export class StorageError extends Error {
   override name = 'StorageError';
-}
-
-function splitIntoChunks(keys: readonly string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
-  );
 }
 
 /** JSON values over a key-value store. */
@@ -35,6 +28,15 @@ export class JsonStorage {
 
   async read<Value>(key: string): Promise<Value | undefined> {
     return (await this.readMany<Value>([key])).get(key);
+  }
+
+  /** Returns the values under `keyPrefix` that satisfy `predicate`, without holding all values in memory. */
+  async filterValues<Value>(keyPrefix: string, predicate: (value: Value) => boolean): Promise<Value[]> {
+    const values: Value[] = [];
+    for (const chunk of splitIntoChunks((await this.listKeys()).filter(key => key.startsWith(keyPrefix)))) {
+      values.push(...[...(await this.readMany<Value>(chunk)).values()].filter(predicate));
+    }
+    return values;
   }
 
   /** Stores all values or none. */

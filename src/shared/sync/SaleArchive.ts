@@ -3,8 +3,9 @@ import type { JsonStorage } from './JsonStorage';
 import type { ServerRecord } from './records';
 
 const DAY_PREFIX = 'day/';
+const SALE_PREFIX = 'sale/';
 const createDayKey = (date: BusinessDate): string => DAY_PREFIX + date;
-const createSaleKey = (id: string): string => `sale/${id}`;
+const createSaleKey = (id: string): string => SALE_PREFIX + id;
 
 /** Synced sales, indexed by date. They have their own database, so that start-up never lists their keys. */
 export class SaleArchive {
@@ -14,9 +15,17 @@ export class SaleArchive {
     return this.storage.read(createSaleKey(id));
   }
 
-  async readDay(date: BusinessDate): Promise<ServerRecord<'sales'>[]> {
-    const ids = (await this.storage.read<string[]>(createDayKey(date))) ?? [];
+  /** Returns the sales that exist. */
+  async readSales(ids: readonly string[]): Promise<ServerRecord<'sales'>[]> {
     return [...(await this.storage.readMany<ServerRecord<'sales'>>(ids.map(createSaleKey))).values()];
+  }
+
+  async readDay(date: BusinessDate): Promise<ServerRecord<'sales'>[]> {
+    return this.readSales((await this.storage.read<string[]>(createDayKey(date))) ?? []);
+  }
+
+  filter(predicate: (record: ServerRecord) => boolean): Promise<ServerRecord[]> {
+    return this.storage.filterValues(SALE_PREFIX, predicate);
   }
 
   /** Idempotent. The index is written first, so an interruption leaves no sale that pruning cannot find. */
@@ -33,6 +42,11 @@ export class SaleArchive {
     }
     await this.storage.write(Object.fromEntries([...idsByDayKey].map(([dayKey, ids]) => [dayKey, [...new Set(ids)]])));
     await this.storage.write(Object.fromEntries(records.map(record => [createSaleKey(record.value.id), record])));
+  }
+
+  /** The ids stay in the index, which may name sales that do not exist. */
+  remove(ids: readonly string[]): Promise<void> {
+    return this.storage.remove(ids.map(createSaleKey));
   }
 
   async removeBefore(date: BusinessDate): Promise<void> {

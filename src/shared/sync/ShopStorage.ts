@@ -1,10 +1,10 @@
 import type { Dependencies } from '../../dependencies';
 import { CatalogStorage } from '../redux/catalog/CatalogStorage';
+import { initialFeedPosition, type FeedPosition } from './FeedPosition';
 import { JsonStorage } from './JsonStorage';
 import type { OutboxEntry } from './OutboxEntry';
-import { createRecordKey, type ServerRecord } from './records';
+import { createRecordKey, isSaleRecord, type ServerRecord } from './records';
 import { SaleArchive } from './SaleArchive';
-import { initialFeedPosition, type FeedPosition } from './syncSlice';
 
 /** docs/sync.md describes the format. A change to it needs a new version and a migration in `load`. */
 const FORMAT_VERSION = 1;
@@ -28,8 +28,16 @@ export class UnsupportedFormatError extends Error {
   override name = 'UnsupportedFormatError';
 }
 
-export function isSaleRecord(record: ServerRecord): record is ServerRecord<'sales'> {
-  return record.collection === 'sales';
+function createStorageKey({ collection, value }: ServerRecord): string {
+  return RECORD_PREFIX + createRecordKey(collection, value.id);
+}
+
+/** Sales go to the archive, and all other records to the shop's main database. */
+function partitionRecords(records: readonly ServerRecord[]): {
+  sales: ServerRecord<'sales'>[];
+  others: ServerRecord[];
+} {
+  return { sales: records.filter(isSaleRecord), others: records.filter(record => !isSaleRecord(record)) };
 }
 
 function prefixLocalSlices(localSlices: LocalSlices): Record<string, unknown> {
@@ -74,17 +82,13 @@ export class ShopStorage {
     };
   }
 
-  /** Stores the entry, the sequence counter and the local state that changes with it, atomically. */
-  writeNewEntry(entry: OutboxEntry, localSlices: LocalSlices = {}): Promise<void> {
+  /** Stores the entries, the sequence counter and the local state that changes with them, atomically. */
+  writeEntries(entries: readonly OutboxEntry[], lastSequence: number, localSlices: LocalSlices = {}): Promise<void> {
     return this.storage.write({
-      [OUTBOX_PREFIX + entry.id]: entry,
-      lastSequence: entry.sequence,
+      ...Object.fromEntries(entries.map(entry => [OUTBOX_PREFIX + entry.id, entry])),
+      lastSequence,
       ...prefixLocalSlices(localSlices),
     });
-  }
-
-  writeSettledEntries(entries: readonly OutboxEntry[]): Promise<void> {
-    return this.storage.write(Object.fromEntries(entries.map(entry => [OUTBOX_PREFIX + entry.id, entry])));
   }
 
   removeEntries(ids: readonly string[]): Promise<void> {
@@ -97,11 +101,27 @@ export class ShopStorage {
 
   /** The position is written last, so an interrupted page is pulled again. */
   async writePage(records: readonly ServerRecord[], feedPosition: FeedPosition): Promise<void> {
-    await this.sales.write(records.filter(isSaleRecord));
-    const recordPairs = records
-      .filter(record => !isSaleRecord(record))
-      .map(record => [RECORD_PREFIX + createRecordKey(record.collection, record.value.id), record] as const);
-    await this.storage.write({ ...Object.fromEntries(recordPairs), feedPosition });
+    const { sales, others } = partitionRecords(records);
+    await this.sales.write(sales);
+    const recordsByKey = Object.fromEntries(others.map(record => [createStorageKey(record), record]));
+    await this.storage.write({ ...recordsByKey, feedPosition });
+  }
+
+  /** Returns the stored copy of each of `records` that has one. */
+  async readCopies(records: readonly ServerRecord[]): Promise<ServerRecord[]> {
+    const { sales, others } = partitionRecords(records);
+    const otherCopies = await this.storage.readMany<ServerRecord>(others.map(createStorageKey));
+    return [...otherCopies.values(), ...(await this.sales.readSales(sales.map(sale => sale.value.id)))];
+  }
+
+  async filterRecords(predicate: (record: ServerRecord) => boolean): Promise<ServerRecord[]> {
+    return [...(await this.storage.filterValues(RECORD_PREFIX, predicate)), ...(await this.sales.filter(predicate))];
+  }
+
+  async removeRecords(records: readonly ServerRecord[]): Promise<void> {
+    const { sales, others } = partitionRecords(records);
+    await this.sales.remove(sales.map(sale => sale.value.id));
+    await this.storage.remove(others.map(createStorageKey));
   }
 
   async clear(): Promise<void> {

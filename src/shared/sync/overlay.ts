@@ -9,33 +9,27 @@ function applyPatch(record: SyncedRecord, patch: RecordPatch): SyncedRecord {
   return patchedRecord as SyncedRecord;
 }
 
-/** Writes the patched version of each record that `entry` affects into `overlay`. */
-export function applyEntry(
+/** Returns `overlay` with the patched version of each record that `entries` affect. */
+export function applyEntries(
   overlay: RecordTable<SyncedRecord>,
   serverRecords: RecordTable<ServerRecord>,
-  entry: OutboxEntry,
-): void {
-  for (const patch of entry.patches) {
-    const serverRecord = serverRecords[patch.collection]?.[patch.id];
-    const currentRecord = overlay[patch.collection]?.[patch.id] ?? serverRecord?.value;
-    const isIncluded = entry.sequence <= (serverRecord?.includedSequence ?? 0);
-    // A rejected entry changes no record and no figure, but the record that it would create stays visible.
-    const isWithheld = entry.status === 'rejected' && (currentRecord !== undefined || patch.add !== undefined);
-    const baseRecord = currentRecord ?? patch.initial;
-    if (baseRecord && !isIncluded && !isWithheld) {
-      (overlay[patch.collection] ??= {})[patch.id] =
-        entry.status === 'rejected' ? baseRecord : applyPatch(baseRecord, patch);
+  entries: readonly OutboxEntry[],
+): RecordTable<SyncedRecord> {
+  const changedCollections: RecordTable<SyncedRecord> = {};
+  for (const { patches, sequence, status } of entries) {
+    for (const patch of patches) {
+      const { collection, id } = patch;
+      const serverRecord = serverRecords[collection]?.[id];
+      const currentRecord = (changedCollections[collection] ?? overlay[collection])?.[id] ?? serverRecord?.value;
+      const isIncluded = sequence <= (serverRecord?.includedSequence ?? 0);
+      // A rejected entry changes no record and no figure, but the record that it would create stays visible.
+      const isWithheld = status === 'rejected' && (currentRecord !== undefined || patch.add !== undefined);
+      const baseRecord = currentRecord ?? patch.initial;
+      if (baseRecord && !isIncluded && !isWithheld) {
+        (changedCollections[collection] ??= { ...overlay[collection] })[id] =
+          status === 'rejected' ? baseRecord : applyPatch(baseRecord, patch);
+      }
     }
   }
-}
-
-export function buildOverlay(
-  serverRecords: RecordTable<ServerRecord>,
-  outbox: readonly OutboxEntry[],
-): RecordTable<SyncedRecord> {
-  const overlay: RecordTable<SyncedRecord> = {};
-  for (const entry of outbox) {
-    applyEntry(overlay, serverRecords, entry);
-  }
-  return overlay;
+  return { ...overlay, ...changedCollections };
 }

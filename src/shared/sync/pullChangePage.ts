@@ -1,18 +1,19 @@
 import { getBusinessDate } from '@tiemloc/domain';
 import { shallowEqual } from 'react-redux';
-import { api, type ChangedRecords } from '../api/generated';
+import { api, type ChangePage } from '../api/generated';
 import { oneTimeQuery } from '../api/oneTimeQuery';
 import type { AppThunk } from '../redux/AppThunk';
 import type { RootState } from '../redux/rootReducer';
-import type { Collection, ServerRecord } from './records';
+import { isSaleRecord, type Collection, type ServerRecord } from './records';
+import { finishRecovery, queueLostRemovals, startRecovery } from './recovery/recoverySteps';
 import { runStorageTask } from './runStorageTask';
-import { isSaleRecord } from './ShopStorage';
+import type { ShopStorage } from './ShopStorage';
+import { entriesRemoved, pagePulled } from './syncActions';
 import { selectRecord } from './syncSelectors';
-import { entriesRemoved, pagePulled } from './syncSlice';
 
-function listServerRecords(changedRecords: ChangedRecords, includedSequence: number): ServerRecord[] {
-  return (Object.keys(changedRecords) as Collection[]).flatMap(collection =>
-    (changedRecords[collection] ?? []).map(value => ({ collection, value, includedSequence })),
+function listServerRecords({ records, restoreId }: ChangePage, includedSequence: number): ServerRecord[] {
+  return (Object.keys(records) as Collection[]).flatMap(collection =>
+    (records[collection] ?? []).map(value => ({ collection, value, includedSequence, restoreId })),
   );
 }
 
@@ -31,40 +32,59 @@ function selectSettledSequence({ sync }: RootState): number {
   return firstPendingEntry ? firstPendingEntry.sequence - 1 : sync.lastSequence;
 }
 
+function storePage(storage: ShopStorage, page: ChangePage, records: ServerRecord[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousPosition = getState().sync.feedPosition;
+    const { cursor, saleCursor, hasMore } = page;
+    const feedPosition = {
+      ...previousPosition,
+      cursor,
+      saleCursor,
+      isComplete: previousPosition.isComplete || !hasMore,
+    };
+    if (!shallowEqual(feedPosition, previousPosition)) {
+      await storage.writePage(records, feedPosition);
+      const state = getState();
+      dispatch(pagePulled({ records: records.filter(record => belongsInMemory(state, record)), feedPosition }));
+    }
+    const acknowledgedIds = getState()
+      .sync.outbox.filter(entry => entry.status === 'acknowledged')
+      .map(entry => entry.id);
+    if (!hasMore && acknowledgedIds.length > 0) {
+      await storage.removeEntries(acknowledgedIds);
+      dispatch(entriesRemoved(acknowledgedIds));
+    }
+  };
+}
+
 /**
- * Pulls and stores one page, and resolves to whether more pages follow. It must run only after a complete
+ * Pulls and stores one page, and resolves to whether the cycle must continue. It must run only after a complete
  * upload: an entry that was sent but not acknowledged might be in the page, and would be counted twice.
  */
 export function pullChangePage(shopId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const previousPosition = getState().sync.feedPosition;
+    const { cursor, saleCursor, restoreId, isRecovering } = getState().sync.feedPosition;
     const includedSequence = selectSettledSequence(getState());
-    const query = { cursor: previousPosition.cursor, saleCursor: previousPosition.saleCursor };
-    const {
-      records: changedRecords,
-      cursor,
-      saleCursor,
-      hasMore,
-    } = await dispatch(api.endpoints.getChanges.initiate(query, oneTimeQuery)).unwrap();
-    const records = listServerRecords(changedRecords, includedSequence);
-    const feedPosition = { cursor, saleCursor, isComplete: previousPosition.isComplete || !hasMore };
+    const page = await dispatch(api.endpoints.getChanges.initiate({ cursor, saleCursor }, oneTimeQuery)).unwrap();
+    const records = listServerRecords(page, includedSequence);
 
-    await dispatch(
+    return dispatch(
       runStorageTask(async storage => {
-        if (!shallowEqual(feedPosition, previousPosition)) {
-          await storage.writePage(records, feedPosition);
-          const state = getState();
-          dispatch(pagePulled({ records: records.filter(record => belongsInMemory(state, record)), feedPosition }));
+        if (page.restoreId !== restoreId) {
+          await dispatch(startRecovery(storage, page.restoreId));
+          return true;
         }
-        const acknowledgedIds = getState()
-          .sync.outbox.filter(entry => entry.status === 'acknowledged')
-          .map(entry => entry.id);
-        if (!hasMore && acknowledgedIds.length > 0) {
-          await storage.removeEntries(acknowledgedIds);
-          dispatch(entriesRemoved(acknowledgedIds));
+        if (!isRecovering) {
+          await dispatch(storePage(storage, page, records));
+          return page.hasMore;
         }
+        await dispatch(queueLostRemovals(storage, records));
+        await dispatch(storePage(storage, page, records));
+        if (!page.hasMore) {
+          await dispatch(finishRecovery(storage));
+        }
+        return true;
       }, shopId),
     );
-    return hasMore;
   };
 }

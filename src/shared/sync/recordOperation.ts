@@ -4,8 +4,8 @@ import type { AppThunk } from '../redux/AppThunk';
 import { getChangedSlices, localReducer } from '../redux/localReducer';
 import type { Operation, OutboxEntry } from './OutboxEntry';
 import { runStorageTask } from './runStorageTask';
+import { entriesStored, entryAdded } from './syncActions';
 import { selectRejectedEntries } from './syncSelectors';
-import { entriesUpdated, entryAdded } from './syncSlice';
 
 interface RecordOptions {
   /** An action on local state that must be stored in the same write, such as emptying the cart. */
@@ -38,8 +38,8 @@ export function recordOperation(
           status: 'pending',
         };
         const localSlices = localAction && getChangedSlices(state.local, localReducer(state.local, localAction));
-        await storage.writeNewEntry(entry, localSlices);
-        dispatch(replacedEntry ? entriesUpdated([entry]) : entryAdded(entry));
+        await storage.writeEntries([entry], entry.sequence, localSlices);
+        dispatch(replacedEntry ? entriesStored([entry]) : entryAdded(entry));
         if (localAction) {
           dispatch(localAction);
         }

@@ -10,6 +10,8 @@ export interface ServerRecord<Name extends Collection = Collection> {
   value: RecordOf<Name>;
   /** Outbox entries up to this sequence were settled before the pull, so `value` already includes their effects. */
   includedSequence: number;
+  /** The `restoreId` of the page that returned the record. */
+  restoreId?: string;
 }
 
 type NumericField<Value> = { [Field in keyof Value]: Value[Field] extends number ? Field : never }[keyof Value];
@@ -29,6 +31,10 @@ export type RecordPatch = {
 
 /** Values by collection, then by record id. */
 export type RecordTable<Value> = Partial<Record<Collection, Record<string, Value>>>;
+
+export function isSaleRecord(record: ServerRecord): record is ServerRecord<'sales'> {
+  return record.collection === 'sales';
+}
 
 export function createRecordKey(collection: Collection, id: string): string {
   return `${collection}/${id}`;

@@ -1,8 +1,8 @@
 import type { AppThunk } from '../redux/AppThunk';
-import type { OutboxEntry } from './OutboxEntry';
 import { runStorageTask } from './runStorageTask';
+import { appendEntries } from './storeEntries';
+import { entriesRemoved } from './syncActions';
 import { selectRejectedEntries } from './syncSelectors';
-import { entriesRemoved, entriesUpdated } from './syncSlice';
 
 export function resendEntry(id: string): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
@@ -10,14 +10,7 @@ export function resendEntry(id: string): AppThunk<Promise<void>> {
       runStorageTask(async storage => {
         const rejectedEntry = selectRejectedEntries(getState()).find(entry => entry.id === id);
         if (rejectedEntry) {
-          const entry: OutboxEntry = {
-            ...rejectedEntry,
-            status: 'pending',
-            rejection: undefined,
-            sequence: getState().sync.lastSequence + 1,
-          };
-          await storage.writeNewEntry(entry);
-          dispatch(entriesUpdated([entry]));
+          await dispatch(appendEntries(storage, [rejectedEntry]));
         }
       }),
     );

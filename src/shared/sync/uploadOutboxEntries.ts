@@ -3,7 +3,7 @@ import { isRequestError, isTransientError } from '../api/RequestError';
 import type { AppThunk } from '../redux/AppThunk';
 import type { OutboxEntry, OutboxRequest } from './OutboxEntry';
 import { runStorageTask } from './runStorageTask';
-import { entriesUpdated } from './syncSlice';
+import { storeEntries } from './storeEntries';
 
 // The two limits keep a batch well under the server's body limit, and quick on a slow connection.
 const MAX_SALES_PER_BATCH = 100;
@@ -90,12 +90,7 @@ export function uploadOutboxEntries(shopId: string): AppThunk<Promise<void>> {
       }
       const saleBatch = takeLeadingSales(pendingEntries);
       const settledEntries = await dispatch(saleBatch.length > 0 ? uploadSales(saleBatch) : uploadEntry(firstEntry));
-      await dispatch(
-        runStorageTask(async storage => {
-          await storage.writeSettledEntries(settledEntries);
-          dispatch(entriesUpdated(settledEntries));
-        }, shopId),
-      );
+      await dispatch(runStorageTask(storage => dispatch(storeEntries(storage, settledEntries)), shopId));
     }
   };
 }

@@ -22,6 +22,7 @@ export const changeHandlers = {
       cursor: recordChanges.at(-1)?.cursor ?? cursor,
       saleCursor: saleChanges.at(-1)?.cursor ?? saleCursor,
       hasMore: recordChanges.length + saleChanges.length === PAGE_SIZE,
+      restoreId: shop.restoreId,
     };
   },
 } satisfies Handlers;

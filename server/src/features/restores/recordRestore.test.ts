@@ -26,3 +26,11 @@ test('a device whose cursor is ahead of the restored counter receives new change
     { id: item.id },
   ]);
 });
+
+test('the feed returns a shop that never changed', async () => {
+  const { client, shop } = await createTestShop(server);
+
+  await recordRestore(server);
+
+  expect((await pullChanges(client)).records).toEqual({ shops: [shop] });
+});

@@ -12,6 +12,11 @@ export function recordRestore({ database, clock }: Pick<Dependencies, 'database'
   return database.transaction(async transaction => {
     // An app release that ignores `restoreId` keeps its cursors, and would skip new changes below them.
     await transaction.update(shops).set({ changeCursor: sql`${shops.changeCursor} + ${CURSOR_INCREMENT}` });
+    // A device discards each record that the feed does not return, and a shop that never changed has no row there.
+    await transaction.execute(sql`
+      insert into changes (shop_id, collection, record_id, is_sale, cursor)
+      select id, 'shops', id, false, change_cursor from shops
+      on conflict (shop_id, collection, record_id) do update set cursor = excluded.cursor`);
     await transaction.delete(restores);
     return getOnlyRow(await transaction.insert(restores).values({ createdAt: clock.now() }).returning()).id;
   });

@@ -2,7 +2,7 @@ import { getBusinessDate, getOldestDeviceSaleDate, type BusinessDate } from '@ti
 import { api, type Sale } from '../../api/generated';
 import { oneTimeQuery } from '../../api/oneTimeQuery';
 import { runStorageTask } from '../../sync/runStorageTask';
-import { salesLoaded } from '../../sync/syncSlice';
+import { salesLoaded } from '../../sync/syncActions';
 import type { AppThunk } from '../AppThunk';
 import { selectToday } from '../device/deviceSlice';
 import { selectDailyTotals, selectSale, selectSalesOnDate } from './saleSelectors';
