@@ -1,4 +1,5 @@
 import { importFields, itemImportLimits, NO_COLUMN, requiredImportFields } from '@tiemloc/domain';
+import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
 import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
 import { findItemTable, type ItemTable } from './findItemTable';
@@ -9,6 +10,9 @@ import { quoteCell, readItemRows } from './readItemRows';
 import type { ImportPreview, MappingOverrides } from './schemas';
 
 const SAMPLE_ROW_COUNT = 20;
+
+/** A file of 20,000 rows needs about 100 MB, so an instance reads one file at a time. */
+const runInQueue = pLimit(1);
 
 function describeTable(table: ItemTable): Omit<ImportPreview, 'items' | 'rowErrors'> {
   const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
@@ -23,8 +27,7 @@ function describeTable(table: ItemTable): Omit<ImportPreview, 'items' | 'rowErro
   };
 }
 
-/** Writes nothing. The client sends the returned items to `importItems` once the owner has confirmed them. */
-export async function previewImport(
+async function createPreview(
   { database }: Dependencies,
   shopId: string,
   content: Buffer,
@@ -42,4 +45,14 @@ export async function previewImport(
   const plan = await planImport(grouped.fileItems, await findStoredItems(database, shopId));
   const rowErrors = [...parsed.rowErrors, ...grouped.rowErrors, ...plan.rowErrors];
   return { ...description, items: plan.items, rowErrors: rowErrors.sort((a, b) => a.rowNumber - b.rowNumber) };
+}
+
+/** Writes nothing. The client sends the returned items to `importItems` once the owner has confirmed them. */
+export function previewImport(
+  dependencies: Dependencies,
+  shopId: string,
+  content: Buffer,
+  overrides: MappingOverrides,
+): Promise<ImportPreview> {
+  return runInQueue(() => createPreview(dependencies, shopId, content, overrides));
 }
