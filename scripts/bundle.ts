@@ -51,5 +51,7 @@ function bundlePlatform(platform: 'android' | 'ios'): void {
   console.log(`${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
 }
 
+// These bundles are only inspected, so any valid address serves.
+process.env.TIEMLOC_API_URL ??= 'https://api.example.com';
 bundlePlatform('android');
 bundlePlatform('ios');

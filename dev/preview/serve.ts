@@ -36,7 +36,8 @@ async function servePreview(): Promise<void> {
         ),
     },
     transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
-    serializer: { getModulesRunBeforeMainModule: () => [] },
+    // The preview reports no crashes, so it does without Sentry's serializer.
+    serializer: { customSerializer: null, getModulesRunBeforeMainModule: () => [] },
   });
   await runServer(config, { host: '127.0.0.1', watch: !options.release, unstable_extraMiddleware: [servePage] });
 

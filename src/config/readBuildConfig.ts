@@ -4,11 +4,11 @@ export interface BuildConfig {
   sentryDsn: string | undefined;
 }
 
-/** Babel replaces the two variables with their values at build time. */
+/** Babel replaces the two variables with their values at build time, after metro.config.js has validated the address. */
 export function readBuildConfig(): BuildConfig {
   const apiUrl = process.env.TIEMLOC_API_URL;
-  if (!apiUrl?.startsWith('https://')) {
-    throw new Error(`TIEMLOC_API_URL must be an https:// address at build time, but was ${apiUrl}`);
+  if (!apiUrl) {
+    throw new Error('TIEMLOC_API_URL was not set at build time');
   }
   return { apiUrl, sentryDsn: process.env.TIEMLOC_SENTRY_DSN };
 }
