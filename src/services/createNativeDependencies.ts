@@ -31,20 +31,31 @@ export function createNativeDependencies({ apiUrl, sentryDsn }: BuildConfig): De
     clock: systemClock,
     crashReporter: createSentryCrashReporter(sentryDsn),
     deviceInfo: readNativeDeviceInfo(),
-    DatePicker: NativeDatePicker,
     documentPicker: nativeDocumentPicker,
-    fileSharing: nativeFileSharing,
     GradientView: NativeGradientView,
     haptics: nativeHaptics,
     imagePicker: nativeImagePicker,
     networkMonitor: createNetInfoMonitor(apiUrl),
     openStorage: createAsyncStorage,
-    PdfViewer: NativePdfViewer,
     pushGateway: new WebSocketPushGateway(apiUrl),
-    speechRecognizer: nativeSpeechRecognizer,
-    printerTransport: blePrinterTransport,
     reminders: createNotifeeReminders(),
     tokenStorage: keychainTokenStorage,
     viewCapture: viewShotCapture,
+    // Metro loads a named import on first use. Getters keep these libraries and their native modules out of start-up.
+    get DatePicker() {
+      return NativeDatePicker;
+    },
+    get fileSharing() {
+      return nativeFileSharing;
+    },
+    get PdfViewer() {
+      return NativePdfViewer;
+    },
+    get speechRecognizer() {
+      return nativeSpeechRecognizer;
+    },
+    get printerTransport() {
+      return blePrinterTransport;
+    },
   };
 }

@@ -6,7 +6,7 @@ import { removePersonalData } from './removePersonalData';
 export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
   init({
     dsn,
-    enabled: dsn !== undefined,
+    enabled: Boolean(dsn),
     sendDefaultPii: false,
     // Breadcrumbs hold URLs and the labels of touched controls, and native crash reports bypass beforeSend.
     maxBreadcrumbs: 0,

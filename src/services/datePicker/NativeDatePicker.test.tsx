@@ -34,3 +34,11 @@ test.each([
 
   expect(onSelect).toHaveBeenCalledWith(expectedValue);
 });
+
+test.each(['onDismiss', 'onError'] as const)("%s from Android's dialog cancels the picker", callbackName => {
+  const onCancel = jest.fn();
+  render(<NativeDatePicker mode="date" title="When" value="2027-01-22" onSelect={jest.fn()} onCancel={onCancel} />);
+  openDialog.mock.lastCall?.[0][callbackName]?.(new Error('No activity'));
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

@@ -30,6 +30,8 @@ function AndroidDatePicker({ mode, value, onSelect, onCancel }: DatePickerProps)
       is24Hour: true,
       onValueChange: (_event, instant) => onSelect(convertFromInstant(mode, instant)),
       onDismiss: onCancel,
+      // Without it, a dialog that fails to open would stay mounted, and the field would ignore the next tap.
+      onError: onCancel,
     }),
   );
 

@@ -12,7 +12,7 @@ test('passes the document as the data URI that the library recognizes', () => {
   );
 
   expect(jest.mocked(Pdf).mock.lastCall?.[0]).toMatchObject({
-    source: { uri: 'data:application/pdf;base64,JVBERg==' },
+    source: { uri: 'data:application/pdf;base64,JVBERg==', cacheFileName: 'viewer.pdf' },
     onError,
   });
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BleManager, {
   BleState,
   type Characteristic,
@@ -20,6 +21,7 @@ jest.mock('react-native-ble-manager', () => ({
     onDidUpdateState: () => ({ remove: jest.fn() }),
     getMaximumWriteValueLengthForWithoutResponse: () => Promise.resolve(182),
     onDiscoverPeripheral: jest.fn(() => ({ remove: jest.fn() })),
+    requestMTU: jest.fn(),
     scan: jest.fn(),
     stopScan: jest.fn(),
     checkState: jest.fn(),
@@ -47,8 +49,16 @@ function sendBytes(byteCount = 10): Promise<void> {
   return blePrinterTransport.send('printer-1', new Uint8Array(byteCount));
 }
 
+function setAndroidApiLevel(apiLevel: number): void {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  manager.requestMTU.mockResolvedValue(185);
+  manager.scan.mockResolvedValue();
   setPermission('granted');
   setCharacteristics([deviceName, printData]);
   manager.checkState.mockResolvedValue(BleState.On);
@@ -112,4 +122,50 @@ test('a scan lists only the devices that have a name', async () => {
   await Promise.all([blePrinterTransport.findPrinters(onFound), jest.advanceTimersByTimeAsync(6000)]);
 
   expect(onFound.mock.calls).toEqual([[{ id: 'b', name: 'PT-210' }]]);
+});
+
+test("a print characteristic's UUID in another service is not a printer", async () => {
+  setCharacteristics([{ ...printData, service: 'fee0', characteristic: 'ff02' }]);
+
+  await expect(sendBytes()).rejects.toMatchObject({ code: 'printer_unsupported' });
+});
+
+test.each([
+  [100, 97],
+  [517, 182],
+])('on Android, a negotiated MTU of %i gives packets of %i bytes', async (mtu, expectedPacketBytes) => {
+  setAndroidApiLevel(34);
+  manager.requestMTU.mockResolvedValue(mtu);
+
+  await sendBytes();
+
+  expect(manager.write.mock.lastCall?.[4]).toBe(expectedPacketBytes);
+});
+
+test('on Android, a printer that rejects the MTU request gets packets of 20 bytes', async () => {
+  setAndroidApiLevel(34);
+  manager.requestMTU.mockRejectedValue('Error requesting MTU status = 6');
+
+  await sendBytes();
+
+  expect(manager.write.mock.lastCall?.[4]).toBe(20);
+});
+
+test.each([
+  [30, ['android.permission.ACCESS_FINE_LOCATION']],
+  [31, ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']],
+])('a scan at Android API level %i requests %j', async (apiLevel, expectedPermissions) => {
+  setAndroidApiLevel(apiLevel);
+
+  await Promise.all([blePrinterTransport.findPrinters(jest.fn()), jest.advanceTimersByTimeAsync(6000)]);
+
+  expect(requestMultiple).toHaveBeenCalledWith(expectedPermissions);
+});
+
+test('printing on Android 11 needs no location permission', async () => {
+  setAndroidApiLevel(30);
+
+  await sendBytes();
+
+  expect(requestMultiple).toHaveBeenCalledWith([]);
 });

@@ -8,6 +8,7 @@ import type { PrinterTransport } from './PrinterTransport';
 const SCAN_DURATION_MS = 6000;
 /** iOS never times out a connection attempt, and a write to a printer that lost power may never be confirmed. */
 const STEP_TIMEOUT_MS = 15_000;
+const DEFAULT_MTU = 23;
 const REQUESTED_MTU = 185;
 const ATT_HEADER_BYTES = 3;
 const BYTES_PER_WRITE_CALL = 2048;
@@ -20,10 +21,14 @@ function limitDuration<Result>(step: Promise<Result>): Promise<Result> {
 }
 
 async function negotiatePacketBytes(printerId: string): Promise<number> {
-  // iOS negotiates the MTU by itself.
-  return Platform.OS === 'android'
-    ? (await BleManager.requestMTU(printerId, REQUESTED_MTU)) - ATT_HEADER_BYTES
-    : BleManager.getMaximumWriteValueLengthForWithoutResponse(printerId);
+  if (Platform.OS === 'ios') {
+    // iOS negotiates the MTU by itself.
+    return BleManager.getMaximumWriteValueLengthForWithoutResponse(printerId);
+  }
+  // A printer that rejects the request keeps the default MTU.
+  const mtu = await BleManager.requestMTU(printerId, REQUESTED_MTU).catch(() => DEFAULT_MTU);
+  // Android 14 requests 517 whatever the app asks for, and then fails every write above 512 bytes.
+  return Math.min(mtu, REQUESTED_MTU) - ATT_HEADER_BYTES;
 }
 
 async function connectAndWrite(printerId: string, bytes: Uint8Array): Promise<void> {
@@ -44,7 +49,7 @@ async function connectAndWrite(printerId: string, bytes: Uint8Array): Promise<vo
 
 export const blePrinterTransport: PrinterTransport = {
   async findPrinters(onFound) {
-    await prepareBluetooth();
+    await prepareBluetooth('scan');
     // Many printers advertise no service UUID, so the scan is unfiltered and lists every device that has a name.
     const subscription = BleManager.onDiscoverPeripheral(({ id, name, advertising }) => {
       const printerName = advertising.localName ?? name;
@@ -53,7 +58,8 @@ export const blePrinterTransport: PrinterTransport = {
       }
     });
     try {
-      await BleManager.scan({ scanMode: BleScanMode.LowLatency });
+      // On Android, scan() never settles when Bluetooth was switched off just before.
+      await limitDuration(BleManager.scan({ scanMode: BleScanMode.LowLatency }));
       await new Promise<void>(resolve => setTimeout(resolve, SCAN_DURATION_MS));
       await BleManager.stopScan();
     } finally {
@@ -62,7 +68,7 @@ export const blePrinterTransport: PrinterTransport = {
   },
 
   async send(printerId, bytes) {
-    await prepareBluetooth();
+    await prepareBluetooth('connect');
     try {
       await connectAndWrite(printerId, bytes);
     } catch (error) {

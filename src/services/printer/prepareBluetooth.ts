@@ -5,13 +5,16 @@ import { RuleError } from '../../shared/RuleError';
 
 const ANDROID_12_API_LEVEL = 31;
 
-function listRequiredPermissions(): Permission[] {
+type BluetoothOperation = 'scan' | 'connect';
+
+function listRequiredPermissions(operation: BluetoothOperation): Permission[] {
   if (Platform.OS !== 'android') {
     return [PERMISSIONS.IOS.BLUETOOTH];
   }
-  return Platform.Version >= ANDROID_12_API_LEVEL
-    ? [PERMISSIONS.ANDROID.BLUETOOTH_SCAN, PERMISSIONS.ANDROID.BLUETOOTH_CONNECT]
-    : [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION];
+  if (Platform.Version >= ANDROID_12_API_LEVEL) {
+    return [PERMISSIONS.ANDROID.BLUETOOTH_SCAN, PERMISSIONS.ANDROID.BLUETOOTH_CONNECT];
+  }
+  return operation === 'scan' ? [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION] : [];
 }
 
 /** iOS reports `unknown` until the manager has started up. */
@@ -29,8 +32,8 @@ function waitForKnownState(): Promise<BleState> {
 }
 
 /** Requests the permissions and starts the manager. Rejects unless Bluetooth is ready for use. */
-export async function prepareBluetooth(): Promise<void> {
-  const statuses = Object.values(await requestMultiple(listRequiredPermissions()));
+export async function prepareBluetooth(operation: BluetoothOperation): Promise<void> {
+  const statuses = Object.values(await requestMultiple(listRequiredPermissions(operation)));
   if (statuses.some(status => status === RESULTS.DENIED || status === RESULTS.BLOCKED)) {
     throw new RuleError('bluetooth_denied', `Bluetooth permission statuses are ${statuses.join(', ')}`);
   }
