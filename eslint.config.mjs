@@ -5,6 +5,14 @@ import tseslint from 'typescript-eslint';
 
 const testFiles = ['**/*.test.{ts,tsx}'];
 const hermesMessage = 'Hermes does not have this API.';
+const missingIntlConstructors = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 /** Imports point one way: view → shared, services, design-system → domain. */
 function restrictImports(files, forbiddenDirectories) {
@@ -65,10 +73,11 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...[
-          { object: 'Intl', property: 'PluralRules' },
-          { object: 'Intl', property: 'RelativeTimeFormat' },
+          ...missingIntlConstructors.map(property => ({ object: 'Intl', property })),
           { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
           { object: 'crypto', property: 'randomUUID' },
+          { object: 'crypto', property: 'subtle' },
           { property: 'toSorted' },
         ].map(restriction => ({ ...restriction, message: hermesMessage })),
         { property: 'localeCompare', message: 'Slow on Android; use compareStrings or sortByName.' },

@@ -1,7 +1,7 @@
 // Builds the release bundles of both platforms into dist/, and checks what they contain.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { relative } from 'node:path';
+import { mkdirSync, statSync } from 'node:fs';
+import { phonePlatforms, readBundleSources, type PhonePlatform } from './readBundleSources';
 
 const FORBIDDEN_SOURCE = /^(dev|test|e2e|server)\/|node_modules\/(react-native-web|react-dom)\/|\.test\.tsx?$/;
 
@@ -12,14 +12,7 @@ const hermesDirectories: Partial<Record<NodeJS.Platform, string>> = {
 };
 const hermesCompiler = `node_modules/hermes-compiler/hermesc/${hermesDirectories[process.platform]}/hermesc`;
 
-function listForbiddenSources(sourceMapPath: string): string[] {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  return sources
-    .map(source => relative('.', source).replaceAll('\\', '/'))
-    .filter(source => FORBIDDEN_SOURCE.test(source));
-}
-
-function bundlePlatform(platform: 'android' | 'ios'): void {
+function bundlePlatform(platform: PhonePlatform): void {
   const outputDirectory = `dist/${platform}`;
   const bundlePath = `${outputDirectory}/index.bundle`;
   const bytecodePath = `${outputDirectory}/index.hbc`;
@@ -39,7 +32,7 @@ function bundlePlatform(platform: 'android' | 'ios'): void {
     stdio: 'inherit',
   });
 
-  const forbiddenSources = listForbiddenSources(`${bundlePath}.map`);
+  const forbiddenSources = readBundleSources(platform).filter(source => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains development code:\n${forbiddenSources.join('\n')}`);
   }
@@ -53,5 +46,4 @@ function bundlePlatform(platform: 'android' | 'ios'): void {
 
 // These bundles are only inspected, so any valid address serves.
 process.env.TIEMLOC_API_URL ??= 'https://api.example.com';
-bundlePlatform('android');
-bundlePlatform('ios');
+phonePlatforms.forEach(bundlePlatform);

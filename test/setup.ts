@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // Libraries with native code are replaced by the mocks that they ship.
@@ -14,6 +15,9 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.requireActual('@shopify/flash-list/jestSetup');
+
+// The preset reports version 1000.0, so libraries would take other paths than they do on a phone.
+Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -11,6 +11,7 @@ import { DebtReminderScreen } from '../view/screens/debts/DebtReminderScreen';
 import { DebtsScreen } from '../view/screens/debts/DebtsScreen';
 import { DisplayApplicationScreen } from '../view/screens/displayPartner/DisplayApplicationScreen';
 import { DisplayPartnerScreen } from '../view/screens/displayPartner/DisplayPartnerScreen';
+import { LicensesScreen } from '../view/screens/licenses/LicensesScreen';
 import { PurchaseOrderScreen } from '../view/screens/orders/PurchaseOrderScreen';
 import { PurchaseOrdersScreen } from '../view/screens/orders/PurchaseOrdersScreen';
 import { EventFormScreen } from '../view/screens/calendar/EventFormScreen';
@@ -123,6 +124,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="DisplayApplication" component={DisplayApplicationScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+              <Stack.Screen name="Licenses" component={LicensesScreen} />
               <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
             </>
           )}

@@ -54,6 +54,7 @@ export type RootParamList = {
   Outbox: undefined;
   Settings: undefined;
   DeleteAccount: undefined;
+  Licenses: undefined;
   ShopProfile: undefined;
   TaxRequest: TaxServicePackage;
   Support: undefined;

@@ -6,6 +6,7 @@ export { default as displayPartner } from './displayPartner.json';
 export { default as fortune } from './fortune.json';
 export { default as home } from './home.json';
 export { default as invoices } from './invoices.json';
+export { default as licenses } from './licenses.json';
 export { default as more } from './more.json';
 export { default as orders } from './orders.json';
 export { default as outbox } from './outbox.json';

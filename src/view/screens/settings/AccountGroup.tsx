@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
@@ -21,6 +22,11 @@ export function AccountGroup(): ReactElement {
           title={t('settings.diagnostics')}
           subtitle={`${t('settings.appVersion')} ${deviceInfo.appVersion}`}
           onPress={() => setIsDiagnosticsOpen(true)}
+        />
+        <ListRow
+          leading={<IconBadge icon={ScrollText} />}
+          title={t('licenses.title')}
+          onPress={() => navigation.navigate('Licenses')}
         />
         <ExportDataRow />
         <ListRow
