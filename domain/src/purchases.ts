@@ -47,13 +47,18 @@ export function calculatePurchaseTotals(
 /**
  * Returns the cost without `receipt`, given the stock level that still includes it. While the cost is as the receipt
  * left it, the previous one returns. Otherwise the receipt's value leaves the average; null when no cost can be derived.
+ * `hasOtherReceipts` tells that a receipt without a previous cost was followed by one that is not reversed.
  */
 export function calculateCostAfterReversal(
   level: { stockThousandths: number; costVnd: number | null },
   receipt: CostChange & ReceivedGoods,
+  hasOtherReceipts = false,
 ): number | null {
-  if (level.costVnd === null || level.costVnd === receipt.costVnd) {
-    return level.costVnd === null ? null : receipt.previousCostVnd;
+  if (level.costVnd === null) {
+    return null;
+  }
+  if (level.costVnd === receipt.costVnd) {
+    return receipt.previousCostVnd ?? (hasOtherReceipts ? level.costVnd : null);
   }
   const remainingQty = convertFromThousandths(level.stockThousandths - receipt.stockThousandths);
   const remainingValueVnd = level.costVnd * convertFromThousandths(level.stockThousandths) - receipt.amountVnd;

@@ -54,10 +54,11 @@ export const stockHandlers = {
     if (!purchase) {
       throw new HttpError(404, 'not_found');
     }
-    const costVnd = calculateCostAfterReversal(getLevel(shop, purchase.itemId), {
-      ...purchase,
-      ...convertPurchaseToGoods(purchase),
-    });
+    const hasOtherReceipts = [...shop.purchases.values()].some(
+      other => other.itemId === purchase.itemId && other.id !== id && !other.voided,
+    );
+    const receipt = { ...purchase, ...convertPurchaseToGoods(purchase) };
+    const costVnd = calculateCostAfterReversal(getLevel(shop, purchase.itemId), receipt, hasOtherReceipts);
     return purchase.voided
       ? purchase
       : applyPurchase(shop, { ...purchase, voided: true }, costVnd, purchaseVoid.voidedAt);

@@ -112,6 +112,28 @@ test("voiding the first of two purchases leaves the second one's cost", async ()
   expect(await getCost(client)).toBe(11_000);
 });
 
+test('voiding the first of two purchases at one price keeps that cost', async () => {
+  const { client, itemId } = await createShopWithItem();
+  const { id } = await createTestPurchase(client, itemId);
+  await createTestPurchase(client, itemId);
+
+  await client.post(`/purchases/${id}/void`, purchaseVoid);
+
+  expect(await getCost(client)).toBe(8_000);
+});
+
+test('voiding the only purchase that remains makes the cost of counted stock unknown', async () => {
+  const { client } = await createTestShop(server);
+  const { id: itemId } = await createTestItem(client, { stock: 100 });
+  const firstPurchase = await createTestPurchase(client, itemId);
+  const secondPurchase = await createTestPurchase(client, itemId);
+  await client.post(`/purchases/${secondPurchase.id}/void`, purchaseVoid);
+
+  await client.post(`/purchases/${firstPurchase.id}/void`, purchaseVoid);
+
+  expect(await getCost(client)).toBeNull();
+});
+
 test("a shop cannot void another shop's purchase", async () => {
   const { client, itemId } = await createShopWithItem();
   const { id } = await createTestPurchase(client, itemId);
