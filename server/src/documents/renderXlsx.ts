@@ -1,55 +1,31 @@
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import { buffer } from 'node:stream/consumers';
+import { createZip } from './createZip';
+import { generateSheetXml } from './xlsx/generateSheetXml';
+import { StyleSheet } from './xlsx/StyleSheet';
+import type { XlsxSheet } from './xlsx/XlsxSheet';
+import { formatContentTypes, formatRelationships, formatWorkbook } from './xlsx/xmlParts';
 
-/** Text is always stored as text, so a value such as `=1+1` never becomes a formula. */
-export type XlsxValue = string | number | null;
-
-export interface StyledXlsxCell {
-  value: XlsxValue;
-  isBold?: boolean;
-  hasBorder?: boolean;
-  align?: 'left' | 'center' | 'right';
-  /** The cells that it covers must follow it in the row as null. */
-  columnSpan?: number;
-}
-
-export type XlsxCell = XlsxValue | StyledXlsxCell;
-
-export interface XlsxSheet {
-  /** At most 31 characters, without any of `[]/\:*?`. */
-  name: string;
-  /** In characters. */
-  columnWidths: number[];
-  rows: XlsxCell[][];
-}
-
-function convertValue(value: XlsxValue): Cell & object {
-  if (typeof value === 'number') {
-    return { type: Number, value, format: Number.isInteger(value) ? '#,##0' : '#,##0.0##' };
-  }
-  return { type: String, value: value ?? undefined, format: '@' };
-}
-
-function convertCell(cell: XlsxCell): Cell {
-  if (cell === null) {
-    return null;
-  }
-  const { value, isBold, hasBorder, align, columnSpan }: StyledXlsxCell =
-    typeof cell === 'object' ? cell : { value: cell };
-  return {
-    ...convertValue(value),
-    align,
-    columnSpan,
-    fontWeight: isBold ? 'bold' : undefined,
-    borderStyle: hasBorder ? 'thin' : undefined,
-  };
-}
-
-export function renderXlsx(sheets: XlsxSheet[]): Promise<Buffer> {
-  return writeExcelFile(
-    sheets.map(({ name, columnWidths, rows }) => ({
-      sheet: name,
-      columns: columnWidths.map(width => ({ width })),
-      data: rows.map(row => row.map(convertCell)),
+/**
+ * Writes the ECMA-376 parts a chunk at a time, so only the compressed file is held and other requests keep running.
+ * write-excel-file builds all cells and their XML in one synchronous call, which a month of sales makes too costly.
+ */
+export function renderXlsx(sheets: readonly XlsxSheet[]): Promise<Buffer> {
+  const styleSheet = new StyleSheet();
+  const parts = [
+    ...sheets.map((sheet, index) => ({
+      type: 'worksheet' as const,
+      path: `worksheets/sheet${index + 1}.xml`,
+      chunks: generateSheetXml(sheet, styleSheet),
     })),
-  ).toBuffer();
+    { type: 'styles' as const, path: 'styles.xml', chunks: styleSheet.generateXml() },
+  ];
+  return buffer(
+    createZip([
+      { name: '[Content_Types].xml', chunks: [formatContentTypes(parts)] },
+      { name: '_rels/.rels', chunks: [formatRelationships([{ type: 'officeDocument', path: 'xl/workbook.xml' }])] },
+      { name: 'xl/workbook.xml', chunks: [formatWorkbook(sheets.map(sheet => sheet.name))] },
+      { name: 'xl/_rels/workbook.xml.rels', chunks: [formatRelationships(parts)] },
+      ...parts.map(({ path, chunks }) => ({ name: `xl/${path}`, chunks })),
+    ]),
+  );
 }

@@ -9,7 +9,7 @@ export const mimeTypes = {
 export interface FileDownload {
   name: string;
   mimeType: string;
-  content: Uint8Array;
+  content: Uint8Array | ReadableStream<Uint8Array>;
 }
 
 export function describeFileResponses(...responseMimeTypes: string[]): RouteConfig['responses'] {

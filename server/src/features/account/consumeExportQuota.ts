@@ -11,7 +11,7 @@ const exportQuota = {
   errorMessage: `The shop has reached the limit of ${MAX_EXPORTS_PER_HOUR} exports an hour`,
 };
 
-/** An export reads every row of the shop, and holds a connection and the archive's memory meanwhile. */
+/** An export reads every row of the shop, and holds a connection and a temporary file meanwhile. */
 export function consumeExportQuota(dependencies: Dependencies, shopId: string): Promise<void> {
   return consumeQuota(dependencies, exportQuota, shopId);
 }

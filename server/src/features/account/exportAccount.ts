@@ -1,14 +1,19 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Transaction } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import type { Dependencies } from '../../dependencies';
+import { createZip, type ZipEntry } from '../../documents/createZip';
+import { spoolToFile } from '../../documents/spoolToFile';
 import { users } from '../auth/tables';
 import { displayPhotos } from '../displayPartner/tables';
 import { getShop } from '../shops/findShop';
 import { listShopTables, type ShopTable } from './listShopTables';
-import { ZipArchive } from './ZipArchive';
 
-const ROWS_PER_FETCH = 500;
+const ROWS_PER_FETCH = 200;
+
+/** An export holds a database connection for seconds, so further ones wait instead of exhausting the pool. */
+const runExport = pLimit(2);
 
 /** The change feed's cursors are not the owner's data, and photos are exported as files. */
 const OMITTED_TABLE_NAMES = ['changes', 'display_photos'];
@@ -29,24 +34,24 @@ function createArchivedInvoiceQuery(shopId: string): SQL {
 }
 
 /** Yields the rows of `query` as a JSON array, one row to a line. */
-async function* readRowsAsJson(transaction: Transaction, query: SQL): AsyncGenerator<Buffer> {
+async function* readRowsAsJson(transaction: Transaction, query: SQL): AsyncGenerator<string> {
   await transaction.execute(sql`
     declare exported_rows no scroll cursor for
     select row_to_json(exported_row)::text as json from (${query}) exported_row`);
   const fetchRows = async (): Promise<{ json: string }[]> =>
     (await transaction.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_FETCH} from exported_rows`))).rows;
 
-  yield Buffer.from('[');
+  yield '[';
   let separator = '\n';
   for (let rows = await fetchRows(); rows.length > 0; rows = await fetchRows()) {
-    yield Buffer.from(separator + rows.map(row => row.json).join(',\n'));
+    yield separator + rows.map(row => row.json).join(',\n');
     separator = ',\n';
   }
-  yield Buffer.from('\n]\n');
+  yield '\n]\n';
   await transaction.execute(sql`close exported_rows`);
 }
 
-async function readProfileAsJson(transaction: Transaction, shopId: string): Promise<Buffer> {
+async function readProfileAsJson(transaction: Transaction, shopId: string): Promise<string> {
   const shop = await getShop(transaction, shopId);
   const user = getOnlyRow(
     await transaction
@@ -54,26 +59,29 @@ async function readProfileAsJson(transaction: Transaction, shopId: string): Prom
       .from(users)
       .where(eq(users.id, shop.ownerId)),
   );
-  return Buffer.from(JSON.stringify({ user, shop }, null, 2));
+  return JSON.stringify({ user, shop }, null, 2);
+}
+
+async function listEntries(transaction: Transaction, shopId: string): Promise<ZipEntry[]> {
+  const tables = (await listShopTables(transaction)).filter(table => !OMITTED_TABLE_NAMES.includes(table.name));
+  const photos = await transaction.select().from(displayPhotos).where(eq(displayPhotos.shopId, shopId));
+  return [
+    { name: 'account.json', chunks: [await readProfileAsJson(transaction, shopId)] },
+    ...tables.map(table => ({
+      name: `${table.name}.json`,
+      chunks: readRowsAsJson(transaction, createTableQuery(shopId, table)),
+    })),
+    { name: 'invoice_archive.json', chunks: readRowsAsJson(transaction, createArchivedInvoiceQuery(shopId)) },
+    ...photos.map(photo => ({ name: `display_photos/${photo.applicationId}.jpg`, chunks: [photo.jpeg] })),
+  ];
 }
 
 /** Returns a ZIP archive of one consistent snapshot. It locks no row, so the shop keeps selling meanwhile. */
-export function exportAccount({ database }: Dependencies, shopId: string): Promise<Buffer> {
-  return database.transaction(
-    async transaction => {
-      const archive = new ZipArchive();
-      await archive.addFile('account.json', [await readProfileAsJson(transaction, shopId)]);
-      for (const table of await listShopTables(transaction)) {
-        if (!OMITTED_TABLE_NAMES.includes(table.name)) {
-          await archive.addFile(`${table.name}.json`, readRowsAsJson(transaction, createTableQuery(shopId, table)));
-        }
-      }
-      await archive.addFile('invoice_archive.json', readRowsAsJson(transaction, createArchivedInvoiceQuery(shopId)));
-      for (const photo of await transaction.select().from(displayPhotos).where(eq(displayPhotos.shopId, shopId))) {
-        await archive.addFile(`display_photos/${photo.applicationId}.jpg`, [photo.jpeg]);
-      }
-      return archive.finishArchive();
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+export function exportAccount({ database }: Dependencies, shopId: string): Promise<ReadableStream<Uint8Array>> {
+  return runExport(() =>
+    database.transaction(async transaction => spoolToFile(createZip(await listEntries(transaction, shopId))), {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    }),
   );
 }

@@ -1,5 +1,5 @@
 import { formatDate, getBusinessDate, getBusinessTime } from '@tiemloc/domain';
-import type { XlsxSheet, XlsxValue } from '../../documents/renderXlsx';
+import type { XlsxCell, XlsxSheet, XlsxValue } from '../../documents/xlsx/XlsxSheet';
 
 export interface ExportColumn<Row> {
   header: string;
@@ -17,13 +17,13 @@ export function createTimeColumns<Row extends { createdAt: Date }>(): ExportColu
   ];
 }
 
-export function createTableSheet<Row>(name: string, columns: ExportColumn<Row>[], rows: readonly Row[]): XlsxSheet {
-  return {
-    name,
-    columnWidths: columns.map(column => column.width),
-    rows: [
-      columns.map(({ header }) => ({ value: header, isBold: true, hasBorder: true })),
-      ...rows.map(row => columns.map(column => column.getValue(row) ?? null)),
-    ],
-  };
+function* generateRows<Row>(columns: ExportColumn<Row>[], rows: Iterable<Row>): Generator<XlsxCell[]> {
+  yield columns.map(({ header }) => ({ value: header, isBold: true, hasBorder: true }));
+  for (const row of rows) {
+    yield columns.map(column => column.getValue(row) ?? null);
+  }
+}
+
+export function createTableSheet<Row>(name: string, columns: ExportColumn<Row>[], rows: Iterable<Row>): XlsxSheet {
+  return { name, columnWidths: columns.map(column => column.width), rows: generateRows(columns, rows) };
 }

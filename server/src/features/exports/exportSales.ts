@@ -61,10 +61,12 @@ function matchShopAndRange(
   );
 }
 
-function listLines(sale: SaleRow): ExportedLine[] {
-  const { createdAt, receiptNumber } = sale;
-  const lineTotals = calculateSaleTotals(sale).lines;
-  return sale.lines.map((line, index) => ({ ...line, createdAt, receiptNumber, netVnd: lineTotals[index]?.netVnd }));
+function* generateLines(exportedSales: readonly SaleRow[]): Generator<ExportedLine> {
+  for (const sale of exportedSales) {
+    const { createdAt, receiptNumber } = sale;
+    const lineTotals = calculateSaleTotals(sale).lines;
+    yield* sale.lines.map((line, index) => ({ createdAt, receiptNumber, netVnd: lineTotals[index]?.netVnd, ...line }));
+  }
 }
 
 /** Voided sales have a sheet of their own, so that summing a column gives the amount sold. */
@@ -87,7 +89,7 @@ export async function exportSales({ database }: Dependencies, shopId: string, ra
   const voidedSales = rows.filter(sale => sale.status === 'voided');
   return renderXlsx([
     createTableSheet('Đơn bán', saleColumns, completedSales),
-    createTableSheet('Chi tiết', lineColumns, completedSales.flatMap(listLines)),
+    createTableSheet('Chi tiết', lineColumns, generateLines(completedSales)),
     createTableSheet('Trả hàng', returnColumns, returnLines),
     createTableSheet('Đơn đã hủy', voidedSaleColumns, voidedSales),
   ]);

@@ -1,4 +1,5 @@
-import { renderXlsx, type StyledXlsxCell, type XlsxCell } from '../../documents/renderXlsx';
+import { renderXlsx } from '../../documents/renderXlsx';
+import type { StyledXlsxCell, XlsxCell } from '../../documents/xlsx/XlsxSheet';
 import type { RevenueBook } from './createRevenueBook';
 
 const SHEET_WIDTH_CHARACTERS = 90;
