@@ -77,16 +77,19 @@ function compareOffers(first: ReorderOffer, second: ReorderOffer): number {
   return getUnitPrice(first) - getUnitPrice(second) || getMinimum(first) - getMinimum(second);
 }
 
-/**
- * Resolves a product as its receipt will: by link, then by barcode. `links` must exclude links to deleted items.
- * Only `items` are searched for a barcode, so a caller can bound the work by passing the items that it needs.
- */
+/** Resolves a product as its receipt will: by link, then by barcode. `links` must exclude links to deleted items. */
 export function createStockTargetFinder(
   links: readonly (StockTarget & { id: string })[],
   items: Parameters<typeof findStockTarget>[2],
 ): StockTargetFinder {
   const linksByProductId = new Map(links.map(link => [link.id, link]));
-  return ({ id, barcode }) => linksByProductId.get(id) ?? findStockTarget(undefined, barcode, items);
+  const targetsByBarcode = new Map<string | null, StockTarget | null>();
+  for (const item of items) {
+    for (const barcode of [item, ...item.sellingUnits].flatMap(unit => unit.barcodes)) {
+      targetsByBarcode.set(barcode, targetsByBarcode.get(barcode) ?? findStockTarget(undefined, barcode, [item]));
+    }
+  }
+  return ({ id, barcode }) => linksByProductId.get(id) ?? targetsByBarcode.get(barcode) ?? null;
 }
 
 /** Sums the lines of the open orders for each item, in thousandths of its base unit. */

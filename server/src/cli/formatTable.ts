@@ -25,6 +25,11 @@ export function formatTable<Row>(rows: readonly Row[], columns: Record<string, (
   return [headings, ...cellRows].map(formatLine).join('\n');
 }
 
+/** Ends a page's table with the option that lists the next page, if there is one. */
+export function appendNextCursor(table: string, label: string, nextCursor: number | null): string {
+  return nextCursor === null ? table : `${table}\n${label}: --cursor ${nextCursor}`;
+}
+
 /** Formats as DD/MM/YYYY HH:mm in Vietnam. */
 export function formatInstant(instant: Date | string): string {
   return `${formatDate(getBusinessDate(instant))} ${getBusinessTime(instant)}`;

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { AuditLogPage } from '../../features/operations/schemas';
 import type { CliContext } from '../CliContext';
-import { formatInstant, formatTable } from '../formatTable';
+import { appendNextCursor, formatInstant, formatTable } from '../formatTable';
 
 export function registerAuditLogCommands(program: Command, { client, printResult }: CliContext): void {
   program
@@ -21,6 +21,6 @@ export function registerAuditLogCommands(program: Command, { client, printResult
         Request: entry => `${entry.method} ${entry.path}`,
         Status: entry => entry.status,
       });
-      printResult(page, page.nextCursor === null ? table : `${table}\nOlder entries: --cursor ${page.nextCursor}`);
+      printResult(page, appendNextCursor(table, 'Older entries', page.nextCursor));
     });
 }

@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { readFile, stat } from 'node:fs/promises';
 import { productFormat, supplierFormat, type ImportFormat } from '../../features/catalog/importFormats';
 import { importLimits, readImportFile, rejectRows, type ImportFile } from '../../features/catalog/readImportFile';
-import { MAX_BATCH_SIZE, type Supplier } from '../../features/catalog/schemas';
+import { MAX_BATCH_SIZE, type ProductInput, type Supplier } from '../../features/catalog/schemas';
 import type { ColumnDefinition } from '../../spreadsheets/findTable';
 import { createTooLargeError } from '../../spreadsheets/spreadsheetErrors';
 import type { CliContext } from '../CliContext';
@@ -65,9 +65,27 @@ async function importRows<Input>(
   }
 }
 
+function fetchSuppliers({ client }: CliContext, code?: string): Promise<{ suppliers: Supplier[] }> {
+  return client.request('GET', '/operations/suppliers', { query: { code } });
+}
+
+async function rejectUnknownSuppliers(
+  context: CliContext,
+  file: ImportFile<ProductInput>,
+): Promise<ImportFile<ProductInput>> {
+  const knownCodes = new Set<string>();
+  for (const code of new Set(file.rows.map(row => row.value.supplierCode))) {
+    const { suppliers } = await fetchSuppliers(context, code);
+    suppliers.forEach(supplier => knownCodes.add(supplier.code));
+  }
+  return rejectRows(file, ({ value: { supplierCode } }) =>
+    knownCodes.has(supplierCode)
+      ? undefined
+      : { code: 'unknown_supplier', message: `No supplier has the code ${supplierCode}; import the suppliers first` },
+  );
+}
+
 export function registerCatalogCommands(program: Command, context: CliContext): void {
-  const fetchSuppliers = (): Promise<{ suppliers: Supplier[] }> =>
-    context.client.request('GET', '/operations/suppliers');
   const supplierCommands = program.command('suppliers').description('list and import suppliers');
   const productCommands = program.command('products').description('import catalog products');
 
@@ -75,7 +93,7 @@ export function registerCatalogCommands(program: Command, context: CliContext): 
     .command('list')
     .description('list all suppliers by code')
     .action(async () => {
-      const result = await fetchSuppliers();
+      const result = await fetchSuppliers(context);
       const table = formatTable(result.suppliers, {
         Code: supplier => supplier.code,
         Name: supplier => supplier.name,
@@ -92,17 +110,8 @@ export function registerCatalogCommands(program: Command, context: CliContext): 
 
   addImportCommand(productCommands, productFormat, 'create or replace products by supplierCode and sku').action(
     async (path: string, options: ImportOptions) => {
-      const file = await loadFile(path, productFormat);
-      const codes = new Set((await fetchSuppliers()).suppliers.map(supplier => supplier.code));
-      const checkedFile = rejectRows(file, ({ value: { supplierCode } }) =>
-        codes.has(supplierCode)
-          ? undefined
-          : {
-              code: 'unknown_supplier',
-              message: `No supplier has the code ${supplierCode}; import the suppliers first`,
-            },
-      );
-      await importRows(context, 'products', checkedFile, options);
+      const file = await rejectUnknownSuppliers(context, await loadFile(path, productFormat));
+      await importRows(context, 'products', file, options);
     },
   );
 }

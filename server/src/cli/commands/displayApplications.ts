@@ -8,7 +8,7 @@ import type {
   DisplayPhoto,
 } from '../../features/displayPartner/schemas';
 import type { CliContext } from '../CliContext';
-import { formatInstant, formatTable } from '../formatTable';
+import { appendNextCursor, formatInstant, formatTable } from '../formatTable';
 
 const BASE_PATH = '/operations/display-applications';
 const NUMBER_HELP = "the application's number";
@@ -38,7 +38,7 @@ export function registerDisplayApplicationCommands(program: Command, { client, p
         Address: application => application.address,
         Placement: application => application.placement,
       });
-      printResult(page, page.nextCursor === null ? table : `${table}\nMore applications: --cursor ${page.nextCursor}`);
+      printResult(page, appendNextCursor(table, 'More applications', page.nextCursor));
     });
 
   displays

@@ -9,7 +9,7 @@ import {
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { OperationsOrder, OperationsOrderPage, PurchaseOrder } from '../../features/orders/schemas';
 import type { CliContext } from '../CliContext';
-import { formatInstant, formatTable } from '../formatTable';
+import { appendNextCursor, formatInstant, formatTable } from '../formatTable';
 
 const NUMBER_HELP = 'the order number, such as NH-0218 or 218';
 
@@ -75,7 +75,7 @@ export function registerOrderCommands(program: Command, { client, printResult }:
         query: { ...query, shopId: shop },
       });
       const table = formatOrders(page.orders);
-      printResult(page, page.nextCursor === null ? table : `${table}\nOlder orders: --cursor ${page.nextCursor}`);
+      printResult(page, appendNextCursor(table, 'Older orders', page.nextCursor));
     });
 
   group

@@ -2,7 +2,7 @@ import { Option, type Command } from 'commander';
 import type { TicketDetail, TicketQueue } from '../../features/support/schemas';
 import { ticketStatuses } from '../../features/support/tables';
 import type { CliContext } from '../CliContext';
-import { formatInstant, formatTable } from '../formatTable';
+import { appendNextCursor, formatInstant, formatTable } from '../formatTable';
 
 function createTicketPath(number: string): string {
   return `/operations/tickets/${encodeURIComponent(number)}`;
@@ -41,7 +41,7 @@ export function registerTicketCommands(program: Command, { client, printResult }
     .action(async (query: { status: string; limit?: string; cursor?: string }) => {
       const page = await client.request<TicketQueue>('GET', '/operations/tickets', { query });
       const table = formatTickets(page.tickets);
-      printResult(page, page.nextCursor === null ? table : `${table}\nMore tickets: --cursor ${page.nextCursor}`);
+      printResult(page, appendNextCursor(table, 'More tickets', page.nextCursor));
     });
 
   tickets

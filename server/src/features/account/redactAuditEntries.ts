@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
 import { displayApplications } from '../displayPartner/tables';
-import { auditEntries } from '../operations/tables';
-import { shops } from '../shops/tables';
+import { auditEntries, selectRecordKey } from '../operations/tables';
+import { findShopByOwner } from '../shops/findShop';
 import { tickets } from '../support/tables';
 import { listShopTables } from './listShopTables';
 
@@ -11,9 +11,11 @@ import { listShopTables } from './listShopTables';
  * the action, and loses the body and the record's key. Such a write has the path /operations/<resource>/<key>/...
  */
 export async function redactAuditEntries(transaction: Transaction, userId: string): Promise<void> {
-  const isOwned = sql`shop_id = (select id from ${shops} where owner_id = ${userId})`;
+  const isOwned = sql`shop_id = ${(await findShopByOwner(transaction, userId))?.id ?? null}`;
   const resource = sql`split_part(${auditEntries.path}, '/', 3)`;
-  const key = sql`lower(split_part(${auditEntries.path}, '/', 4))`;
+  const key = selectRecordKey(auditEntries.path);
+  // Unlike `in (subquery)` under `or`, an array lets PostgreSQL use the index on the key.
+  const matchKeys = (query: SQL): SQL => sql`${key} = any(array(${query}))`;
   const idQueries = (await listShopTables(transaction))
     .filter(table => table.hasUuidId)
     .map(table => sql`select id::text from ${sql.identifier(table.name)} where ${isOwned}`);
@@ -23,9 +25,9 @@ export async function redactAuditEntries(transaction: Transaction, userId: strin
     .set({ input: null, path: sql`regexp_replace(${auditEntries.path}, '^(/operations/[^/]+)/[^/]+', '\\1/deleted')` })
     .where(
       sql`${key} = ${userId}
-        or ${key} in (${sql.join(idQueries, sql` union all `)})
-        or (${resource}, ${key}) in (
-          select 'tickets', number::text from ${tickets} where ${isOwned}
-          union all select 'display-applications', number::text from ${displayApplications} where ${isOwned})`,
+        or ${matchKeys(sql.join(idQueries, sql` union all `))}
+        or ${resource} = 'tickets' and ${matchKeys(sql`select number::text from ${tickets} where ${isOwned}`)}
+        or ${resource} = 'display-applications'
+          and ${matchKeys(sql`select number::text from ${displayApplications} where ${isOwned}`)}`,
     );
 }

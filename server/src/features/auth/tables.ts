@@ -38,7 +38,10 @@ export const sessions = pgTable(
     previousRefreshTokenHash: text('previous_refresh_token_hash').unique(),
     refreshedAt: instant('refreshed_at').notNull(),
   },
-  table => [index('sessions_user_id_index').on(table.userId)],
+  table => [
+    index('sessions_user_id_index').on(table.userId),
+    index('sessions_refreshed_at_index').on(table.refreshedAt),
+  ],
 );
 
 /** The layout that rate-limiter-flexible requires. */

@@ -1,19 +1,27 @@
 import { createRoute } from '@hono/zod-openapi';
+import { eq } from 'drizzle-orm';
 import type { App } from '../../http/createHttpApp';
 import { describeJsonBody, describeJsonResponses } from '../../http/routeParts';
 import { operationsAccess } from '../operations/operationsAccess';
 import { findCatalogProducts } from './findProducts';
 import { saveProducts } from './saveProducts';
 import { saveSuppliers } from './saveSuppliers';
-import { productBatchSchema, productListSchema, supplierBatchSchema, supplierListSchema } from './schemas';
+import {
+  productBatchSchema,
+  productListSchema,
+  supplierBatchSchema,
+  supplierListSchema,
+  supplierQuerySchema,
+} from './schemas';
 import { suppliers } from './tables';
 
 const listSuppliersRoute = createRoute({
   ...operationsAccess,
   operationId: 'listSuppliers',
-  summary: 'Lists all suppliers by code',
+  summary: 'Lists all suppliers by code, or the one with the given code',
   method: 'get',
   path: '/operations/suppliers',
+  request: { query: supplierQuerySchema },
   responses: describeJsonResponses(supplierListSchema),
 });
 
@@ -40,7 +48,12 @@ const saveProductsRoute = createRoute({
 export function registerCatalogOperationsRoutes(app: App): void {
   app.openapi(listSuppliersRoute, async context => {
     const { database } = context.var.dependencies;
-    return context.json({ suppliers: await database.select().from(suppliers).orderBy(suppliers.code) }, 200);
+    const { code } = context.req.valid('query');
+    const condition = code === undefined ? undefined : eq(suppliers.code, code);
+    return context.json(
+      { suppliers: await database.select().from(suppliers).where(condition).orderBy(suppliers.code) },
+      200,
+    );
   });
 
   app.openapi(saveSuppliersRoute, async context => {

@@ -68,6 +68,7 @@ export const catalogProductSchema = z
 export const supplierBatchSchema = z
   .object({ suppliers: createListSchema(supplierInputSchema, MAX_BATCH_SIZE) })
   .openapi('SupplierBatch');
+export const supplierQuerySchema = z.object({ code: codeSchema.optional() });
 export const supplierListSchema = z.object({ suppliers: z.array(supplierSchema) }).openapi('SupplierList');
 
 export const productBatchSchema = z

@@ -1,8 +1,14 @@
 import type { VatRate } from '@tiemloc/domain';
-import { boolean, jsonb, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, primaryKey, smallint, text, uuid, type PgColumn } from 'drizzle-orm/pg-core';
 import { safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
 import type { SellingUnit } from './schemas';
+
+/** A JSON array of the barcodes of the base unit and of every selling unit. */
+export function selectAllBarcodes({ barcodes, sellingUnits }: { barcodes: PgColumn; sellingUnits: PgColumn }): SQL {
+  return sql`(${barcodes} || jsonb_path_query_array(${sellingUnits}, '$[*].barcodes[*]'))`;
+}
 
 export const items = pgTable(
   'items',
@@ -23,5 +29,8 @@ export const items = pgTable(
     needsPrice: boolean('needs_price').notNull().default(false),
     deleted: boolean('deleted').notNull().default(false),
   },
-  table => [primaryKey({ columns: [table.shopId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.shopId, table.id] }),
+    index('items_barcodes_index').using('gin', selectAllBarcodes(table)).with({ fastupdate: 'off' }),
+  ],
 );

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import { createPage } from '../../pagination';
@@ -19,6 +19,12 @@ export async function finishAuditEntry(database: Queryable, id: number, status: 
     .where(eq(auditEntries.id, id));
 }
 
+/** Given the id instead of a join on the name, PostgreSQL knows when an agent's entries are few and uses their index. */
+async function matchAgent(database: Queryable, name: string): Promise<SQL> {
+  const [agent] = await database.select({ id: agents.id }).from(agents).where(eq(agents.name, name));
+  return agent ? eq(auditEntries.agentId, agent.id) : sql`false`;
+}
+
 export async function getAuditLogPage(database: Queryable, query: AuditLogQuery): Promise<AuditLogPage> {
   const { agentId, ...entryColumns } = getTableColumns(auditEntries);
   const rows = await database
@@ -28,7 +34,7 @@ export async function getAuditLogPage(database: Queryable, query: AuditLogQuery)
     .where(
       and(
         query.cursor === undefined ? undefined : lt(auditEntries.id, query.cursor),
-        query.agentName === undefined ? undefined : eq(agents.name, query.agentName),
+        query.agentName === undefined ? undefined : await matchAgent(database, query.agentName),
       ),
     )
     .orderBy(desc(auditEntries.id))

@@ -5,7 +5,6 @@ import {
   getBusinessDate,
   type StockTarget,
 } from '@tiemloc/domain';
-import { and, asc, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import type { Dependencies } from '../../dependencies';
@@ -16,6 +15,7 @@ import { items } from '../items/tables';
 import { addDailyTotals } from '../revenue/addDailyTotals';
 import { awardStamps } from '../rewards/awardStamps';
 import { receiveStock, type StockReceiptLine } from '../stock/receiveStock';
+import { findTargetItems } from './findTargetItems';
 import { findProductLinks, saveProductLink } from './productLinks';
 import type { OrderLine, PurchaseOrder } from './schemas';
 import { changeOrderStatus } from './updateOrder';
@@ -44,11 +44,7 @@ async function resolveStockTargets(shopTransaction: ShopTransaction, order: Purc
   const { transaction, shopId } = shopTransaction;
   const productIds = order.lines.map(line => line.productId);
   const links = await findProductLinks(transaction, shopId, productIds);
-  const shopItems = await transaction
-    .select({ id: items.id, barcodes: items.barcodes, sellingUnits: items.sellingUnits })
-    .from(items)
-    .where(and(eq(items.shopId, shopId), eq(items.deleted, false)))
-    .orderBy(asc(items.id));
+  const shopItems = await findTargetItems(transaction, shopId, order.lines, links);
 
   const targetedLines: TargetedLine[] = [];
   for (const { line, amountVnd } of allocateOrderDiscount(order)) {

@@ -35,6 +35,7 @@ export const purchaseOrders = pgTable(
       .where(sql`idempotency_key is not null`),
     index('purchase_orders_id_index').on(table.id),
     index('purchase_orders_number_index').on(table.number),
+    index('purchase_orders_shop_index').on(table.shopId, table.number),
     index('purchase_orders_status_index').on(table.status, table.number),
   ],
 );

@@ -20,13 +20,13 @@ import type { Item } from '../items/schemas';
 import { items } from '../items/tables';
 import type { ProductLink } from '../orders/schemas';
 import { productLinks, purchaseOrders } from '../orders/tables';
-import { stockLevels, stockMovements } from '../stock/tables';
-import { findDailySales } from './findDailySales';
+import { stockMovements } from '../stock/tables';
+import { findStockForecasts } from './findStockForecasts';
 import type { ReorderCandidate } from './schemas';
 
 const MAX_COMPARED_PRODUCTS = 5000;
 
-type TrackedItem = Pick<Item, 'id' | 'barcodes' | 'sellingUnits'> & { stockThousandths: number };
+type TrackedItem = Pick<Item, 'id' | 'barcodes' | 'sellingUnits'>;
 
 /** An item that was never counted or received has only sales against it, so its stock says nothing. */
 function findTrackedItems(database: Queryable, shopId: string, itemIds: string[]): Promise<TrackedItem[]> {
@@ -42,9 +42,8 @@ function findTrackedItems(database: Queryable, shopId: string, itemIds: string[]
     );
   const { id, barcodes, sellingUnits } = items;
   return database
-    .select({ id, barcodes, sellingUnits, stockThousandths: stockLevels.stockThousandths })
+    .select({ id, barcodes, sellingUnits })
     .from(items)
-    .innerJoin(stockLevels, and(eq(stockLevels.shopId, items.shopId), eq(stockLevels.itemId, items.id)))
     .where(and(eq(items.shopId, shopId), eq(items.deleted, false), equalsAny(id, itemIds), exists(inboundMovements)))
     .orderBy(asc(id));
 }
@@ -83,20 +82,28 @@ export async function listReorderCandidates(
   { database, clock }: Dependencies,
   shopId: string,
 ): Promise<ReorderCandidate[]> {
-  const dailySales = await findDailySales(database, shopId, getBusinessDate(clock.now()));
-  const soldItems = await findTrackedItems(database, shopId, [...dailySales.keys()]);
+  // An open order only adds days of stock, so the other items need not be read.
+  const lowForecasts = listRunningOut(
+    await findStockForecasts(database, shopId, getBusinessDate(clock.now())),
+    TARGET_STOCK_DAYS,
+  );
+  const lowItems = await findTrackedItems(
+    database,
+    shopId,
+    lowForecasts.map(forecast => forecast.id),
+  );
   const links = await listLiveLinks(database, shopId);
   const openOrders = await database
     .select({ status: purchaseOrders.status, lines: purchaseOrders.lines })
     .from(purchaseOrders)
     .where(and(eq(purchaseOrders.shopId, shopId), inArray(purchaseOrders.status, orderStatuses.filter(isOrderOpen))));
 
-  const orderedByItem = sumOrderedThousandthsByItem(openOrders, createStockTargetFinder(links, soldItems));
-  const forecasts = soldItems.map(item => ({
-    ...item,
-    orderedThousandths: orderedByItem.get(item.id) ?? 0,
-    dailyThousandths: dailySales.get(item.id) ?? 0,
-  }));
+  const orderedByItem = sumOrderedThousandthsByItem(openOrders, createStockTargetFinder(links, lowItems));
+  const itemsById = new Map(lowItems.map(item => [item.id, item]));
+  const forecasts = lowForecasts.flatMap(forecast => {
+    const item = itemsById.get(forecast.id);
+    return item ? { ...item, ...forecast, orderedThousandths: orderedByItem.get(item.id) ?? 0 } : [];
+  });
   const candidates = listRunningOut(forecasts, TARGET_STOCK_DAYS).slice(0, MAX_REORDER_CANDIDATES);
 
   const products = await findMatchingProducts(database, candidates, links);

@@ -5,9 +5,41 @@ import { getShopItem } from '../items/findItems';
 import { findPurchases } from '../purchases/findPurchases';
 import { sales } from '../sales/tables';
 import type { StockHistoryPage } from './schemas';
-import { stockMovements } from './tables';
+import { stockLevels, stockMovements } from './tables';
 
 const PAGE_SIZE = 30;
+
+/** Reads from the newest movement to the page's last one, subtracting each from the current stock. */
+function selectMovements(database: Queryable, shopId: string, itemId: string, cursor: number | undefined) {
+  const { sourceId, kind, stockThousandths, createdAt } = getTableColumns(stockMovements);
+  const isOfItem = and(eq(stockMovements.shopId, shopId), eq(stockMovements.itemId, itemId));
+  const newestFirst = sql`(order by ${createdAt} desc, ${sourceId} desc, ${kind} desc rows unbounded preceding)`;
+  const movementCount = database.$count(stockMovements, isOfItem);
+  const currentStock = database
+    .select({ stockThousandths: stockLevels.stockThousandths })
+    .from(stockLevels)
+    .where(and(eq(stockLevels.shopId, shopId), eq(stockLevels.itemId, itemId)));
+  const history = database
+    .select({
+      sourceId,
+      kind,
+      stockThousandths,
+      createdAt,
+      balanceThousandths: sql`${currentStock} - sum(${stockThousandths}) over ${newestFirst} + ${stockThousandths}`
+        .mapWith(Number)
+        .as('balance_thousandths'),
+      rowNumber: sql`${movementCount} + 1 - row_number() over ${newestFirst}`.mapWith(Number).as('row_number'),
+    })
+    .from(stockMovements)
+    .where(isOfItem)
+    .as('history');
+  return database
+    .select()
+    .from(history)
+    .where(cursor === undefined ? undefined : lt(history.rowNumber, cursor))
+    .orderBy(desc(history.createdAt), desc(history.sourceId), desc(history.kind))
+    .limit(PAGE_SIZE);
+}
 
 /** Returns the item's movements, newest first. A cursor is a row number counted from the oldest movement. */
 export async function getStockHistory(
@@ -17,27 +49,7 @@ export async function getStockHistory(
   cursor: number | undefined,
 ): Promise<StockHistoryPage> {
   await getShopItem(database, shopId, itemId);
-  const { sourceId, kind, stockThousandths, createdAt } = getTableColumns(stockMovements);
-  const oldestFirst = sql`(order by ${createdAt}, ${sourceId}, ${kind})`;
-  const history = database
-    .select({
-      sourceId,
-      kind,
-      stockThousandths,
-      createdAt,
-      balanceThousandths: sql`sum(${stockThousandths}) over ${oldestFirst}`.mapWith(Number).as('balance_thousandths'),
-      rowNumber: sql`row_number() over ${oldestFirst}`.mapWith(Number).as('row_number'),
-    })
-    .from(stockMovements)
-    .where(and(eq(stockMovements.shopId, shopId), eq(stockMovements.itemId, itemId)))
-    .as('history');
-  const rows = await database
-    .select()
-    .from(history)
-    .where(cursor === undefined ? undefined : lt(history.rowNumber, cursor))
-    .orderBy(desc(history.rowNumber))
-    .limit(PAGE_SIZE);
-
+  const rows = await selectMovements(database, shopId, itemId, cursor);
   const sourceIds = rows.map(row => row.sourceId);
   const purchases = await findPurchases(database, shopId, sourceIds);
   const receipts = await database

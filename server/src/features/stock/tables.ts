@@ -1,4 +1,4 @@
-import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
 
@@ -16,7 +16,10 @@ export const stockMovements = pgTable(
     stockThousandths: safeInteger('stock_thousandths').notNull(),
     createdAt: instant('created_at').notNull(),
   },
-  table => [primaryKey({ columns: [table.shopId, table.itemId, table.sourceId, table.kind] })],
+  table => [
+    primaryKey({ columns: [table.shopId, table.itemId, table.sourceId, table.kind] }),
+    index('stock_movements_history_index').on(table.shopId, table.itemId, table.createdAt),
+  ],
 );
 
 /** The running sum of stock_movements, updated in the same transaction. */
