@@ -13,7 +13,7 @@ import type { ShopEvent } from './ShopModel';
 
 const ITEM_PRICES_VND = [4000, 18_000, 110_000];
 const FIRST_DAY_OFFSET = -10;
-const steps = ['act', 'act', 'act', 'act', 'sync', 'sync', 'sync', 'crash', 'openSales', 'changeSession'] as const;
+const stepKinds = ['act', 'act', 'act', 'act', 'sync', 'sync', 'sync', 'crash', 'openSales', 'changeSession'] as const;
 
 let shopCount = 0;
 
@@ -87,7 +87,7 @@ export class Simulation {
 
   async runRandomStep(): Promise<void> {
     const phone = this.random.pickElement(this.phones);
-    switch (this.random.pickElement(steps)) {
+    switch (this.random.pickElement(stepKinds)) {
       case 'act':
         return phone.runWithFaults(() => this.runRandomAction(phone));
       case 'sync':

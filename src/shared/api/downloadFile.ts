@@ -2,6 +2,7 @@ import type { AxiosResponseTransformer } from 'axios';
 import { Buffer } from 'buffer';
 import type { FileContent } from '../../services/fileSharing/FileSharing';
 import type { AppThunk } from '../redux/AppThunk';
+import { sendUncachedRequest } from './sendUncachedRequest';
 
 type DownloadedBody = Omit<FileContent, 'name'>;
 
@@ -15,24 +16,18 @@ const decodeBody: AxiosResponseTransformer = (data: ArrayBuffer, headers, status
   return mimeType === 'text/html' ? null : ({ mimeType, base64: bytes.toString('base64') } satisfies DownloadedBody);
 };
 
-/** For routes that return a file, which the generated endpoints cannot read. Rejects with a RequestError, as they do. */
+/** For routes that return a file, which the generated endpoints cannot read. */
 export function downloadFile(
   name: string,
   url: string,
   params?: object,
   timeoutMs?: number,
 ): AppThunk<Promise<FileContent>> {
-  return async (_dispatch, _getState, { apiClient }) => {
-    const { data, error } = await apiClient.request({
-      url,
-      params,
-      timeout: timeoutMs,
-      responseType: 'arraybuffer',
-      transformResponse: decodeBody,
-    });
-    if (error) {
-      throw Object.assign(new Error(error.message), error);
-    }
-    return { name, ...(data as DownloadedBody) };
+  return async dispatch => {
+    const config = { url, params, timeout: timeoutMs, transformResponse: decodeBody };
+    return {
+      name,
+      ...(await dispatch(sendUncachedRequest<DownloadedBody>({ ...config, responseType: 'arraybuffer' }))),
+    };
   };
 }

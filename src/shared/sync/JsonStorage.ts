@@ -17,13 +17,19 @@ export class JsonStorage {
   async readMany<Value>(keys: readonly string[]): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
     for (const chunk of splitIntoChunks(keys)) {
-      for (const [key, json] of Object.entries(await this.storage.getMany(chunk))) {
-        if (json !== null) {
+      const jsonByKey = await this.storage.getMany(chunk);
+      for (const key of chunk) {
+        const json = jsonByKey[key];
+        if (typeof json === 'string') {
           values.set(key, JSON.parse(json) as Value);
         }
       }
     }
     return values;
+  }
+
+  async readValues<Value>(keys: readonly string[]): Promise<Value[]> {
+    return Array.from((await this.readMany<Value>(keys)).values());
   }
 
   async read<Value>(key: string): Promise<Value | undefined> {
@@ -34,7 +40,7 @@ export class JsonStorage {
   async filterValues<Value>(keyPrefix: string, predicate: (value: Value) => boolean): Promise<Value[]> {
     const values: Value[] = [];
     for (const chunk of splitIntoChunks((await this.listKeys()).filter(key => key.startsWith(keyPrefix)))) {
-      values.push(...[...(await this.readMany<Value>(chunk)).values()].filter(predicate));
+      values.push(...(await this.readValues<Value>(chunk)).filter(predicate));
     }
     return values;
   }

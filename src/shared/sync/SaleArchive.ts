@@ -16,8 +16,8 @@ export class SaleArchive {
   }
 
   /** Returns the sales that exist. */
-  async readSales(ids: readonly string[]): Promise<ServerRecord<'sales'>[]> {
-    return [...(await this.storage.readMany<ServerRecord<'sales'>>(ids.map(createSaleKey))).values()];
+  readSales(ids: readonly string[]): Promise<ServerRecord<'sales'>[]> {
+    return this.storage.readValues(ids.map(createSaleKey));
   }
 
   async readDay(date: BusinessDate): Promise<ServerRecord<'sales'>[]> {
@@ -33,12 +33,15 @@ export class SaleArchive {
     if (records.length === 0) {
       return;
     }
-    const getDayKey = (record: ServerRecord<'sales'>): string => createDayKey(getBusinessDate(record.value.createdAt));
-    const idsByDayKey = await this.storage.readMany<string[]>([...new Set(records.map(getDayKey))]);
-    for (const record of records) {
-      const ids = idsByDayKey.get(getDayKey(record)) ?? [];
-      ids.push(record.value.id);
-      idsByDayKey.set(getDayKey(record), ids);
+    const indexEntries = records.map(({ value }) => ({
+      id: value.id,
+      dayKey: createDayKey(getBusinessDate(value.createdAt)),
+    }));
+    const idsByDayKey = await this.storage.readMany<string[]>([...new Set(indexEntries.map(entry => entry.dayKey))]);
+    for (const { id, dayKey } of indexEntries) {
+      const ids = idsByDayKey.get(dayKey) ?? [];
+      ids.push(id);
+      idsByDayKey.set(dayKey, ids);
     }
     await this.storage.write(Object.fromEntries([...idsByDayKey].map(([dayKey, ids]) => [dayKey, [...new Set(ids)]])));
     await this.storage.write(Object.fromEntries(records.map(record => [createSaleKey(record.value.id), record])));

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { HttpError } from '../../../test/server/types';
 import { createSignedInPhone } from '../../../test/TestPhone';
 import { saveItem } from '../redux/items/itemOperations';
-import { selectItem, selectStock } from '../redux/items/itemSelectors';
+import { selectItem, selectItems, selectStock } from '../redux/items/itemSelectors';
 import { loadSalesOnDate } from '../redux/sales/loadSales';
 import { voidSale } from '../redux/sales/saleOperations';
 import { selectDailyTotals, selectSale, selectSalesOnDate } from '../redux/sales/saleSelectors';
@@ -92,4 +93,19 @@ test("a second phone lists the first phone's sales while offline", async () => {
   await secondPhone.dispatch(loadSalesOnDate('2027-01-10'));
 
   expect(selectSalesOnDate(secondPhone.state, '2027-01-10')).toEqual([sale]);
+});
+
+test('a pull that changes no item keeps the item list, also while an item entry is rejected', async () => {
+  const phone = await createSignedInPhone();
+  const item = await phone.addItem();
+  await phone.sync();
+  await phone.dispatch(saveItem(randomUUID(), { ...item, name: 'Salt' }));
+  phone.server.failOnce('saveItem', new HttpError(400, 'validation_failed'));
+  await phone.sync();
+  const items = selectItems(phone.state);
+
+  await phone.sell(item);
+  await phone.sync();
+
+  expect(selectItems(phone.state)).toBe(items);
 });

@@ -1,7 +1,7 @@
 import { getBusinessDate } from '@tiemloc/domain';
 import { shallowEqual } from 'react-redux';
-import { api, type ChangePage } from '../api/generated';
-import { oneTimeQuery } from '../api/oneTimeQuery';
+import type { ChangePage, GetChangesApiArg } from '../api/generated';
+import { sendUncachedRequest } from '../api/sendUncachedRequest';
 import type { AppThunk } from '../redux/AppThunk';
 import type { RootState } from '../redux/rootReducer';
 import { isSaleRecord, type Collection, type ServerRecord } from './records';
@@ -43,7 +43,7 @@ function storePage(storage: ShopStorage, page: ChangePage, records: ServerRecord
       isComplete: previousPosition.isComplete || !hasMore,
     };
     if (!shallowEqual(feedPosition, previousPosition)) {
-      await storage.writePage(records, feedPosition);
+      await storage.records.writePage(records, feedPosition);
       const state = getState();
       dispatch(pagePulled({ records: records.filter(record => belongsInMemory(state, record)), feedPosition }));
     }
@@ -65,7 +65,8 @@ export function pullChangePage(shopId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const { cursor, saleCursor, restoreId, isRecovering } = getState().sync.feedPosition;
     const includedSequence = selectSettledSequence(getState());
-    const page = await dispatch(api.endpoints.getChanges.initiate({ cursor, saleCursor }, oneTimeQuery)).unwrap();
+    const params: GetChangesApiArg = { cursor, saleCursor };
+    const page = await dispatch(sendUncachedRequest<ChangePage>({ url: '/changes', params }));
     const records = listServerRecords(page, includedSequence);
 
     return dispatch(

@@ -10,7 +10,7 @@ import { selectRejectedEntries } from './syncSelectors';
 interface RecordOptions {
   /** An action on local state that must be stored in the same write, such as emptying the cart. */
   localAction?: UnknownAction;
-  /** The operation corrects a rejected entry with the same endpoint and record, and takes its place. */
+  /** The operation corrects a rejected entry with the same endpoint and record, and replaces it. */
   replacesRejected?: boolean;
 }
 

@@ -1,32 +1,10 @@
-import { api, type ApiError, type SaleInput } from '../api/generated';
+import { api, type ApiError } from '../api/generated';
 import { isRequestError, isTransientError } from '../api/RequestError';
 import type { AppThunk } from '../redux/AppThunk';
 import type { OutboxEntry, OutboxRequest } from './OutboxEntry';
 import { runStorageTask } from './runStorageTask';
 import { storeEntries } from './storeEntries';
-
-// The two limits keep a batch well under the server's body limit, and quick on a slow connection.
-const MAX_SALES_PER_BATCH = 100;
-const MAX_LINES_PER_BATCH = 1000;
-
-function getSale({ request }: OutboxEntry): SaleInput | undefined {
-  return request.endpoint === 'syncSales' ? request.args.saleBatch.sales[0] : undefined;
-}
-
-/** Returns the sales at the front of the pending entries, which upload as one request. */
-function takeLeadingSales(pendingEntries: OutboxEntry[]): { entry: OutboxEntry; sale: SaleInput }[] {
-  const batch = [];
-  let lineCount = 0;
-  for (const entry of pendingEntries.slice(0, MAX_SALES_PER_BATCH)) {
-    const sale = getSale(entry);
-    if (!sale || lineCount >= MAX_LINES_PER_BATCH) {
-      break;
-    }
-    lineCount += sale.lines.length;
-    batch.push({ entry, sale });
-  }
-  return batch;
-}
+import { takeSaleBatch, type SaleEntryBatch } from './takeSaleBatch';
 
 function settleEntry(entry: OutboxEntry, rejection?: ApiError): OutboxEntry {
   return rejection ? { ...entry, status: 'rejected', rejection } : { ...entry, status: 'acknowledged' };
@@ -40,7 +18,7 @@ function rejectEntries(entries: OutboxEntry[], error: unknown): OutboxEntry[] {
   return entries.map(entry => settleEntry(entry, error));
 }
 
-function uploadSales(batch: { entry: OutboxEntry; sale: SaleInput }[]): AppThunk<Promise<OutboxEntry[]>> {
+function uploadSales(batch: SaleEntryBatch): AppThunk<Promise<OutboxEntry[]>> {
   return async dispatch => {
     try {
       const saleBatch = { sales: batch.map(({ sale }) => sale) };
@@ -88,7 +66,7 @@ export function uploadOutboxEntries(shopId: string): AppThunk<Promise<void>> {
       if (!firstEntry) {
         return;
       }
-      const saleBatch = takeLeadingSales(pendingEntries);
+      const saleBatch = takeSaleBatch(pendingEntries);
       const settledEntries = await dispatch(saleBatch.length > 0 ? uploadSales(saleBatch) : uploadEntry(firstEntry));
       await dispatch(runStorageTask(storage => dispatch(storeEntries(storage, settledEntries)), shopId));
     }

@@ -10,7 +10,7 @@ import { listLostRecordOperations, listLostRemovalOperations } from './recoveryO
 
 function storeFeedPosition(storage: ShopStorage, feedPosition: FeedPosition): AppThunk<Promise<void>> {
   return async dispatch => {
-    await storage.writePage([], feedPosition);
+    await storage.records.writePage([], feedPosition);
     dispatch(pagePulled({ records: [], feedPosition }));
   };
 }
@@ -35,7 +35,7 @@ export function startRecovery(storage: ShopStorage, restoreId: string | undefine
 /** Queues the voids and deletions that `pageRecords` lack. It must run before they overwrite the device's copies. */
 export function queueLostRemovals(storage: ShopStorage, pageRecords: readonly ServerRecord[]): AppThunk<Promise<void>> {
   return async dispatch => {
-    const deviceCopies = await storage.readCopies(pageRecords);
+    const deviceCopies = await storage.records.readCopies(pageRecords);
     const copiesByKey = new Map(deviceCopies.map(copy => [createRecordKey(copy.collection, copy.value.id), copy]));
     const operations = pageRecords.flatMap(record => {
       const deviceCopy = copiesByKey.get(createRecordKey(record.collection, record.value.id));
@@ -49,14 +49,14 @@ export function queueLostRemovals(storage: ShopStorage, pageRecords: readonly Se
 export function finishRecovery(storage: ShopStorage): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { outbox, feedPosition } = getState().sync;
-    const lostRecords = await storage.filterRecords(record => record.restoreId !== feedPosition.restoreId);
+    const lostRecords = await storage.records.filter(record => record.restoreId !== feedPosition.restoreId);
     // These entries may refer to a lost record, so they must follow its upload.
     const dependentEntries = outbox.filter(
       ({ status, rejection }) => status === 'pending' || rejection?.code === 'not_found',
     );
     const operations = listLostRecordOperations(lostRecords, getOpenShop(getState()));
     await dispatch(appendEntries(storage, [...operations, ...dependentEntries]));
-    await storage.removeRecords(lostRecords);
+    await storage.records.remove(lostRecords);
     dispatch(recordsRemoved(lostRecords));
     await dispatch(storeFeedPosition(storage, { ...feedPosition, isRecovering: false }));
   };
