@@ -38,12 +38,12 @@ test('an offline return reaches the server and restocks the item', async ({ page
   await owner.http.post('/sales/sync', { sales: [createSaleInput(item, 2)] });
   await signIn(page, owner.phone);
   await press(page, '1 đơn');
-  await press(page, /2 × Rice 5kg/);
+  await press(page, /2\s×\sRice 5kg/);
   await context.setOffline(true);
 
   await press(page, 'Trả hàng');
   await press(page, 'Thêm Rice 5kg');
-  await press(page, /^Nhận trả 110\.000/);
+  await press(page, /^Nhận trả hàng 110\.000/);
   await expect(findText(page, 'Khách trả hàng')).toBeVisible();
   await context.setOffline(false);
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { Item } from '../shared/api/generated';
 import { useAppSelector } from '../shared/redux/hooks';
 import { createItemSearchIndex } from '../shared/redux/items/itemSearch';
@@ -27,10 +27,10 @@ export function useItemFilter(items: readonly Item[]): ItemFilter {
     [index, items, query, category],
   );
 
-  function setCategory(nextCategory: string | null): void {
+  const setCategory = useCallback((nextCategory: string | null) => {
     setChosenCategory(nextCategory);
     setQuery('');
-  }
+  }, []);
 
   return { query, setQuery, category, setCategory, matches, prepareSearch: () => index.prepare() };
 }

@@ -23,7 +23,7 @@ export type RootParamList = {
   RenewSession: undefined;
   Products: undefined;
   /** Without `itemId` the form creates an item, starting from `name`. */
-  ProductForm: { itemId?: string; name?: string };
+  ProductForm: { itemId?: string; name?: string; barcode?: string };
   StockHistory: { itemId: string };
   Reorder: undefined;
   CatalogProduct: { productId: string };
@@ -47,7 +47,7 @@ export type RootParamList = {
   Signature: undefined;
   SignatureForm: undefined;
   Return: { saleId: string };
-  DayClose: undefined;
+  DayClose: { date: BusinessDate } | undefined;
   Debts: undefined;
   Customer: { customerId: string };
   DebtReminder: { customerId: string };

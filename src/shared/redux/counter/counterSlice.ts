@@ -20,6 +20,10 @@ function saveCart(state: CounterState, savedAt: string): void {
   }
 }
 
+function removeSavedCart(state: CounterState, saleId: string): void {
+  state.savedCarts = state.savedCarts.filter(({ cart }) => cart.saleId !== saleId);
+}
+
 function hasReceiptNumber(cart: Cart): boolean {
   return cart.correctedSale !== undefined || cart.reservedReceiptNumber !== undefined;
 }
@@ -60,10 +64,13 @@ export const counterSlice = createSlice({
     savedCartResumed(state, { payload: { saleId, savedAt } }: PayloadAction<{ saleId: string; savedAt: string }>) {
       const resumed = state.savedCarts.find(({ cart }) => cart.saleId === saleId);
       if (resumed) {
-        state.savedCarts = state.savedCarts.filter(({ cart }) => cart.saleId !== saleId);
+        removeSavedCart(state, saleId);
         saveCart(state, savedAt);
         state.cart = resumed.cart;
       }
+    },
+    savedCartRemoved(state, { payload: saleId }: PayloadAction<string>) {
+      removeSavedCart(state, saleId);
     },
     cartSourceChanged(state, { payload: source }: PayloadAction<Cart['source']>) {
       state.cart &&= { ...state.cart, source };
@@ -75,7 +82,7 @@ export const counterSlice = createSlice({
       const { id, lines, discountVnd, source, receiptNumber, createdAt } = sale;
       const cartLines = lines.map(({ costVnd, ...line }, index) => ({ ...line, key: `${id}/${index}` }));
       // A saved copy would become a second sale with the same id.
-      state.savedCarts = state.savedCarts.filter(({ cart }) => cart.saleId !== id);
+      removeSavedCart(state, id);
       state.cart = { saleId: id, lines: cartLines, discountVnd, source, correctedSale: { receiptNumber, createdAt } };
     },
     receiptNumberReserved(state, { payload: receiptNumber }: PayloadAction<string>) {
@@ -97,6 +104,7 @@ export const {
   saleDiscountChanged,
   cartSaved,
   savedCartResumed,
+  savedCartRemoved,
   cartSourceChanged,
   cartCleared,
   rejectedSaleReopened,

@@ -1,35 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareStrings, calculateDebt, calculateTotalOwed, type DebtEntry } from '@tiemloc/domain';
+import { calculateDebt, calculateTotalOwed, compareStrings } from '@tiemloc/domain';
 import type { Customer } from '../../api/generated';
+import { groupByKey } from '../../groupByKey';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 
 export interface CustomerAccount extends Customer {
   /** Negative when the shop owes the customer. */
   debtVnd: number;
-  /** Newest first. */
-  entries: DebtEntry[];
 }
 
-const selectEntriesByCustomerId = createSelector([createCollectionSelector('debtEntries')], entries => {
-  const entriesByCustomerId = new Map<string, DebtEntry[]>();
-  for (const entry of [...entries].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))) {
-    const customerEntries = entriesByCustomerId.get(entry.customerId) ?? [];
-    customerEntries.push(entry);
-    entriesByCustomerId.set(entry.customerId, customerEntries);
-  }
-  return entriesByCustomerId;
-});
+/** Unsorted, because every sale on credit recomputes it. */
+const selectEntriesByCustomerId = createSelector([createCollectionSelector('debtEntries')], entries =>
+  groupByKey(entries, entry => entry.customerId),
+);
+
+/** Newest first. */
+export const selectCustomerEntries = createSelector(
+  [selectEntriesByCustomerId, (_state: RootState, customerId: string) => customerId],
+  (entriesByCustomerId, customerId) =>
+    [...(entriesByCustomerId.get(customerId) ?? [])].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+);
 
 /** The highest debt comes first. */
 export const selectCustomerAccounts = createSelector(
   [createCollectionSelector('customers'), selectEntriesByCustomerId],
   (customers, entriesByCustomerId): CustomerAccount[] =>
     customers
-      .map(customer => {
-        const entries = entriesByCustomerId.get(customer.id) ?? [];
-        return { ...customer, entries, debtVnd: calculateDebt(entries) };
-      })
+      .map(customer => ({ ...customer, debtVnd: calculateDebt(entriesByCustomerId.get(customer.id) ?? []) }))
       .sort((a, b) => b.debtVnd - a.debtVnd || compareStrings(a.name, b.name)),
 );
 

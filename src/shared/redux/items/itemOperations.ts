@@ -1,10 +1,12 @@
-import { convertFromThousandths, convertToThousandths } from '@tiemloc/domain';
+import { convertFromThousandths, convertToThousandths, limits } from '@tiemloc/domain';
 import { v4 as createUuid } from 'uuid';
 import type { Item, ItemInput } from '../../api/generated';
+import { RuleError } from '../../RuleError';
 import { recordOperation } from '../../sync/recordOperation';
 import type { AppThunk } from '../AppThunk';
 import { createItemRecord } from './createItemRecord';
 import { createStockPatch } from './createStockPatch';
+import { findSellingUnit } from './findSellingUnit';
 import { selectStockThousandths } from './itemSelectors';
 
 /** Creates or edits an item. It never changes stock. */
@@ -48,5 +50,23 @@ export function countStock({ id, name }: Pick<Item, 'id' | 'name'>, countedQty: 
         label: name,
       }),
     );
+  };
+}
+
+/** Gives `barcode` to the item's base unit, or to the selling unit named `unit`. */
+export function addBarcode(item: Item, unit: string, barcode: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const { id, needsPrice, deleted, ...itemInput } = item;
+    const target = findSellingUnit(item, unit) ?? item;
+    // Saving an item marks it as priced.
+    if (needsPrice) {
+      throw new RuleError('item_needs_price', `item ${id} has needsPrice set`);
+    }
+    if (target.barcodes.length >= limits.barcodesPerUnit) {
+      throw new RuleError('barcode_limit_reached', `unit ${unit} of item ${id} has ${target.barcodes.length} barcodes`);
+    }
+    const barcodes = [...target.barcodes, barcode];
+    const sellingUnits = item.sellingUnits.map(other => (other === target ? { ...other, barcodes } : other));
+    await dispatch(saveItem(id, target === item ? { ...itemInput, barcodes } : { ...itemInput, sellingUnits }));
   };
 }

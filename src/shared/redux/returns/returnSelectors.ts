@@ -1,22 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { getBusinessDate, type BusinessDate } from '@tiemloc/domain';
 import type { SaleReturn } from '../../api/generated';
+import { groupByKey } from '../../groupByKey';
 import { createCollectionSelector, selectSyncStatus } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 
 const selectAllReturns = createCollectionSelector('saleReturns');
 
+/** Each row of the sales list looks up its returns after every action, so the lookup must not scan them all. */
+const selectReturnsBySaleId = createSelector([selectAllReturns], returns =>
+  groupByKey(returns, ({ saleId }) => saleId),
+);
+
 /** Oldest first. A rejected return changes no figure, so it is omitted. */
-function selectMatchingReturns(state: RootState, isMatch: (saleReturn: SaleReturn) => boolean): SaleReturn[] {
-  return selectAllReturns(state)
-    .filter(saleReturn => isMatch(saleReturn) && selectSyncStatus(state, 'saleReturns', saleReturn.id) !== 'rejected')
+function listEffectiveReturns(state: RootState, returns: readonly SaleReturn[]): SaleReturn[] {
+  return returns
+    .filter(({ id }) => selectSyncStatus(state, 'saleReturns', id) !== 'rejected')
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
 /** Returns a new array each time, so subscribe with `shallowEqual`. */
 export function selectSaleReturns(state: RootState, saleId: string): SaleReturn[] {
-  return selectMatchingReturns(state, saleReturn => saleReturn.saleId === saleId);
+  return listEffectiveReturns(state, selectReturnsBySaleId(state).get(saleId) ?? []);
 }
 
 export function selectReturnsOnDate(state: RootState, date: BusinessDate): SaleReturn[] {
-  return selectMatchingReturns(state, saleReturn => getBusinessDate(saleReturn.createdAt) === date);
+  const returns = selectAllReturns(state).filter(({ createdAt }) => getBusinessDate(createdAt) === date);
+  return listEffectiveReturns(state, returns);
 }

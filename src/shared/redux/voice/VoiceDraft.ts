@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Item, VoiceLine, VoiceSuggestion } from '../../api/generated';
 import { createFreeTextLine, createItemLine, type CartLine } from '../counter/Cart';
+import { findSellingUnit } from '../items/findSellingUnit';
 
 export interface DraftLine extends CartLine {
   /** Unique within the draft. Two lines of one item share their `key`. */
@@ -21,13 +22,8 @@ export interface VoiceDraft {
 }
 
 /** `unit` is the item's base unit or one of its selling units. */
-export function createItemFields(
-  item: Item,
-  unit: string | null,
-  qty: number,
-): CartLine & Pick<DraftLine, 'needsPrice'> {
-  const sellingUnit = unit === item.unit ? undefined : item.sellingUnits.find(candidate => candidate.unit === unit);
-  return { ...createItemLine(item, qty, sellingUnit), needsPrice: item.needsPrice };
+function createItemFields(item: Item, unit: string | null, qty: number): CartLine & Pick<DraftLine, 'needsPrice'> {
+  return { ...createItemLine(item, qty, findSellingUnit(item, unit)), needsPrice: item.needsPrice };
 }
 
 export function createDraftLine(
@@ -43,4 +39,17 @@ export function createDraftLine(
 
 export function needsReview(line: DraftLine): boolean {
   return line.itemId === null || line.needsPrice;
+}
+
+/** The changes that make `line` this item in this unit. */
+export function createItemChanges(
+  line: DraftLine,
+  item: Item,
+  unit: string,
+): Pick<DraftLine, 'id'> & Partial<DraftLine> {
+  return {
+    ...createItemFields(item, unit, line.qty),
+    id: line.id,
+    isCorrected: line.isCorrected || item.id !== line.itemId,
+  };
 }

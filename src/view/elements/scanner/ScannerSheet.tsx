@@ -1,9 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useCallback, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, IconBadge, Sheet, Text, useToast } from '../../../design-system';
+import { Button, Sheet, Text, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { SheetWarning } from '../SheetWarning';
 import { createScanFilter } from './createScanFilter';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';
@@ -35,14 +36,20 @@ export function ScannerSheet({ onScan, onClose, footer }: ScannerSheetProps): Re
   return (
     <Sheet title={t('scanner.title')} onClose={onClose} footer={footer}>
       {permission === 'denied' && (
-        <CameraProblem title={t('scanner.deniedTitle')} message={t('scanner.deniedMessage')}>
+        <>
+          <SheetWarning icon={CameraOff} title={t('scanner.deniedTitle')} message={t('scanner.deniedMessage')} />
           <Button label={t('scanner.openSettings')} variant="tonal" onPress={settings.run} />
-        </CameraProblem>
+        </>
       )}
       {isUnavailable && (
-        <CameraProblem title={t('scanner.unavailableTitle')} message={t('scanner.unavailableMessage')}>
+        <>
+          <SheetWarning
+            icon={CameraOff}
+            title={t('scanner.unavailableTitle')}
+            message={t('scanner.unavailableMessage')}
+          />
           <Button label={t('common.retry')} variant="tonal" onPress={() => setIsUnavailable(false)} />
-        </CameraProblem>
+        </>
       )}
       {permission !== 'denied' && !isUnavailable && (
         <>
@@ -57,26 +64,5 @@ export function ScannerSheet({ onScan, onClose, footer }: ScannerSheetProps): Re
         </>
       )}
     </Sheet>
-  );
-}
-
-function CameraProblem({
-  title,
-  message,
-  children,
-}: PropsWithChildren<{ title: string; message: string }>): ReactElement {
-  return (
-    <>
-      <Column align="center" gap="sm">
-        <IconBadge icon={CameraOff} tone="warning" size={72} isRound />
-        <Text variant="title" align="center">
-          {title}
-        </Text>
-        <Text variant="label" weight="medium" color="textSecondary" align="center">
-          {message}
-        </Text>
-      </Column>
-      {children}
-    </>
   );
 }

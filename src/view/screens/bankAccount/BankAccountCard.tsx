@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
-import { getBankName } from '../../../shared/bankTransfer/banks';
-import { BankAccountSheet } from './BankAccountSheet';
+import { formatBankAccount } from '../../../shared/bankTransfer/formatBankAccount';
+import { BankAccountSheet } from '../../elements/transfer/BankAccountSheet';
 
 /** The shop profile's entry to the bank account form. */
 export function BankAccountCard(): ReactElement {
@@ -17,11 +17,7 @@ export function BankAccountCard(): ReactElement {
         <ListRow
           leading={<IconBadge icon={Landmark} tone="success" />}
           title={t('bankAccount.title')}
-          subtitle={
-            bankAccount
-              ? `${getBankName(bankAccount.bankBin)} · ${bankAccount.accountNumber}`
-              : t('bankAccount.missingHint')
-          }
+          subtitle={bankAccount ? formatBankAccount(bankAccount) : t('bankAccount.missingHint')}
           onPress={() => setIsEditing(true)}
         />
       </RowGroup>

@@ -5,15 +5,14 @@ import { Button, Card, DetailRow, ListRow, SegmentedControl, Thumbnail } from '.
 import { selectCustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { FormPriceField } from '../../elements/form/FormPriceField';
-import { CustomerPicker } from './CustomerPicker';
 import type { CreditPaymentForm } from './useCreditPayment';
 
-/** The credit option of the payment sheet: first the customer, then the part that is paid now. */
-export function CreditPayment({ form }: { form: CreditPaymentForm }): ReactElement {
+/** The credit option of the payment sheet: the chosen customer, and the part that is paid now. */
+export function CreditPayment({ form }: { form: CreditPaymentForm }): ReactElement | null {
   const { t } = useTranslation();
   const account = useAppSelector(state => selectCustomerAccount(state, form.customerId));
   if (!account) {
-    return <CustomerPicker onSelect={form.setCustomerId} />;
+    return null;
   }
   return (
     <>

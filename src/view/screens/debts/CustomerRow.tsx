@@ -2,11 +2,12 @@ import { formatDate, getBusinessDate } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Column, ListRow, StatusPill, Text, Thumbnail } from '../../../design-system';
-import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { selectCustomerEntries, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
 
 export function CustomerRow({ account, onPress }: { account: CustomerAccount; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [latestEntry] = account.entries;
+  const latestEntry = useAppSelector(state => selectCustomerEntries(state, account.id)[0]);
   return (
     <ListRow
       leading={<Thumbnail name={account.name} size={44} />}

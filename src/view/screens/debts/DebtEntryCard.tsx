@@ -18,7 +18,7 @@ import {
   type Tone,
 } from '../../../design-system';
 import { SyncBadge } from '../../elements/SyncBadge';
-import { formatEntryAmount, formatEntryTitle } from './describeDebtEntry';
+import { formatEntryAmount, formatEntryTitle } from './formatDebtEntry';
 
 const badges: Record<DebtKind, { icon: IconComponent; tone: Tone }> = {
   opening: { icon: NotebookPen, tone: 'warning' },

@@ -7,17 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { voidDebtEntry } from '../../../shared/redux/customers/customerOperations';
-import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { selectCustomerEntries, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
 import { DebtEntryCard } from './DebtEntryCard';
-import { formatEntryTitle } from './describeDebtEntry';
+import { formatEntryTitle } from './formatDebtEntry';
 
 /** An entry of a sale opens that sale. Any other entry can be voided. */
 export function DebtHistory({ account, header }: { account: CustomerAccount; header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const entries = useAppSelector(state => selectCustomerEntries(state, account.id));
   const [selectedEntry, setSelectedEntry] = useState<DebtEntry>();
   const voiding = useAsyncAction((entry: DebtEntry) => {
     setSelectedEntry(undefined);
@@ -35,7 +36,7 @@ export function DebtHistory({ account, header }: { account: CustomerAccount; hea
   return (
     <>
       <FlashList
-        data={account.entries}
+        data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item }) => <DebtEntryCard entry={item} onPress={getPressHandler(item)} />}
         ListHeaderComponent={header}

@@ -12,12 +12,12 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { getBankName } from '../../../shared/bankTransfer/banks';
 import { selectCustomerAccount, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { Paper } from '../../elements/paper/Paper';
+import { usePaperOutput } from '../../elements/paper/usePaperOutput';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { BankAccountSheet } from '../bankAccount/BankAccountSheet';
-import { Paper } from '../receipt/Paper';
-import { useReceiptOutput } from '../receipt/useReceiptOutput';
+import { BankAccountSheet } from '../../elements/transfer/BankAccountSheet';
 import { DebtStatement } from './DebtStatement';
 
 export function DebtReminderScreen({ route }: RootScreenProps<'DebtReminder'>): ReactElement {
@@ -36,7 +36,7 @@ function DebtReminder({ account }: { account: CustomerAccount }): ReactElement {
   const showToast = useToast();
   const { fileSharing } = useDependencies();
   const { name: shopName, bankAccount } = useShop();
-  const output = useReceiptOutput();
+  const output = usePaperOutput();
   const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
   const imageSharing = useAsyncAction(() => output.shareImage(t('debts.reminderFileName')), showToast);
   const textSharing = useAsyncAction(() => {

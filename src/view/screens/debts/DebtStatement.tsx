@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 import { Column, paperColors, spacing } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
-import { getBankName } from '../../../shared/bankTransfer/banks';
 import { buildVietQrPayload } from '../../../shared/bankTransfer/buildVietQrPayload';
-import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { formatBankAccount } from '../../../shared/bankTransfer/formatBankAccount';
+import { selectCustomerEntries, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { PaperRow, PaperRule, PaperText } from '../receipt/Paper';
-import { formatEntryAmount, formatEntryTitle } from './describeDebtEntry';
+import { PaperRow, PaperRule, PaperText } from '../../elements/paper/Paper';
+import { formatEntryAmount, formatEntryTitle } from './formatDebtEntry';
 
 const LISTED_ENTRY_COUNT = 5;
 const QR_SIZE = 200;
@@ -20,7 +20,7 @@ export function DebtStatement({ account }: { account: CustomerAccount }): ReactE
   const { t } = useTranslation();
   const { name: shopName, bankAccount } = useShop();
   const today = useAppSelector(selectToday);
-  const entries = account.entries.filter(entry => !entry.voided);
+  const entries = useAppSelector(state => selectCustomerEntries(state, account.id)).filter(entry => !entry.voided);
   const earlierDebtVnd = calculateDebt(entries.slice(LISTED_ENTRY_COUNT));
   const note = t('debts.transferNote', { name: account.name });
   return (
@@ -53,7 +53,7 @@ export function DebtStatement({ account }: { account: CustomerAccount }): ReactE
             backgroundColor={paperColors.paper}
           />
           <PaperText weight="bold" align="center">
-            {`${getBankName(bankAccount.bankBin)} · ${bankAccount.accountNumber}`}
+            {formatBankAccount(bankAccount)}
           </PaperText>
           <PaperText align="center">{bankAccount.holderName}</PaperText>
         </Column>

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { Notice, useToast } from '../../../design-system';
+import { useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useShop } from '../../../hooks/useShop';
 import { recordDebtEntry } from '../../../shared/redux/customers/customerOperations';
 import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 import { useAppDispatch } from '../../../shared/redux/hooks';
@@ -14,14 +13,15 @@ import { readPrice } from '../../elements/form/fieldSchemas';
 import { FormPriceField } from '../../elements/form/FormPriceField';
 import { FormSheet } from '../../elements/form/FormSheet';
 import { PayMethodCards } from '../../elements/PayMethodCards';
-import { TransferQrCard } from '../../elements/TransferQrCard';
+import { BankAccountSheet } from '../../elements/transfer/BankAccountSheet';
+import { TransferPayment } from '../../elements/transfer/TransferPayment';
 import { createAmountSchema } from './createAmountSchema';
 
 export function RepaymentSheet({ account, onClose }: { account: CustomerAccount; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { bankAccount } = useShop();
+  const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
   const [payMethod, setPayMethod] = useState<PayMethod>('cash');
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ amount: createAmountSchema(t, account.debtVnd) })),
@@ -37,6 +37,9 @@ export function RepaymentSheet({ account, onClose }: { account: CustomerAccount;
     }),
   );
 
+  if (isAddingBankAccount) {
+    return <BankAccountSheet onClose={() => setIsAddingBankAccount(false)} />;
+  }
   return (
     <FormSheet title={t('debts.collect')} submitLabel={t('debts.confirmRepayment')} submit={submit} onClose={onClose}>
       <FormPriceField
@@ -46,14 +49,13 @@ export function RepaymentSheet({ account, onClose }: { account: CustomerAccount;
         hint={t('debts.remainingDebt', { amount: formatVnd(Math.max(0, account.debtVnd - amountVnd)) })}
       />
       <PayMethodCards label={t('sales.payMethod')} value={payMethod} onChange={setPayMethod} />
-      {payMethod === 'transfer' && bankAccount && isValid && (
-        <TransferQrCard
-          bankAccount={bankAccount}
+      {payMethod === 'transfer' && isValid && (
+        <TransferPayment
           amountVnd={amountVnd}
           note={t('debts.transferNote', { name: account.name })}
+          onAddBankAccount={() => setIsAddingBankAccount(true)}
         />
       )}
-      {payMethod === 'transfer' && <Notice tone="info" message={t('debts.transferHint')} />}
     </FormSheet>
   );
 }

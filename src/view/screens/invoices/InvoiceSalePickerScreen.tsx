@@ -11,13 +11,13 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectUninvoicedSales } from '../../../shared/redux/invoices/invoiceSelectors';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { loadSalesOnDate } from '../../../shared/redux/sales/loadSales';
+import { DayCard } from '../../elements/day/DayCard';
 import { ErrorState } from '../../elements/ErrorState';
 import { ListCard } from '../../elements/ListCard';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator, ScreenToolbar } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { SyncBadge } from '../../elements/SyncBadge';
-import { DayCard } from '../sales/DayCard';
 import { InvoiceStatusPill } from './InvoiceStatusPill';
 
 export function InvoiceSalePickerScreen({ navigation }: RootScreenProps<'InvoiceSalePicker'>): ReactElement {

@@ -1,9 +1,7 @@
-import { vatRates } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { Card, Column, SegmentedControl, Text, useToast } from '../../../design-system';
+import { Card, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
@@ -18,10 +16,11 @@ import { SuggestionChips } from '../../elements/form/SuggestionChips';
 import { BarcodesField } from './BarcodesField';
 import { DeleteProductButton } from './DeleteProductButton';
 import { PictureField } from './PictureField';
-import { convertToItemInput, type ProductFormValues } from './ProductFormValues';
+import { convertToItemInput } from './ProductFormValues';
 import { SellingUnitsField } from './SellingUnitsField';
 import { StockCard } from './StockCard';
 import { useProductForm } from './useProductForm';
+import { VatRateField } from './VatRateField';
 
 export function ProductFormScreen({ route: { params } }: RootScreenProps<'ProductForm'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function ProductFormScreen({ route: { params } }: RootScreenProps<'Produc
   const [itemId] = useState(() => params.itemId ?? createUuid());
   const item = useAppSelector(state => (params.itemId ? selectItem(state, params.itemId) : undefined));
   const categories = useAppSelector(selectItemCategories);
-  const { control, handleSubmit, formState } = useProductForm(itemId, item, params.name);
+  const { control, handleSubmit, formState } = useProductForm(itemId, item, params);
   const [isDone, setIsDone] = useState(false);
 
   const submit = useAsyncAction<[]>(
@@ -62,8 +61,14 @@ export function ProductFormScreen({ route: { params } }: RootScreenProps<'Produc
           name="name"
           label={t('products.name')}
           placeholder={t('products.namePlaceholder')}
+          autoFocus={!item && !params.name}
         />
-        <FormPriceField control={control} name="price" label={t('products.price')} />
+        <FormPriceField
+          control={control}
+          name="price"
+          label={t('products.price')}
+          autoFocus={item ? item.needsPrice : Boolean(params.name)}
+        />
         <FormTextField control={control} name="unit" label={t('products.unit')} autoCapitalize="none" />
         <SuggestionChips control={control} name="unit" suggestions={t('products.commonUnits').split(', ')} />
         {!item && <FormQuantityField control={control} name="openingStock" label={t('products.openingStock')} />}
@@ -87,26 +92,5 @@ export function ProductFormScreen({ route: { params } }: RootScreenProps<'Produc
         <VatRateField control={control} />
       </Card>
     </FormScreen>
-  );
-}
-
-function VatRateField({ control }: { control: Control<ProductFormValues> }): ReactElement {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'vatRate' });
-  return (
-    <Column gap="xs">
-      <Text weight="semibold" color="textSecondary">
-        {t('products.vatRate')}
-      </Text>
-      <SegmentedControl
-        label={t('products.vatRate')}
-        options={vatRates.map(rate => ({ value: rate, label: `${rate}%` }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <Text variant="small" color="textTertiary">
-        {t('products.vatRateHint')}
-      </Text>
-    </Column>
   );
 }

@@ -27,7 +27,7 @@ export const ProductRow = memo(function ProductRow({ item }: { item: Item }): Re
     <Card onPress={() => navigation.navigate('ProductForm', { itemId: item.id })} style={styles.card}>
       <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={56} />
       <Column fill gap="xs">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {item.name}
         </Text>
         <Row gap="sm" justify="space-between" wrap>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -52,6 +52,16 @@ test('a stock count sets the stock', async () => {
   expect(await screen.findByText('7,5 bag')).toBeOnTheScreen();
 });
 
+test('a stock count shows its difference from the recorded stock', async () => {
+  await openRiceForm();
+  await press('Count stock');
+
+  await fill('Counted quantity', '7,5');
+
+  expect(await screen.findByText('Fewer than recorded')).toBeOnTheScreen();
+  expect(screen.getByText('2,5 bag')).toBeOnTheScreen();
+});
+
 test('an ambiguous quantity names both readings', async () => {
   await openRiceForm();
 
@@ -60,6 +70,21 @@ test('an ambiguous quantity names both readings', async () => {
   await press('Save count');
 
   expect(await screen.findByText('The dot is ambiguous. Type 1500 or 1,500')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a known barcode opens its product', '8930000000011', 'Rice 5kg'],
+  ['an unknown barcode starts a new product', '8930000000028', ''],
+])('scanning %s', async (_description, barcode, expectedName) => {
+  const phone = await createSignedInPhone();
+  await phone.addItem({ barcodes: ['8930000000011'] });
+  await openProducts(phone);
+  await press('Scan a barcode');
+
+  act(() => phone.dependencies.barcodeScanner.scan(barcode));
+
+  expect(await screen.findByLabelText('Product name')).toHaveDisplayValue(expectedName);
+  expect(screen.getByLabelText('Barcode (optional)')).toHaveDisplayValue(barcode);
 });
 
 test('a deleted product leaves the list', async () => {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { sortByName } from '@tiemloc/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChipRow, SearchBar } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
+import { usePagedList } from '../../../hooks/usePagedList';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { sortItemsByName } from '../../../shared/redux/items/itemSearch';
 import { selectItems } from '../../../shared/redux/items/itemSelectors';
 import { CategoryChips } from '../../elements/CategoryChips';
 import { NoItemsState } from '../../elements/NoItemsState';
@@ -16,13 +17,15 @@ import { contentStyles, ListSeparator, ScreenToolbar } from '../../elements/Scre
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { ImportItemsButton } from '../spreadsheets/SpreadsheetLinks';
 import { ProductRow } from './ProductRow';
+import { ScanProductButton } from './ScanProductButton';
 
 export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unsortedItems = useAppSelector(selectItems);
-  const items = useMemo(() => sortItemsByName(unsortedItems), [unsortedItems]);
+  const items = useMemo(() => sortByName(unsortedItems), [unsortedItems]);
   const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
+  const listProps = usePagedList(matches, `${category}/${query}`);
 
   return (
     <Screen>
@@ -46,7 +49,13 @@ export function ProductsScreen(): ReactElement {
         </NoItemsState>
       ) : (
         <ScreenToolbar>
-          <SearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} placeholder={t('products.search')} />
+          <SearchBar
+            value={query}
+            onChangeText={setQuery}
+            onFocus={prepareSearch}
+            placeholder={t('products.search')}
+            trailing={<ScanProductButton />}
+          />
           <ChipRow>
             <CategoryChips allLabel={t('common.all')} category={category} onChange={setCategory} />
           </ChipRow>
@@ -55,8 +64,7 @@ export function ProductsScreen(): ReactElement {
       {items.length > 0 && matches.length === 0 && <NoMatchingItemsState query={query} />}
       {matches.length > 0 && (
         <FlashList
-          key={category}
-          data={matches}
+          {...listProps}
           keyExtractor={item => item.id}
           renderItem={({ item }) => <ProductRow item={item} />}
           ItemSeparatorComponent={ListSeparator}

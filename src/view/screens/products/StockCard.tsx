@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, sizes, spacing, Text, Touchable } from '../../../design-system';
 import type { Item } from '../../../shared/api/generated';
-import { StockSummary } from '../stock/StockSummary';
+import { StockSummary } from '../../elements/stock/StockSummary';
 
 export function StockCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();

@@ -55,7 +55,7 @@ function createProductSchema(t: TFunction): ObjectSchema<ProductFormValues> {
 export function useProductForm(
   itemId: string,
   item: Item | undefined,
-  initialName = '',
+  initialValues: { name?: string; barcode?: string },
 ): UseFormReturn<ProductFormValues> {
   const { t } = useTranslation();
   const store = useStore<RootState>();
@@ -72,14 +72,14 @@ export function useProductForm(
   return useForm<ProductFormValues>({
     resolver: yupResolver(schema),
     defaultValues: {
-      name: item?.name ?? initialName,
+      name: item?.name ?? initialValues.name ?? '',
       price: item && !item.needsPrice ? formatInteger(item.sellPriceVnd) : '',
       unit: item?.unit ?? t('products.defaultUnit'),
       openingStock: '',
       category: item?.category ?? '',
       picture: item?.picture ?? null,
       vatRate: item?.vatRate ?? 0,
-      barcodes: formatBarcodes(item?.barcodes ?? []),
+      barcodes: item ? formatBarcodes(item.barcodes) : (initialValues.barcode ?? ''),
       sellingUnits: item?.sellingUnits.map(convertToSellingUnitValues) ?? [],
     },
   });

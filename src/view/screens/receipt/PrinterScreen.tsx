@@ -9,12 +9,12 @@ import { paperWidthsMm } from '../../../shared/receipt/paperSizes';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { printerSettingsChanged, selectPrinterSettings } from '../../../shared/redux/printer/printerSlice';
 import { ErrorNotice } from '../../elements/ErrorNotice';
+import { Paper, PaperRow, PaperRule, PaperText } from '../../elements/paper/Paper';
+import { usePaperOutput } from '../../elements/paper/usePaperOutput';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { Paper, PaperRow, PaperRule, PaperText } from './Paper';
 import { PrinterSearchSheet } from './PrinterSearchSheet';
-import { useReceiptOutput } from './useReceiptOutput';
 
 export function PrinterScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function PrinterScreen(): ReactElement {
   const shop = useShop();
   const { printer, paperWidthMm } = useAppSelector(selectPrinterSettings);
   const [isSearching, setIsSearching] = useState(false);
-  const output = useReceiptOutput();
+  const output = usePaperOutput();
   const testPrint = useAsyncAction(async (target: Printer) => {
     await output.print(target);
     showToast(t('printer.sent', { name: target.name }));

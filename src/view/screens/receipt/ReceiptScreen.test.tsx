@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { decodeEscPos } from '../../../../dev/fakes/decodeEscPos';
 import { press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
@@ -13,7 +13,8 @@ async function createPhoneWithPrinter(): Promise<TestPhone> {
 
 /** Jest performs no layout. */
 async function layOutPaper(): Promise<void> {
-  fireEvent(await screen.findByTestId('paper'), 'layout', { nativeEvent: { layout: { width: 256, height: 64 } } });
+  const paper = await screen.findByTestId('paper');
+  await fireEventAsync(paper, 'layout', { nativeEvent: { layout: { width: 256, height: 64 } } });
 }
 
 async function sellAndOpenReceipt(phone: TestPhone, buttonName: 'Print receipt' | 'Send receipt'): Promise<void> {
@@ -80,9 +81,19 @@ test("a company's receipt states the included VAT", async () => {
   expect(screen.getByText('8.000')).toBeOnTheScreen();
 });
 
-test('without a printer, printing leads to choosing one and to an 80 mm test page', async () => {
+test('without a printer, printing asks for one and then prints on it', async () => {
   const phone = await createSignedInPhone();
   await sellAndOpenReceipt(phone, 'Print receipt');
+
+  await press('PT-210');
+
+  await waitFor(() => expect(phone.dependencies.printerTransport.jobs).toMatchObject([{ printerId: 'fake-58' }]));
+});
+
+test('the printer settings print an 80 mm test page', async () => {
+  const phone = await createSignedInPhone();
+  await sellAndOpenReceipt(phone, 'Send receipt');
+  await press('Printer');
 
   await press('Find a printer');
   await press('XP-P801A');
@@ -99,9 +110,8 @@ test('without a printer, printing leads to choosing one and to an 80 mm test pag
 test('a search with Bluetooth off says to turn it on', async () => {
   const phone = await createSignedInPhone();
   phone.dependencies.printerTransport.failureCode = 'bluetooth_off';
-  await sellAndOpenReceipt(phone, 'Print receipt');
 
-  await press('Find a printer');
+  await sellAndOpenReceipt(phone, 'Print receipt');
 
   expect(await screen.findByText('Bluetooth is off. Turn it on and try again.')).toBeOnTheScreen();
 });

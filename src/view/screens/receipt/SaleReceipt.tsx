@@ -4,7 +4,6 @@ import {
   calculateSum,
   formatDateTime,
   formatInteger,
-  formatQuantity,
   formatVnd,
   vatRates,
 } from '@tiemloc/domain';
@@ -14,8 +13,9 @@ import { View } from 'react-native';
 import { useShop } from '../../../hooks/useShop';
 import type { Sale, SaleLine } from '../../../shared/api/generated';
 import { formatPayMethod } from '../../../shared/redux/sales/formatPayMethod';
+import { formatLineQuantity } from '../../../shared/redux/sales/formatSaleLines';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
-import { PaperRow, PaperRule, PaperText } from './Paper';
+import { PaperRow, PaperRule, PaperText } from '../../elements/paper/Paper';
 
 export function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
@@ -61,14 +61,14 @@ export function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
 
 function ReceiptLine({ line }: { line: SaleLine }): ReactElement {
   const { t } = useTranslation();
-  const quantity = [formatQuantity(line.qty), line.unit].filter(Boolean).join(' ');
+
   return (
     <View>
       <PaperText variant="label" weight="medium">
         {line.name}
       </PaperText>
       <PaperRow
-        label={`${quantity} × ${formatInteger(line.unitPriceVnd)}`}
+        label={`${formatLineQuantity(line)} × ${formatInteger(line.unitPriceVnd)}`}
         value={formatInteger(calculateLineAmount(line))}
       />
       {line.discountVnd > 0 && <PaperRow label={t('receipt.discount')} value={formatInteger(-line.discountVnd)} />}

@@ -11,8 +11,8 @@ import {
   selectCartLinesByItem,
   type LowStockItem,
 } from '../../../shared/redux/reorder/reorderSelectors';
+import { formatStock } from '../../../shared/redux/stock/formatStock';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
-import { formatStock } from '../stock/formatStock';
 import { ReorderLineRow } from './ReorderLineRow';
 
 const URGENT_STOCK_DAYS = 3;

@@ -15,7 +15,7 @@ import { ErrorState } from '../../elements/ErrorState';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator, ScreenContent, ScreenToolbar } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { PurchaseSheet } from '../stock/PurchaseSheet';
+import { PurchaseSheet } from '../../elements/stock/PurchaseSheet';
 import { LowStockItemCard } from './LowStockItemCard';
 import { ReorderBar } from './ReorderBar';
 

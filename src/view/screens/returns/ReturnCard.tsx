@@ -1,9 +1,10 @@
-import { formatDateTime, formatQuantity } from '@tiemloc/domain';
+import { formatDateTime } from '@tiemloc/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, Column, IconBadge, Row, StatusPill, Text } from '../../../design-system';
 import type { SaleReturn } from '../../../shared/api/generated';
+import { formatLineSummary } from '../../../shared/redux/sales/formatSaleLines';
 import { SyncBadge } from '../../elements/SyncBadge';
 import { RefundRows } from './RefundRows';
 
@@ -22,7 +23,7 @@ export function ReturnCard({ saleReturn }: { saleReturn: SaleReturn }): ReactEle
         </Column>
         <Amount variant="subtitle" color="warning" valueVnd={-totalVnd} />
       </Row>
-      <Text color="textSecondary">{lines.map(line => `${formatQuantity(line.qty)} × ${line.name}`).join(', ')}</Text>
+      <Text color="textSecondary">{formatLineSummary(lines)}</Text>
       <RefundRows totalVnd={totalVnd} creditVnd={creditVnd} payMethod={payMethod} />
       <Row gap="sm" wrap>
         <StatusPill tone="neutral" label={t(restocks ? 'returns.restocked' : 'returns.notRestocked')} />

@@ -1,10 +1,12 @@
 import { addQuantities, formatQuantity } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, ListRow, Row, spacing, StatusPill, Stepper } from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, spacing, StatusPill, Stepper } from '../../../design-system';
 import type { SaleLine } from '../../../shared/api/generated';
+import { formatLineQuantity } from '../../../shared/redux/sales/formatSaleLines';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
+import { SaleLineControlRow } from '../../elements/SaleLineControlRow';
 import { ReturnQuantitySheet } from './ReturnQuantitySheet';
 
 interface ReturnLineRowProps {
@@ -17,7 +19,7 @@ interface ReturnLineRowProps {
 export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProps): ReactElement {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
-  const soldQuantity = [formatQuantity(line.qty), line.unit].filter(Boolean).join(' ');
+
   const returnedQty = addQuantities(line.qty, -maxQty);
   const subtitleKey = returnedQty > 0 ? 'returns.soldAndReturned' : 'returns.sold';
   const control =
@@ -34,17 +36,14 @@ export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProp
       <StatusPill tone="neutral" label={t('returns.fullyReturned')} />
     );
   return (
-    <>
-      <Row gap="xs" justify="flex-end" wrap style={styles.row}>
-        <Column style={styles.description}>
-          <ListRow
-            leading={<ItemThumbnail itemId={line.itemId} name={line.name} size={44} />}
-            title={line.name}
-            subtitle={t(subtitleKey, { sold: soldQuantity, returned: formatQuantity(returnedQty) })}
-          />
-        </Column>
-        <Column>{control}</Column>
-      </Row>
+    <View style={styles.row}>
+      <SaleLineControlRow control={control}>
+        <ListRow
+          leading={<ItemThumbnail itemId={line.itemId} name={line.name} size={44} />}
+          title={line.name}
+          subtitle={t(subtitleKey, { sold: formatLineQuantity(line), returned: formatQuantity(returnedQty) })}
+        />
+      </SaleLineControlRow>
       {isTyping && (
         <ReturnQuantitySheet
           line={line}
@@ -54,12 +53,8 @@ export function ReturnLineRow({ line, qty, maxQty, onChange }: ReturnLineRowProp
           onClose={() => setIsTyping(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
-  // On a narrow phone the control wraps below the name.
-  description: { flexBasis: 180, flexGrow: 1 },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs } });

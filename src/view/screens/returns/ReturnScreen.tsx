@@ -46,7 +46,7 @@ function ReturnEditor({ sale }: { sale: Sale }): ReactElement {
       subtitle={t('sales.numbered', { number: getSaleNumber(sale) })}
       actions={
         <Button
-          label={t('common.all')}
+          label={t('returns.all')}
           variant="tonal"
           size="medium"
           onPress={() => setQuantities(unreturnedQuantities)}

@@ -53,7 +53,7 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       <SummaryCard>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap>
           <Text weight="bold" color="gold">
             {isVoided ? t('sales.voided') : t('sales.completed')}
           </Text>

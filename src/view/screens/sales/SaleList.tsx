@@ -3,75 +3,78 @@ import { FlashList } from '@shopify/flash-list';
 import type { BusinessDate } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, illustrations, Notice, SkeletonList, StateMessage } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Column,
+  illustrations,
+  Notice,
+  SkeletonList,
+  spacing,
+  StateMessage,
+} from '../../../design-system';
 import { useLoader } from '../../../hooks/useLoader';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { loadSalesOnDate } from '../../../shared/redux/sales/loadSales';
 import { selectSalesOnDate } from '../../../shared/redux/sales/saleSelectors';
 import { ErrorState } from '../../elements/ErrorState';
-import { contentStyles, ListSeparator, ScreenContent, ScreenToolbar } from '../../elements/ScreenContent';
+import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
+import { listSaleGroups, type SaleGroup } from './listSaleGroups';
 import { SaleCard } from './SaleCard';
 
-export function SaleList({ date }: { date: BusinessDate }): ReactElement {
+/** A day's sales. `header` scrolls with them, which leaves a small phone room for the list. */
+export function SaleList({ date, header }: { date: BusinessDate; header: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isLoading, error, retry } = useLoader(loadSalesOnDate, date);
   const sales = useAppSelector(state => selectSalesOnDate(state, date));
-  const [showsOnlyVoided, setShowsOnlyVoided] = useState(false);
-  const voidedSales = sales.filter(sale => sale.status === 'voided');
+  const [chosenLabelKey, setChosenLabelKey] = useState<SaleGroup['labelKey']>();
+  const groups = listSaleGroups(sales);
+  const selectedGroup = groups.find(group => group.labelKey === chosenLabelKey) ?? groups[0];
 
-  if (sales.length === 0 && isLoading) {
-    return (
-      <ScreenContent>
-        <SkeletonList />
-      </ScreenContent>
-    );
-  }
-  if (sales.length === 0) {
-    return error ? (
-      <ErrorState error={error} onRetry={retry} />
-    ) : (
-      <StateMessage
-        illustration={illustrations.receipt}
-        title={t('sales.emptyTitle')}
-        message={t('sales.emptyMessage')}
-      >
-        <Button
-          label={t('sell.title')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true })}
-        />
-      </StateMessage>
-    );
-  }
-  return (
-    <>
-      <ScreenToolbar>
-        {error ? <Notice tone="warning" message={t('sales.incomplete')} onPress={retry} /> : null}
+  const listHeader = (
+    <Column gap="sm" style={styles.header}>
+      {header}
+      {error && sales.length > 0 ? <Notice tone="warning" message={t('sales.incomplete')} onPress={retry} /> : null}
+      {groups.length > 0 && (
         <ChipRow>
-          <Chip
-            label={t('common.all')}
-            count={sales.length}
-            isSelected={!showsOnlyVoided}
-            onPress={() => setShowsOnlyVoided(false)}
-          />
-          {voidedSales.length > 0 && (
+          {groups.map(group => (
             <Chip
-              label={t('sales.voided')}
-              count={voidedSales.length}
-              isSelected={showsOnlyVoided}
-              onPress={() => setShowsOnlyVoided(true)}
+              key={group.labelKey}
+              label={t(group.labelKey)}
+              count={group.sales.length}
+              isSelected={group === selectedGroup}
+              onPress={() => setChosenLabelKey(group.labelKey)}
             />
-          )}
+          ))}
         </ChipRow>
-      </ScreenToolbar>
-      <FlashList
-        data={showsOnlyVoided ? voidedSales : sales}
-        keyExtractor={sale => sale.id}
-        renderItem={({ item }) => <SaleCard sale={item} />}
-        ItemSeparatorComponent={ListSeparator}
-        contentContainerStyle={contentStyles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </>
+      )}
+    </Column>
+  );
+  const emptyState = error ? <ErrorState error={error} onRetry={retry} /> : <NoSalesState />;
+  return (
+    <FlashList
+      data={selectedGroup?.sales ?? sales}
+      keyExtractor={sale => sale.id}
+      renderItem={({ item }) => <SaleCard sale={item} />}
+      ListHeaderComponent={listHeader}
+      ListEmptyComponent={isLoading ? <SkeletonList /> : emptyState}
+      ItemSeparatorComponent={ListSeparator}
+      contentContainerStyle={contentStyles.list}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 }
+
+function NoSalesState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StateMessage illustration={illustrations.receipt} title={t('sales.emptyTitle')} message={t('sales.emptyMessage')}>
+      <Button label={t('sell.title')} onPress={() => navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true })} />
+    </StateMessage>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -1,6 +1,6 @@
 import { formatVnd } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Amount,
   banknoteColors,
@@ -15,6 +15,8 @@ import {
 
 export const banknoteValuesVnd = [10_000, 20_000, 50_000, 100_000, 200_000, 500_000] as const;
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+
 interface BanknoteButtonProps {
   valueVnd: (typeof banknoteValuesVnd)[number];
   count: number;
@@ -23,15 +25,20 @@ interface BanknoteButtonProps {
 
 export function BanknoteButton({ valueVnd, count, onPress }: BanknoteButtonProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { fill, border, text } = banknoteColors[useTheme().isDark ? 'dark' : 'light'][valueVnd];
   return (
     <Touchable
       aria-label={count > 0 ? `${formatVnd(valueVnd)} × ${count}` : formatVnd(valueVnd)}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: fill }, count > 0 && styles.selected]}
+      style={[
+        styles.button,
+        { backgroundColor: fill, flexBasis: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%' },
+        count > 0 && styles.selected,
+      ]}
     >
       <View style={[styles.frame, { borderColor: border }]}>
-        <Amount variant="body" valueVnd={valueVnd} style={{ color: text }} />
+        <Amount variant="body" maxFontSizeMultiplier={1.6} valueVnd={valueVnd} style={{ color: text }} />
       </View>
       {count > 0 && (
         <View style={styles.count}>
@@ -47,7 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.transparent,
     borderRadius: radius.control,
     borderWidth: 2,
-    flexBasis: '30%',
     flexGrow: 1,
     minHeight: sizes.control - spacing.xs,
     padding: 2,

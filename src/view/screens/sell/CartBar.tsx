@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionBar, Button, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '../../../design-system';
-import type { Cart } from '../../../shared/redux/counter/Cart';
-import { countPieces, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
+import { countPieces, selectCart, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { CompactAmount } from './CompactAmount';
 
@@ -14,31 +13,20 @@ import { CompactAmount } from './CompactAmount';
 const LABELED_CASH_MIN_WIDTH = 360;
 
 interface CartBarProps {
-  cart: Cart;
   onOpenCart: () => void;
   onExactCash: () => void;
   onPay: () => void;
 }
 
-export function CartBar({ cart, onOpenCart, onExactCash, onPay }: CartBarProps): ReactElement {
+export function CartBar({ onOpenCart, onExactCash, onPay }: CartBarProps): ReactElement {
   const { t } = useTranslation();
-  const { totalVnd } = useAppSelector(selectCartTotals);
+
   const { width, fontScale } = useWindowDimensions();
-  const pieces = t('sell.pieceCount', { count: countPieces(cart.lines) });
+
   return (
     <ActionBar variant="navy">
       <Row gap="sm" justify="flex-end" wrap>
-        <Touchable
-          aria-label={t('sell.openCart', { pieces, total: formatVnd(totalVnd) })}
-          onPress={onOpenCart}
-          style={styles.summary}
-        >
-          <Row gap="xs">
-            <Text color="onPrimaryMuted">{pieces}</Text>
-            <Icon icon={ChevronUp} size={16} color="onPrimaryMuted" />
-          </Row>
-          <CompactAmount characterCount={10} variant="title" weight="extrabold" color="onPrimary" valueVnd={totalVnd} />
-        </Touchable>
+        <CartSummary onPress={onOpenCart} />
         <Row gap="sm">
           {width >= LABELED_CASH_MIN_WIDTH * fontScale ? (
             <Button label={t('sales.payMethods.cash')} variant="onNavy" size="medium" onPress={onExactCash} />
@@ -49,6 +37,36 @@ export function CartBar({ cart, onOpenCart, onExactCash, onPay }: CartBarProps):
         </Row>
       </Row>
     </ActionBar>
+  );
+}
+
+/** Selects the cart itself, so that adding a line does not render the buttons. */
+function CartSummary({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const pieceCount = useAppSelector(state => countPieces(selectCart(state)?.lines ?? []));
+  const { totalVnd } = useAppSelector(selectCartTotals);
+  const pieces = t('sell.pieceCount', { count: pieceCount });
+  return (
+    <Touchable
+      aria-label={t('sell.openCart', { pieces, total: formatVnd(totalVnd) })}
+      onPress={onPress}
+      style={styles.summary}
+    >
+      <Row gap="xs">
+        <Text color="onPrimaryMuted" maxFontSizeMultiplier={1.3}>
+          {pieces}
+        </Text>
+        <Icon icon={ChevronUp} size={16} color="onPrimaryMuted" />
+      </Row>
+      <CompactAmount
+        characterCount={10}
+        variant="title"
+        weight="extrabold"
+        color="onPrimary"
+        maxFontSizeMultiplier={1.3}
+        valueVnd={totalVnd}
+      />
+    </Touchable>
   );
 }
 

@@ -1,8 +1,7 @@
 import { addQuantities, calculateLineAmount, formatQuantity, formatVnd } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Amount, Row, Stepper, Text, Touchable } from '../../../design-system';
+import { Amount, Column, Row, Stepper, Text, Touchable } from '../../../design-system';
 import type { CartLine } from '../../../shared/redux/counter/Cart';
 import { selectExceedsStock } from '../../../shared/redux/counter/counterSelectors';
 import { lineChanged } from '../../../shared/redux/counter/counterSlice';
@@ -10,6 +9,7 @@ import { editCart } from '../../../shared/redux/counter/editCart';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectStock } from '../../../shared/redux/items/itemSelectors';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
+import { SaleLineControlRow } from '../../elements/SaleLineControlRow';
 
 export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -19,37 +19,39 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: () => vo
   const changeQuantity = (difference: number): void =>
     dispatch(editCart(lineChanged({ key: line.key, qty: addQuantities(line.qty, difference) })));
 
+  const stepper = (
+    <Stepper
+      name={line.name}
+      value={formatQuantity(line.qty)}
+      onDecrease={() => changeQuantity(-1)}
+      onIncrease={() => changeQuantity(1)}
+      onEdit={onEdit}
+    />
+  );
   return (
-    <Row>
-      <ItemThumbnail itemId={line.itemId} name={line.name} />
-      <Touchable onPress={onEdit} style={styles.details}>
-        <Text weight="bold" numberOfLines={2}>
-          {line.name}
-        </Text>
-        <Text variant="small" color="textSecondary">
-          {[formatVnd(line.unitPriceVnd), line.unit].filter(Boolean).join(' / ')}
-        </Text>
-        <Amount color="link" valueVnd={calculateLineAmount(line) - line.discountVnd} />
-        {line.discountVnd > 0 && (
-          <Text variant="small" weight="semibold" color="success">
-            {t('sales.lineDiscount', { amount: formatVnd(line.discountVnd) })}
-          </Text>
-        )}
-        {exceedsStock && (
-          <Text variant="small" weight="semibold" color="warning">
-            {t('sell.stockWarning', { stock: formatQuantity(stock) })}
-          </Text>
-        )}
+    <SaleLineControlRow control={stepper}>
+      <Touchable onPress={onEdit}>
+        <Row>
+          <ItemThumbnail itemId={line.itemId} name={line.name} />
+          <Column fill>
+            <Text weight="bold">{line.name}</Text>
+            <Text variant="small" color="textSecondary">
+              {[formatVnd(line.unitPriceVnd), line.unit].filter(Boolean).join(' / ')}
+            </Text>
+            <Amount color="link" valueVnd={calculateLineAmount(line) - line.discountVnd} />
+            {line.discountVnd > 0 && (
+              <Text variant="small" weight="semibold" color="success">
+                {t('sales.lineDiscount', { amount: formatVnd(line.discountVnd) })}
+              </Text>
+            )}
+            {exceedsStock && (
+              <Text variant="small" weight="semibold" color="warning">
+                {t('sell.stockWarning', { stock: formatQuantity(stock) })}
+              </Text>
+            )}
+          </Column>
+        </Row>
       </Touchable>
-      <Stepper
-        name={line.name}
-        value={formatQuantity(line.qty)}
-        onDecrease={() => changeQuantity(-1)}
-        onIncrease={() => changeQuantity(1)}
-        onEdit={onEdit}
-      />
-    </Row>
+    </SaleLineControlRow>
   );
 }
-
-const styles = StyleSheet.create({ details: { flex: 1 } });

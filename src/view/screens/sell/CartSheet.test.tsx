@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -68,4 +69,36 @@ test('a saved cart is resumed after another sale', async () => {
   await press(/Rice 5kg/);
 
   expect(await screen.findByLabelText('View the sale: 1 item, 110.000 ₫')).toBeOnTheScreen();
+});
+
+test('a line is removed from its edit sheet', async () => {
+  await openCart();
+  await press(/Edit the quantity/);
+
+  await press('Remove this item');
+
+  expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
+});
+
+test('a saved cart is discarded without resuming it', async () => {
+  await openCart();
+  await press('Hold');
+  await press('On hold · 1');
+
+  await press('Clear');
+  await screen.findByText('Discard this held sale?');
+  await userEvent.press(screen.getByText('Clear'));
+
+  await waitFor(() => expect(screen.queryByText(/On hold/)).not.toBeOnTheScreen());
+});
+
+test("Android's back button closes the sheet and keeps the cart", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openCart();
+  const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
+
+  act(() => void handleBackPress());
+
+  expect(screen.queryByRole('button', { name: 'Hold' })).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('View the sale: 1 item, 110.000 ₫')).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Amount,
   Button,
   ConfirmDialog,
   IconBadge,
@@ -13,15 +12,15 @@ import {
   Row,
   Sheet,
   sizes,
-  Text,
   useToast,
 } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { MAX_SAVED_CART_COUNT, type Cart, type CartLine } from '../../../shared/redux/counter/Cart';
-import { countPieces, selectCartTotals, selectSavedCarts } from '../../../shared/redux/counter/counterSelectors';
+import { selectCartTotals, selectSavedCarts } from '../../../shared/redux/counter/counterSelectors';
 import { cartCleared, cartSaved } from '../../../shared/redux/counter/counterSlice';
 import { editCart } from '../../../shared/redux/counter/editCart';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { SaleTotalRow } from '../../elements/SaleTotalRow';
 import { CartLineRow } from './CartLineRow';
 import { EditLineSheet } from './EditLineSheet';
 import { SaleDiscountSheet } from './SaleDiscountSheet';
@@ -60,12 +59,7 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
   }
   const footer = (
     <>
-      <Row>
-        <Text variant="label" color="textSecondary" fill>
-          {t('sell.totalOf', { count: countPieces(cart.lines) })}
-        </Text>
-        <Amount variant="amount" valueVnd={totalVnd} />
-      </Row>
+      <SaleTotalRow lines={cart.lines} totalVnd={totalVnd} />
       <Row gap="sm">
         <IconButton
           label={t('sell.clear')}
@@ -87,7 +81,7 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
         <ListRow
           leading={<IconBadge icon={BadgePercent} tone="success" size={52} />}
           title={t('sales.saleDiscount')}
-          subtitle={cart.discountVnd > 0 ? formatVnd(-cart.discountVnd) : t('sell.lineDiscountHint')}
+          subtitle={cart.discountVnd > 0 ? formatVnd(-cart.discountVnd) : t('sell.saleDiscountHint')}
           onPress={() => setIsEditingDiscount(true)}
         />
       </Sheet>

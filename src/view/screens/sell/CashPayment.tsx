@@ -1,39 +1,24 @@
 import { formatInteger, parseTypedPrice } from '@tiemloc/domain';
-import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
-import {
-  Button,
-  Column,
-  createThemedStyles,
-  fonts,
-  IconButton,
-  radius,
-  Row,
-  sizes,
-  spacing,
-  Text,
-  useTheme,
-} from '../../../design-system';
+import { Button, Row } from '../../../design-system';
 import { BanknoteButton, banknoteValuesVnd } from './BanknoteButton';
 import { ChangeDueCard } from './ChangeDueCard';
-
-const MAX_AMOUNT_LENGTH = 15;
-const LABEL_HEIGHT = 22;
+import { GivenAmountField } from './GivenAmountField';
 
 interface CashPaymentProps {
   dueVnd: number;
+  /** Restores the amount after another sheet or payment method has replaced this one. */
+  initialGivenVnd: number | null;
   /** Receives null while no amount is entered, which means the exact amount. */
   onGivenChange: (givenVnd: number | null) => void;
 }
 
 /** Adds up the banknotes that the customer hands over, or takes a typed amount, and shows the change. */
-export function CashPayment({ dueVnd, onGivenChange }: CashPaymentProps): ReactElement {
+export function CashPayment({ dueVnd, initialGivenVnd, onGivenChange }: CashPaymentProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const [givenText, setGivenText] = useState('');
+
+  const [givenText, setGivenText] = useState(initialGivenVnd === null ? '' : formatInteger(initialGivenVnd));
   const [banknotesVnd, setBanknotesVnd] = useState<number[]>([]);
   const givenVnd = parseGivenAmount(givenText);
 
@@ -56,27 +41,13 @@ export function CashPayment({ dueVnd, onGivenChange }: CashPaymentProps): ReactE
 
   return (
     <>
-      <Row gap="sm" align="stretch">
-        <Row gap="xs" style={styles.field}>
-          <Column fill>
-            <Text variant="small" color="textSecondary" style={styles.label}>
-              {t('sell.amountGiven')}
-            </Text>
-            <TextInput
-              aria-label={t('sell.amountGiven')}
-              inputMode="numeric"
-              maxFontSizeMultiplier={1.5}
-              maxLength={MAX_AMOUNT_LENGTH}
-              placeholder={formatInteger(dueVnd)}
-              placeholderTextColor={colors.textTertiary}
-              selectTextOnFocus
-              value={givenText}
-              onChangeText={text => setGiven(text)}
-              style={styles.input}
-            />
-          </Column>
-          <IconButton icon={Delete} label={t('sell.undoAmount')} isDisabled={givenText === ''} onPress={undoEntry} />
-        </Row>
+      <Row gap="sm" align="stretch" wrap>
+        <GivenAmountField
+          value={givenText}
+          placeholder={formatInteger(dueVnd)}
+          onChangeText={text => setGiven(text)}
+          onUndo={undoEntry}
+        />
         <Button
           label={t('sell.exactAmount')}
           variant="tonal"
@@ -103,25 +74,3 @@ export function CashPayment({ dueVnd, onGivenChange }: CashPaymentProps): ReactE
 function parseGivenAmount(text: string): number | null {
   return parseTypedPrice(text) ?? parseTypedPrice(text.replace(/\./g, ''));
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  field: {
-    backgroundColor: colors.input,
-    borderRadius: radius.button,
-    flex: 1,
-    minHeight: sizes.control,
-    paddingLeft: spacing.lg,
-  },
-  // The input extends under its label, so the whole box is its touch target.
-  label: { marginBottom: -LABEL_HEIGHT, paddingTop: spacing.xs },
-  input: {
-    color: colors.text,
-    fontFamily: fonts.extrabold,
-    fontSize: 18,
-    minWidth: 0,
-    outlineWidth: 0,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: 0,
-    paddingTop: LABEL_HEIGHT,
-  },
-}));

@@ -1,9 +1,9 @@
 import { formatVnd } from '@tiemloc/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../design-system';
-import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectCart } from '../../../shared/redux/counter/counterSelectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { CartBar } from './CartBar';
 import { CartSheet } from './CartSheet';
 import { PaymentSheet } from './PaymentSheet';
@@ -11,14 +11,15 @@ import { SaleSuccessSheet } from './SaleSuccessSheet';
 import { useCompleteSale, type CompletedSale } from './useCompleteSale';
 
 /** The cart bar, and the sheets that lead from it to a completed sale. */
-export function Checkout({ onSaleCompleted }: { onSaleCompleted: () => void }): ReactElement {
+export const Checkout = memo(function Checkout({ onSaleCompleted }: { onSaleCompleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const cart = useAppSelector(selectCart);
+  const saleId = useAppSelector(state => selectCart(state)?.saleId);
   // A sheet belongs to one cart, so it does not reopen for the next.
   const [openSheet, setOpenSheet] = useState<{ name: 'cart' | 'payment'; saleId: string }>();
   const [completedSale, setCompletedSale] = useState<CompletedSale>();
-  const sheetName = openSheet?.saleId === cart?.saleId ? openSheet?.name : undefined;
+  // Null while no sheet is open, so that adding a line does not render this component.
+  const sheetCart = useAppSelector(state => (openSheet && openSheet.saleId === saleId ? selectCart(state) : null));
   const closeSheet = (): void => setOpenSheet(undefined);
 
   const exactCashSale = useCompleteSale(({ sale, shortItemCount }) => {
@@ -34,25 +35,24 @@ export function Checkout({ onSaleCompleted }: { onSaleCompleted: () => void }): 
 
   return (
     <>
-      {cart && (
-        <>
-          <CartBar
-            cart={cart}
-            onOpenCart={() => setOpenSheet({ name: 'cart', saleId: cart.saleId })}
-            onExactCash={() => exactCashSale.run({ payMethod: 'cash' })}
-            onPay={() => setOpenSheet({ name: 'payment', saleId: cart.saleId })}
-          />
-          {sheetName === 'cart' && (
-            <CartSheet
-              cart={cart}
-              onPay={() => setOpenSheet({ name: 'payment', saleId: cart.saleId })}
-              onClose={closeSheet}
-            />
-          )}
-          {sheetName === 'payment' && <PaymentSheet cart={cart} onCompleted={showSuccess} onClose={closeSheet} />}
-        </>
+      {saleId !== undefined && (
+        <CartBar
+          onOpenCart={() => setOpenSheet({ name: 'cart', saleId })}
+          onExactCash={() => exactCashSale.run({ payMethod: 'cash' })}
+          onPay={() => setOpenSheet({ name: 'payment', saleId })}
+        />
+      )}
+      {sheetCart && openSheet?.name === 'cart' && (
+        <CartSheet
+          cart={sheetCart}
+          onPay={() => setOpenSheet({ ...openSheet, name: 'payment' })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetCart && openSheet?.name === 'payment' && (
+        <PaymentSheet cart={sheetCart} onCompleted={showSuccess} onClose={closeSheet} />
       )}
       {completedSale && <SaleSuccessSheet {...completedSale} onClose={() => setCompletedSale(undefined)} />}
     </>
   );
-}
+});

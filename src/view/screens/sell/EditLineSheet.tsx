@@ -1,9 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { calculateLineAmount, formatInteger, formatQuantity } from '@tiemloc/domain';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { Button } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { CartLine } from '../../../shared/redux/counter/Cart';
 import { lineChanged } from '../../../shared/redux/counter/counterSlice';
@@ -50,6 +52,11 @@ export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () =
     }),
   );
 
+  function removeLine(): void {
+    dispatch(editCart(lineChanged({ key: line.key, qty: 0 })));
+    onClose();
+  }
+
   return (
     <FormSheet title={line.name} submitLabel={t('common.done')} submit={submit} onClose={onClose}>
       <FormQuantityField
@@ -72,6 +79,7 @@ export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () =
         label={t('sell.lineDiscount')}
         amountVnd={calculateTypedAmount(typedQty, typedPrice)}
       />
+      <Button label={t('sell.removeLine')} icon={Trash2} variant="danger" size="medium" onPress={removeLine} />
     </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../design-system';
+import { usePagedList } from '../../../hooks/usePagedList';
 import type { Item } from '../../../shared/api/generated';
 import { ItemTile } from './ItemTile';
 
@@ -19,23 +20,19 @@ interface ItemGridProps {
 export function ItemGrid({ items, filterKey, onSelect, onChooseUnit }: ItemGridProps): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
-    Math.max(2, Math.floor((width - spacing.xl) / (MIN_TILE_WIDTH * fontScale))),
-  );
+  const listProps = usePagedList(items, filterKey);
+  const fittingColumnCount = Math.floor((width - spacing.xl) / (MIN_TILE_WIDTH * fontScale));
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingColumnCount));
+  const isRow = columnCount === 1;
   const renderItem = useCallback(
-    ({ item }: { item: Item }) => <ItemTile item={item} onPress={onSelect} onChooseUnit={onChooseUnit} />,
-    [onSelect, onChooseUnit],
+    ({ item }: { item: Item }) => <ItemTile item={item} isRow={isRow} onPress={onSelect} onChooseUnit={onChooseUnit} />,
+    [isRow, onSelect, onChooseUnit],
   );
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <FlashList
-        ref={listRef}
-        data={items}
+        {...listProps}
         numColumns={columnCount}
         keyExtractor={item => item.id}
         renderItem={renderItem}

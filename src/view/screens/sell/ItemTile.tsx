@@ -1,5 +1,4 @@
-import { convertFromThousandths, formatQuantity } from '@tiemloc/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { convertFromThousandths } from '@tiemloc/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +6,6 @@ import {
   createThemedStyles,
   elevation,
   findItemPicture,
-  Icon,
-  radius,
   spacing,
   Text,
   Thumbnail,
@@ -17,18 +14,26 @@ import {
 import type { Item } from '../../../shared/api/generated';
 import { selectCartThousandths, selectExceedsStock } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { CartBadges } from './CartBadges';
 import { CompactAmount } from './CompactAmount';
 import { UnitButton } from './UnitButton';
 
+/** Variants of a product differ at the end of their names, so a tile grows to show about 60 characters. */
+const MAX_NAME_LINE_COUNT = 5;
+const PICTURE_HEIGHT = 72;
+const ROW_PICTURE_WIDTH = 96;
+
 interface ItemTileProps {
   item: Item;
+  /** Puts the picture beside the name, for a grid of one column. */
+  isRow: boolean;
   /** Sells one base unit. */
   onPress: (item: Item) => void;
   onChooseUnit: (item: Item) => void;
 }
 
 /** Each tile selects its own quantity, so adding a line renders only that tile. */
-export const ItemTile = memo(function ItemTile({ item, onPress, onChooseUnit }: ItemTileProps): ReactElement {
+export const ItemTile = memo(function ItemTile({ item, isRow, onPress, onChooseUnit }: ItemTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const qty = useAppSelector(state => convertFromThousandths(selectCartThousandths(state, item.id)));
@@ -36,10 +41,13 @@ export const ItemTile = memo(function ItemTile({ item, onPress, onChooseUnit }: 
 
   return (
     <View style={styles.cell}>
-      <Touchable onPress={() => onPress(item)} style={[styles.tile, qty > 0 && styles.selected]}>
-        <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={72} width="100%" />
-        <View style={styles.details}>
-          <Text weight="semibold" numberOfLines={2}>
+      <Touchable onPress={() => onPress(item)} style={[styles.tile, isRow && styles.row, qty > 0 && styles.selected]}>
+        <View style={isRow && styles.rowPicture}>
+          <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={PICTURE_HEIGHT} width="100%" />
+          <CartBadges qty={qty} exceedsStock={exceedsStock} />
+        </View>
+        <View style={[styles.details, isRow && styles.rowDetails]}>
+          <Text weight="semibold" numberOfLines={MAX_NAME_LINE_COUNT}>
             {item.name}
           </Text>
           {item.needsPrice ? (
@@ -50,33 +58,11 @@ export const ItemTile = memo(function ItemTile({ item, onPress, onChooseUnit }: 
             <CompactAmount characterCount={9} variant="subtitle" color="link" valueVnd={item.sellPriceVnd} />
           )}
         </View>
-        {qty > 0 && (
-          <View style={styles.quantity}>
-            <Text variant="label" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              {formatQuantity(qty)}
-            </Text>
-          </View>
-        )}
-        {exceedsStock && (
-          <View role="img" aria-label={t('sell.notEnoughStock')} style={styles.stockWarning}>
-            <Icon icon={TriangleAlert} size={16} color="onGold" />
-          </View>
-        )}
       </Touchable>
       {item.sellingUnits.length > 0 && <UnitButton item={item} onPress={() => onChooseUnit(item)} />}
     </View>
   );
 });
-
-const badge = {
-  alignItems: 'center',
-  borderRadius: radius.pill,
-  justifyContent: 'center',
-  minHeight: 28,
-  minWidth: 28,
-  position: 'absolute',
-  top: spacing.sm,
-} as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { flex: 1 },
@@ -98,6 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     paddingTop: 6,
   },
-  quantity: { ...badge, backgroundColor: colors.primary, paddingHorizontal: spacing.sm, right: spacing.sm },
-  stockWarning: { ...badge, backgroundColor: colors.gold, right: spacing.sm, top: 44 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  rowPicture: { width: ROW_PICTURE_WIDTH },
+  rowDetails: { flex: 1, paddingTop: 0 },
 }));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { fill, press, renderApp, setOnline } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -67,5 +67,28 @@ test('an account number with punctuation is rejected', async () => {
 
   await fillBankAccount('12#45');
 
-  expect(await screen.findByText('Enter up to 19 digits or letters')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter up to 19 digits')).toBeOnTheScreen();
+});
+
+test('the amount given survives a look at another payment method', async () => {
+  await openPayment();
+  await press(/^500\.000/);
+
+  await press('Transfer', 'radio');
+  await press('Cash', 'radio');
+
+  expect(screen.getByLabelText('Given')).toHaveDisplayValue('500.000');
+});
+
+test('a sale on credit shows the transfer code for the part that is paid now', async () => {
+  await openPayment();
+  await fillBankAccount('0000123456789');
+  await press('On credit', 'radio');
+  await fill("Customer's name", 'Lan');
+  await press(/“Lan”/);
+  await fill('Paid now', '62k');
+
+  await userEvent.press(within(await screen.findByLabelText('Paid now by')).getByText('Transfer'));
+
+  expect(await screen.findByLabelText('Transfer code for 62.000 ₫')).toBeOnTheScreen();
 });

@@ -7,17 +7,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Button, Column, OptionCards, Sheet, Text } from '../../../design-system';
 import type { Cart } from '../../../shared/redux/counter/Cart';
+import type { Payment } from '../../../shared/redux/counter/completeSale';
 import { countPieces, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
-import { reserveReceiptNumber } from '../../../shared/redux/counter/reserveReceiptNumber';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorNotice } from '../../elements/ErrorNotice';
-import { BankAccountSheet } from '../bankAccount/BankAccountSheet';
+import { BankAccountSheet } from '../../elements/transfer/BankAccountSheet';
 import { CreditPayment } from '../debts/CreditPayment';
+import { CustomerPickerSheet } from '../debts/CustomerPickerSheet';
 import { useCreditPayment } from '../debts/useCreditPayment';
 import { CheckoutBuyerSheet, CheckoutInvoiceSwitch } from '../invoices/CheckoutInvoiceSwitch';
 import { useCheckoutInvoice } from '../invoices/useCheckoutInvoice';
 import { CashPayment } from './CashPayment';
-import { TransferPayment } from './TransferPayment';
+import { SaleTransferPayment } from './SaleTransferPayment';
 import { useCompleteSale, type CompletedSale } from './useCompleteSale';
 
 type PaymentOption = PayMethod | 'credit';
@@ -30,37 +31,25 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+
   const { totalVnd } = useAppSelector(selectCartTotals);
   const [option, setOption] = useState<PaymentOption>('cash');
   const [givenVnd, setGivenVnd] = useState<number | null>(null);
   const [isAddingBankAccount, setIsAddingBankAccount] = useState(false);
   const [isEditingBuyer, setIsEditingBuyer] = useState(false);
-  const changeVnd = (givenVnd ?? totalVnd) - totalVnd;
+  const changeVnd = option === 'cash' ? (givenVnd ?? totalVnd) - totalVnd : 0;
   const creditForm = useCreditPayment(totalVnd);
-  const payment = option === 'credit' ? creditForm.payment : { payMethod: option };
+  const payment: Payment | null = option === 'credit' ? creditForm.payment : { payMethod: option };
+  const transferVnd = payment?.payMethod === 'transfer' ? totalVnd - (payment.creditVnd ?? 0) : 0;
   const invoice = useCheckoutInvoice();
   const completion = useCompleteSale(result => {
     invoice.issueForSale(result.sale);
     onCompleted({ ...result, changeVnd });
   });
 
-  function selectOption(nextOption: PaymentOption): void {
-    setOption(nextOption);
-    if (nextOption !== 'cash') {
-      setGivenVnd(null);
-    }
-    if (nextOption === 'transfer') {
-      dispatch(reserveReceiptNumber());
-    }
+  if (option === 'credit' && creditForm.customerId === null) {
+    return <CustomerPickerSheet onSelect={creditForm.setCustomerId} onClose={() => setOption('cash')} />;
   }
-
-  function editBuyer(): void {
-    // CashPayment loses its input while the buyer's sheet replaces this one.
-    setGivenVnd(null);
-    setIsEditingBuyer(true);
-  }
-
   if (isEditingBuyer) {
     return <CheckoutBuyerSheet invoice={invoice} onClose={() => setIsEditingBuyer(false)} />;
   }
@@ -88,19 +77,19 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
       <OptionCards
         label={t('sales.payMethod')}
         value={option}
-        onChange={selectOption}
+        onChange={setOption}
         options={[
           { value: 'cash', label: t('sales.payMethods.cash'), icon: Banknote },
           { value: 'transfer', label: t('sales.payMethods.transfer'), icon: QrCode },
           { value: 'credit', label: t('debts.onCredit'), icon: NotebookPen },
         ]}
       />
-      {option === 'cash' && <CashPayment dueVnd={totalVnd} onGivenChange={setGivenVnd} />}
+      {option === 'cash' && <CashPayment dueVnd={totalVnd} initialGivenVnd={givenVnd} onGivenChange={setGivenVnd} />}
       {option === 'credit' && <CreditPayment form={creditForm} />}
-      {option === 'transfer' && (
-        <TransferPayment dueVnd={totalVnd} onAddBankAccount={() => setIsAddingBankAccount(true)} />
+      {transferVnd > 0 && (
+        <SaleTransferPayment amountVnd={transferVnd} onAddBankAccount={() => setIsAddingBankAccount(true)} />
       )}
-      <CheckoutInvoiceSwitch invoice={invoice} onEditBuyer={editBuyer} onLeave={onClose} />
+      <CheckoutInvoiceSwitch invoice={invoice} onEditBuyer={() => setIsEditingBuyer(true)} onLeave={onClose} />
     </Sheet>
   );
 }

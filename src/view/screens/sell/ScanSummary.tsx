@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Row, Text } from '../../../design-system';
-import { countPieces, selectCart, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
+import { Button } from '../../../design-system';
+import { selectCart, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { SaleLineRow } from '../../elements/SaleLineRow';
+import { SaleTotalRow } from '../../elements/SaleTotalRow';
 
 /** Below the camera: the line that was scanned last, and the running total. */
 export function ScanSummary({ lineKey, onDone }: { lineKey: string | undefined; onDone: () => void }): ReactElement {
@@ -14,14 +15,7 @@ export function ScanSummary({ lineKey, onDone }: { lineKey: string | undefined; 
   return (
     <>
       {line && <SaleLineRow line={line} />}
-      {cart && (
-        <Row aria-live="polite">
-          <Text variant="label" color="textSecondary" fill>
-            {t('sell.totalOf', { count: countPieces(cart.lines) })}
-          </Text>
-          <Amount variant="amount" valueVnd={totalVnd} />
-        </Row>
-      )}
+      {cart && <SaleTotalRow lines={cart.lines} totalVnd={totalVnd} />}
       <Button label={t('common.done')} onPress={onDone} />
     </>
   );

@@ -1,31 +1,65 @@
-import { screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
-import { press, renderApp } from '../../../../test/renderApp';
-import { createSignedInPhone } from '../../../../test/TestPhone';
+import { randomUUID } from 'node:crypto';
+import { fill, press } from '../../../../test/renderApp';
+import { emitChangeHint, renderProfiledApp, type RenderProfiler } from '../../../../test/renderProfiledApp';
+import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
+import { SellScreen } from './SellScreen';
 
-/** React gives an element a new props object only when its parent renders, so identity detects a render. */
-function listTextProps(): { children?: unknown }[] {
-  return screen.UNSAFE_getAllByType(Text).map(element => element.props);
-}
-
-test('adding a line renders only its tile and the cart bar', async () => {
+async function openSellWithCart(): Promise<RenderProfiler & { phone: TestPhone }> {
   const phone = await createSignedInPhone();
-  for (const name of ['Egg', 'Milk', 'Salt']) {
+  for (const name of ['Egg', 'Milk', 'Mint', 'Salt']) {
     await phone.addItem({ name, stock: 10, category: 'Food' });
   }
   await phone.sync();
-  await renderApp(phone);
+  const profiler = await renderProfiledApp(phone, SellScreen);
   await press('Sell', 'tab');
   await press(/Egg/);
-  const previousProps = new Set(listTextProps());
+  return { ...profiler, phone };
+}
 
-  await press(/Milk/);
+test('a keystroke that keeps the matches renders no text', async () => {
+  const { listRenderedTexts } = await openSellWithCart();
+  await fill('Search products', 'm');
 
-  const renderedTexts = listTextProps()
-    .filter(props => !previousProps.has(props))
-    .map(({ children }) => [children].flat()[0])
-    .filter(text => text !== '\u00a0₫');
-  const tileTexts = ['M', 'Milk', '110.000', '1'];
-  const cartBarTexts = ['2 items', '220.000', 'Cash', 'Pay'];
-  expect(renderedTexts).toEqual([...tileTexts, ...cartBarTexts]);
+  expect(await listRenderedTexts(() => fill('Search products', 'mi'))).toEqual([]);
+});
+
+test('a tap renders only its tile and the cart total', async () => {
+  const { listRenderedTexts } = await openSellWithCart();
+
+  expect(await listRenderedTexts(() => press(/Milk/))).toEqual(['M', '1', 'Milk', '110.000', '2 items', '220.000']);
+});
+
+test('a completed sale renders only the cart bar, the header and the sold tile', async () => {
+  const { listRenderedTexts } = await openSellWithCart();
+
+  const cartBarTexts = ['1 item', '110.000', 'Cash', 'Pay'];
+  const headerTexts = ['Sell', '1 sale today', 'Sales'];
+  expect(await listRenderedTexts(() => press('Cash'))).toEqual([
+    ...cartBarTexts,
+    ...headerTexts,
+    'E',
+    'Egg',
+    '110.000',
+  ]);
+});
+
+test('a sync cycle without changes renders no text', async () => {
+  const { listRenderedTexts, phone } = await openSellWithCart();
+
+  expect(await listRenderedTexts(() => emitChangeHint(phone))).toEqual([]);
+});
+
+test('a sync cycle that adds a customer renders no text', async () => {
+  const { listRenderedTexts, phone } = await openSellWithCart();
+  phone.serverShop.put('customers', { id: randomUUID(), name: 'Chị Lan', phone: null });
+
+  expect(await listRenderedTexts(() => emitChangeHint(phone))).toEqual([]);
+});
+
+test("a sync cycle that changes one item's price renders only its tile", async () => {
+  const { listRenderedTexts, phone } = await openSellWithCart();
+  const salt = phone.serverShop.list('items').filter(item => item.name === 'Salt');
+  salt.forEach(item => phone.serverShop.put('items', { ...item, sellPriceVnd: 5_000 }));
+
+  expect(await listRenderedTexts(() => emitChangeHint(phone))).toEqual(['S', 'Salt', '5.000']);
 });

@@ -1,16 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, Column, Header, Row } from '../../../design-system';
+import { Button, Column, Row } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item, SellingUnit } from '../../../shared/api/generated';
-import { selectToday } from '../../../shared/redux/device/deviceSlice';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
-import { CategoryChips } from '../../elements/CategoryChips';
+import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
 import { NoItemsState } from '../../elements/NoItemsState';
 import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
 import { Screen } from '../../elements/Screen';
@@ -21,22 +15,26 @@ import { VoiceOrderButton } from '../voice/VoiceOrderButton';
 import { Checkout } from './Checkout';
 import { FreeTextLineSheet } from './FreeTextLineSheet';
 import { ItemGrid } from './ItemGrid';
-import { SavedCartsChip } from './SavedCartsChip';
+import { SellChips } from './SellChips';
+import { SellHeader } from './SellHeader';
 import { SellSearchBar } from './SellSearchBar';
 import { UnitSheet } from './UnitSheet';
 import { useAddItem } from './useAddItem';
-import { useItemsByFrequency } from './useItemsByFrequency';
+import { useGridItems } from './useGridItems';
 
+/** Every keystroke renders this component, so the parts that do not depend on the query are memoized. */
 export function SellScreen(): ReactElement {
   const { t } = useTranslation();
   const addItem = useAddItem();
   const { haptics } = useDependencies();
-  const items = useItemsByFrequency();
+  const items = useGridItems();
   const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
   const [unitChoiceItem, setUnitChoiceItem] = useState<Item>();
 
-  const selectItem = useCallback(
+  const clearQuery = useCallback(() => setQuery(''), [setQuery]);
+  const openFreeText = useCallback(() => setIsAddingFreeText(true), []);
+  const sellItem = useCallback(
     (item: Item, sellingUnit?: SellingUnit) => {
       haptics.trigger('tap');
       addItem(item, sellingUnit);
@@ -45,14 +43,13 @@ export function SellScreen(): ReactElement {
     [addItem, haptics],
   );
 
-  const freeTextButton = (
-    <Button label={t('sell.sellFreeText')} variant="tonal" onPress={() => setIsAddingFreeText(true)} />
-  );
+  const freeTextButton = <Button label={t('sell.sellFreeText')} variant="tonal" onPress={openFreeText} />;
   return (
     <Screen>
       <SellHeader />
       <ScreenToolbar>
         <SyncNotice />
+        <UnsentInvoiceNotice />
         <Row gap="sm">
           <Column fill>
             <SellSearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} />
@@ -60,15 +57,12 @@ export function SellScreen(): ReactElement {
           <VoiceOrderButton />
         </Row>
         <MicrophoneHint />
-        <ChipRow>
-          <SavedCartsChip />
-          {items.length > 0 && (
-            <>
-              <Chip label={t('sell.freeText')} icon={Plus} onPress={() => setIsAddingFreeText(true)} />
-              <CategoryChips allLabel={t('sell.frequent')} category={category} onChange={setCategory} />
-            </>
-          )}
-        </ChipRow>
+        <SellChips
+          hasItems={items.length > 0}
+          category={category}
+          onCategoryChange={setCategory}
+          onAddFreeText={openFreeText}
+        />
       </ScreenToolbar>
       {items.length === 0 && <NoItemsState shape="tile">{freeTextButton}</NoItemsState>}
       {items.length > 0 && matches.length === 0 && (
@@ -78,46 +72,21 @@ export function SellScreen(): ReactElement {
         <ItemGrid
           items={matches}
           filterKey={`${category}/${query}`}
-          onSelect={selectItem}
+          onSelect={sellItem}
           onChooseUnit={setUnitChoiceItem}
         />
       )}
-      <Checkout onSaleCompleted={() => setQuery('')} />
+      <Checkout onSaleCompleted={clearQuery} />
       {unitChoiceItem && (
         <UnitSheet
           item={unitChoiceItem}
-          onSelect={sellingUnit => selectItem(unitChoiceItem, sellingUnit)}
+          onSelect={sellingUnit => sellItem(unitChoiceItem, sellingUnit)}
           onClose={() => setUnitChoiceItem(undefined)}
         />
       )}
       {isAddingFreeText && (
-        <FreeTextLineSheet
-          initialName={query}
-          onAdded={() => setQuery('')}
-          onClose={() => setIsAddingFreeText(false)}
-        />
+        <FreeTextLineSheet initialName={query} onAdded={clearQuery} onClose={() => setIsAddingFreeText(false)} />
       )}
     </Screen>
-  );
-}
-
-function SellHeader(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const saleCount = useAppSelector(state => selectDailyTotals(state, selectToday(state)).saleCount);
-  return (
-    <Header
-      title={t('sell.title')}
-      subtitle={t('sell.soldToday', { count: saleCount })}
-      actions={
-        <Button
-          label={t('sales.title')}
-          icon={History}
-          variant="neutral"
-          size="medium"
-          onPress={() => navigation.navigate('Sales')}
-        />
-      }
-    />
   );
 }

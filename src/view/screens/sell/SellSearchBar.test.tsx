@@ -94,6 +94,22 @@ test('an unknown barcode becomes an item from a name and a price while offline',
   );
 });
 
+test("an unknown barcode is added to an existing item's selling unit and sold", async () => {
+  const phone = await openSell();
+  await press('Scan a barcode');
+  scan(phone, '8930000000035');
+
+  await press('Add it to an existing product');
+  await press(/thùng/);
+
+  expect(await screen.findByLabelText('View the sale: 1 item, 240.000 ₫')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(phone.serverShop.list('items')).toMatchObject([
+      { sellingUnits: [{ barcodes: [CASE_BARCODE, '8930000000035'] }] },
+    ]),
+  );
+});
+
 test('a denied camera leads to the system settings', async () => {
   const { dependencies } = await openSell();
   dependencies.barcodeScanner.isPermitted = false;

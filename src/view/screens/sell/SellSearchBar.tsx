@@ -74,11 +74,7 @@ export function SellSearchBar(props: SellSearchBarProps): ReactElement {
         />
       )}
       {unknownBarcode !== undefined && (
-        <UnknownBarcodeSheet
-          barcode={unknownBarcode}
-          onCreated={addItem}
-          onClose={() => setUnknownBarcode(undefined)}
-        />
+        <UnknownBarcodeSheet barcode={unknownBarcode} onSaved={addItem} onClose={() => setUnknownBarcode(undefined)} />
       )}
     </>
   );

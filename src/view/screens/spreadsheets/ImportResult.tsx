@@ -7,7 +7,8 @@ import { ActionBar, Button, Card, Column, IconBadge, Notice, Text } from '../../
 import type { ImportPreview } from '../../../shared/api/generated';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { PreviewSummary } from './PreviewSummary';
-import { countRejectedRows, RowErrorGroup } from './RowErrorGroup';
+import { RowErrorGroup } from './RowErrorGroup';
+import { countRejectedRows } from './summarizePreview';
 
 interface ImportResultProps {
   preview: ImportPreview;

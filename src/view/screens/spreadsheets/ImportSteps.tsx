@@ -11,7 +11,7 @@ import { ErrorNotice } from '../../elements/ErrorNotice';
 import { ImportProgress } from './ImportProgress';
 import { ImportResult } from './ImportResult';
 import { PreviewContent } from './PreviewContent';
-import { listChangedItems } from './useImportDraft';
+import { listChangedItems } from './summarizePreview';
 
 interface ImportStepsProps {
   preview: ImportPreview;

@@ -6,8 +6,7 @@ import type { ImportItem, ImportPreview } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectItem } from '../../../shared/redux/items/itemSelectors';
 import { PagedRowGroup } from './PagedRowGroup';
-import { countRejectedRows } from './RowErrorGroup';
-import { listChangedItems } from './useImportDraft';
+import { countRejectedRows, listChangedItems } from './summarizePreview';
 
 function PreviewItemRow({ item }: { item: ImportItem }): ReactElement {
   const { t } = useTranslation();

@@ -18,11 +18,6 @@ function translateRowError(t: TFunction, error: ImportRowError): string {
   return isKnownCode(error.code) ? t(`spreadsheets.rowErrors.${error.code}`, { replace: error }) : error.message;
 }
 
-/** One row can have several errors. */
-export function countRejectedRows(rowErrors: readonly ImportRowError[]): number {
-  return new Set(rowErrors.map(error => error.rowNumber)).size;
-}
-
 export function RowErrorGroup({ rowErrors }: { rowErrors: readonly ImportRowError[] }): ReactElement {
   const { t } = useTranslation();
   if (rowErrors.length === 0) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../hooks/useDependencies';
 import type { PickedDocument } from '../../../services/documentPicker/DocumentPicker';
-import type { ColumnMapping, ImportItem, ImportPreview } from '../../../shared/api/generated';
+import type { ColumnMapping, ImportPreview } from '../../../shared/api/generated';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { previewItemImport } from '../../../shared/redux/spreadsheets/itemImport';
 
@@ -17,10 +17,6 @@ interface ImportDraftControls {
   /** Without arguments, asks for a file. With them, reads the same file under another mapping. */
   load: AsyncAction<[document?: PickedDocument, mapping?: ColumnMapping]>;
   discard: () => void;
-}
-
-export function listChangedItems(preview: ImportPreview): ImportItem[] {
-  return preview.items.filter(item => item.status !== 'unchanged');
 }
 
 export function useImportDraft(): ImportDraftControls {

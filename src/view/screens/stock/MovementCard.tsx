@@ -24,8 +24,8 @@ import {
 import type { Purchase, StockMovement } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOrder } from '../../../shared/redux/orders/orderSelectors';
+import { formatStock } from '../../../shared/redux/stock/formatStock';
 import type { HistoryMovement } from '../../../shared/redux/stock/stockHistorySelectors';
-import { formatStock } from './formatStock';
 
 type MovementType = StockMovement['kind'] | 'purchase' | 'purchaseVoid';
 

@@ -12,8 +12,8 @@ import { ErrorState } from '../../elements/ErrorState';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { StockSummary } from '../../elements/stock/StockSummary';
 import { MovementCard } from './MovementCard';
-import { StockSummary } from './StockSummary';
 import { useStockHistory, type StockHistory } from './useStockHistory';
 import { VoidPurchaseDialog } from './VoidPurchaseDialog';
 

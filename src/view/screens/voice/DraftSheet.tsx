@@ -3,17 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Row, Sheet, Text, useToast } from '../../../design-system';
+import { Button, Row, Sheet, Text, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../hooks/useDependencies';
-import { countPieces } from '../../../shared/redux/counter/counterSelectors';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { confirmDraft } from '../../../shared/redux/voice/confirmDraft';
 import { needsReview, type DraftLine } from '../../../shared/redux/voice/VoiceDraft';
+import { SaleTotalRow } from '../../elements/SaleTotalRow';
 import { EditDraftLineSheet } from './EditDraftLineSheet';
 import { FlaggedLineCard } from './FlaggedLineCard';
-import { ItemPickerSheet } from './ItemPickerSheet';
 import { MatchedLineRow } from './MatchedLineRow';
+import { RematchLineSheet } from './RematchLineSheet';
 import { TranscriptCard } from './TranscriptCard';
 
 interface DraftSheetProps {
@@ -33,7 +33,7 @@ export function DraftSheet({ transcript, lines, onSpeak, onType, onClose }: Draf
     return <EditDraftLineSheet line={editedLine} onClose={() => setEditedLine(undefined)} />;
   }
   if (rematchedLine) {
-    return <ItemPickerSheet line={rematchedLine} onClose={() => setRematchedLine(undefined)} />;
+    return <RematchLineSheet line={rematchedLine} onClose={() => setRematchedLine(undefined)} />;
   }
   return (
     <Sheet title={t('voice.draftTitle')} onClose={onClose} footer={<DraftFooter lines={lines} onSpeak={onSpeak} />}>
@@ -71,17 +71,12 @@ function DraftFooter({ lines, onSpeak }: Pick<DraftSheetProps, 'lines' | 'onSpea
           {t('voice.priceMissing', { name: unpricedLine.name })}
         </Text>
       ) : (
-        <Row>
-          <Text variant="label" color="textSecondary" fill>
-            {t('voice.totalOf', { count: countPieces(lines) })}
-          </Text>
-          <Amount variant="amount" valueVnd={calculateSum(lines.map(calculateLineAmount))} />
-        </Row>
+        <SaleTotalRow lines={lines} totalVnd={calculateSum(lines.map(calculateLineAmount))} />
       )}
       <Row gap="sm">
         <Button label={t('voice.speakAgain')} icon={Mic} variant="tonal" onPress={onSpeak} />
         <Button
-          label={t('voice.confirm')}
+          label={t('sell.addToSale')}
           icon={Check}
           fill
           isDisabled={unpricedLine !== undefined}

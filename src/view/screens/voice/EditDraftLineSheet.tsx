@@ -35,11 +35,11 @@ export function EditDraftLineSheet({ line, onClose }: { line: DraftLine; onClose
       <FormQuantityField
         control={control}
         name="qty"
-        label={t('voice.quantity')}
+        label={t('sell.quantity')}
         unit={line.unit}
         autoFocus={!needsReview(line)}
       />
-      <FormPriceField control={control} name="price" label={t('voice.unitPrice')} autoFocus={needsReview(line)} />
+      <FormPriceField control={control} name="price" label={t('sell.unitPrice')} autoFocus={needsReview(line)} />
     </FormSheet>
   );
 }

@@ -3,7 +3,8 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, IconBadge, Row, Sheet, Text } from '../../../design-system';
+import { Button, Row, Sheet } from '../../../design-system';
+import { SheetWarning } from '../../elements/SheetWarning';
 import { TranscriptCard } from './TranscriptCard';
 
 interface FailureSheetProps {
@@ -26,17 +27,11 @@ export function FailureSheet({ transcript, message, onSpeak, onType, onClose }: 
   return (
     <Sheet title={t('voice.start')} onClose={onClose} footer={footer}>
       {transcript.trim() !== '' && <TranscriptCard transcript={transcript} onEdit={onType} />}
-      <Column gap="md" align="center">
-        <IconBadge icon={Ear} tone="warning" size={72} isRound />
-        <Text variant="title" weight="bold" align="center" role="alert">
-          {message ?? t('voice.notUnderstood')}
-        </Text>
-        {message === undefined && (
-          <Text variant="label" weight="medium" color="textSecondary" align="center">
-            {t('voice.example')}
-          </Text>
-        )}
-      </Column>
+      {message ? (
+        <SheetWarning icon={Ear} title={message} />
+      ) : (
+        <SheetWarning icon={Ear} title={t('voice.notUnderstood')} message={t('voice.example')} />
+      )}
     </Sheet>
   );
 }

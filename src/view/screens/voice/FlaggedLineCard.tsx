@@ -20,9 +20,9 @@ import {
 } from '../../../design-system';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectItem } from '../../../shared/redux/items/itemSelectors';
-import type { DraftLine } from '../../../shared/redux/voice/VoiceDraft';
+import { createItemChanges, type DraftLine } from '../../../shared/redux/voice/VoiceDraft';
 import { draftLineChanged } from '../../../shared/redux/voice/voiceSlice';
-import { ItemOptionRow } from './ItemOptionRow';
+import { ItemUnitRow } from '../../elements/itemPicker/ItemUnitRow';
 import type { DraftLineProps } from './MatchedLineRow';
 
 export function FlaggedLineCard({ line, onEdit, onPickItem }: DraftLineProps): ReactElement {
@@ -61,7 +61,7 @@ export function FlaggedLineCard({ line, onEdit, onPickItem }: DraftLineProps): R
           <Suggestion key={`${suggestion.itemId}/${suggestion.unit}`} line={line} {...suggestion} />
         ))}
       <Row gap="sm" align="stretch">
-        <Button label={t('voice.pickItem')} icon={Search} variant="outlined" size="medium" fill onPress={onPickItem} />
+        <Button label={t('products.pick')} icon={Search} variant="outlined" size="medium" fill onPress={onPickItem} />
         <Button
           label={t(line.needsPrice ? 'voice.enterPrice' : 'voice.editPrice')}
           icon={Pencil}
@@ -77,10 +77,15 @@ export function FlaggedLineCard({ line, onEdit, onPickItem }: DraftLineProps): R
 
 function Suggestion({ line, itemId, unit }: { line: DraftLine; itemId: string; unit: string }): ReactElement | null {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const item = useAppSelector(state => selectItem(state, itemId));
   return item ? (
     <View style={styles.suggestion}>
-      <ItemOptionRow line={line} item={item} unit={unit} />
+      <ItemUnitRow
+        item={item}
+        unit={unit}
+        onPress={() => dispatch(draftLineChanged(createItemChanges(line, item, unit)))}
+      />
     </View>
   ) : null;
 }

@@ -10,7 +10,6 @@ import {
   Icon,
   radius,
   Row,
-  sizes,
   spacing,
   Stepper,
   Text,
@@ -20,6 +19,7 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import type { DraftLine } from '../../../shared/redux/voice/VoiceDraft';
 import { draftLineChanged } from '../../../shared/redux/voice/voiceSlice';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
+import { SaleLineControlRow } from '../../elements/SaleLineControlRow';
 
 export interface DraftLineProps {
   line: DraftLine;
@@ -34,8 +34,17 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
   const changeQuantity = (difference: number): void =>
     void dispatch(draftLineChanged({ id: line.id, qty: addQuantities(line.qty, difference) }));
 
+  const stepper = (
+    <Stepper
+      name={line.name}
+      value={formatQuantity(line.qty)}
+      onDecrease={() => changeQuantity(-1)}
+      onIncrease={() => changeQuantity(1)}
+      onEdit={onEdit}
+    />
+  );
   return (
-    <Row gap="sm" wrap justify="flex-end">
+    <SaleLineControlRow control={stepper}>
       <Touchable
         aria-label={t('voice.changeItem', { name: line.name, unit: line.unit })}
         onPress={onPickItem}
@@ -48,9 +57,7 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
           </View>
         </View>
         <Column fill>
-          <Text weight="bold" numberOfLines={2}>
-            {line.name}
-          </Text>
+          <Text weight="bold">{line.name}</Text>
           <Row gap="xs" wrap>
             <Amount color="link" valueVnd={calculateLineAmount(line)} />
             <Text variant="small" color="textSecondary">
@@ -59,26 +66,12 @@ export function MatchedLineRow({ line, onEdit, onPickItem }: DraftLineProps): Re
           </Row>
         </Column>
       </Touchable>
-      <Stepper
-        name={line.name}
-        value={formatQuantity(line.qty)}
-        onDecrease={() => changeQuantity(-1)}
-        onIncrease={() => changeQuantity(1)}
-        onEdit={onEdit}
-      />
-    </Row>
+    </SaleLineControlRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  item: {
-    alignItems: 'center',
-    flexBasis: 170,
-    flexDirection: 'row',
-    flexGrow: 1,
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
+  item: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   checkBadge: {
     backgroundColor: colors.card,
     borderRadius: radius.pill,

@@ -3,13 +3,14 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, IconBadge, Row, Sheet, SkeletonList, Text } from '../../../design-system';
+import { Button, Row, Sheet, SkeletonList } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { isRequestError, NETWORK_ERROR_CODE } from '../../../shared/api/RequestError';
 import { selectIsOnline } from '../../../shared/redux/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { parseDraft } from '../../../shared/redux/voice/parseDraft';
 import { draftDiscarded } from '../../../shared/redux/voice/voiceSlice';
+import { SheetWarning } from '../../elements/SheetWarning';
 import { FailureSheet } from './FailureSheet';
 import { TranscriptCard } from './TranscriptCard';
 
@@ -25,10 +26,10 @@ export function ParsingSheet({ transcript, onSpeak, onType, onClose }: ParsingSh
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const [isUnreachable, setIsUnreachable] = useState(false);
+  const [errorCode, setErrorCode] = useState<string>();
   const parsing = useAsyncAction(() =>
     dispatch(parseDraft(transcript)).catch((error: unknown) => {
-      setIsUnreachable(isRequestError(error) && error.code === NETWORK_ERROR_CODE);
+      setErrorCode(isRequestError(error) ? error.code : undefined);
       throw error;
     }),
   );
@@ -44,8 +45,12 @@ export function ParsingSheet({ transcript, onSpeak, onType, onClose }: ParsingSh
       </Sheet>
     );
   }
-  if (!isUnreachable) {
-    return <FailureSheet transcript={transcript} onSpeak={onSpeak} onType={onType} onClose={onClose} />;
+  if (errorCode !== NETWORK_ERROR_CODE) {
+    // Speaking again cannot succeed until the limit resets, so the sheet names that reason.
+    const message = errorCode === 'voice_hourly_limit' ? parsing.errorMessage : undefined;
+    return (
+      <FailureSheet transcript={transcript} message={message} onSpeak={onSpeak} onType={onType} onClose={onClose} />
+    );
   }
   const footer = (
     <Row gap="sm">
@@ -56,15 +61,7 @@ export function ParsingSheet({ transcript, onSpeak, onType, onClose }: ParsingSh
   return (
     <Sheet title={t('voice.draftTitle')} onClose={onClose} footer={footer}>
       <TranscriptCard transcript={transcript} onEdit={onType} />
-      <Column gap="sm" align="center">
-        <IconBadge icon={WifiOff} tone="warning" size={72} isRound />
-        <Text variant="title" weight="bold" align="center" role="alert">
-          {parsing.errorMessage}
-        </Text>
-        <Text variant="label" weight="medium" color="textSecondary" align="center">
-          {t('voice.draftKept')}
-        </Text>
-      </Column>
+      <SheetWarning icon={WifiOff} title={parsing.errorMessage} message={t('voice.draftKept')} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, elevation, IconButton, radius, sizes, useToast } from '../../../design-system';
@@ -10,7 +10,7 @@ import { draftClosed, selectIsMicrophoneDenied, selectVoiceDraft } from '../../.
 import { VoiceOrderSheets } from './VoiceOrderSheets';
 
 /** The round microphone button with its sheets. It is hidden while the permission is denied. */
-export function VoiceOrderButton(): ReactElement | null {
+export const VoiceOrderButton = memo(function VoiceOrderButton(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -44,7 +44,7 @@ export function VoiceOrderButton(): ReactElement | null {
       {isOpen && <VoiceOrderSheets onClose={closeSheets} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { ...elevation.card, borderRadius: radius.pill },

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Column, createThemedStyles, paperColors, radius, spacing, Text } from '../../design-system';
-import type { Shop } from '../../shared/api/generated';
-import { getBankName } from '../../shared/bankTransfer/banks';
-import { buildVietQrPayload, formatTransferNote } from '../../shared/bankTransfer/buildVietQrPayload';
+import { Column, createThemedStyles, paperColors, radius, spacing, Text } from '../../../design-system';
+import type { Shop } from '../../../shared/api/generated';
+import { buildVietQrPayload, formatTransferNote } from '../../../shared/bankTransfer/buildVietQrPayload';
+import { formatBankAccount } from '../../../shared/bankTransfer/formatBankAccount';
 
 const QR_SIZE = 200;
 
@@ -38,7 +38,7 @@ export function TransferQrCard({ bankAccount, amountVnd, note }: TransferQrCardP
       </View>
       <Column>
         <Text variant="subtitle" align="center" selectable>
-          {`${getBankName(bankAccount.bankBin)} · ${bankAccount.accountNumber}`}
+          {formatBankAccount(bankAccount)}
         </Text>
         <Text color="textSecondary" align="center">
           {bankAccount.holderName}

@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { IconBadge, ListRow, RowGroup, SearchBar, Text } from '../../../design-system';
+import { IconBadge, ListRow, RowGroup, SearchBar, Sheet, Text } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveCustomer } from '../../../shared/redux/customers/customerOperations';
 import { useAppDispatch } from '../../../shared/redux/hooks';
@@ -11,10 +11,26 @@ import { ErrorNotice } from '../../elements/ErrorNotice';
 import { CustomerRow } from './CustomerRow';
 import { useCustomerSearch } from './useCustomerSearch';
 
-const LISTED_CUSTOMER_COUNT = 4;
+const LISTED_CUSTOMER_COUNT = 12;
 
-/** Finds a customer, or creates one from the typed name. */
-export function CustomerPicker({ onSelect }: { onSelect: (customerId: string) => void }): ReactElement {
+interface CustomerPickerProps {
+  onSelect: (customerId: string) => void;
+}
+
+/** Finds a customer, or creates one from the typed name. The field comes first, so its matches stay above the keyboard. */
+export function CustomerPickerSheet({
+  onSelect,
+  onClose,
+}: CustomerPickerProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('debts.pickerTitle')} onClose={onClose}>
+      <CustomerPicker onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+function CustomerPicker({ onSelect }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');

@@ -78,8 +78,7 @@ export function BankAccountSheet({ onClose }: { onClose: () => void }): ReactEle
         name="accountNumber"
         label={t('bankAccount.number')}
         hint={t('bankAccount.numberHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        inputMode="numeric"
       />
       <FormTextField control={control} name="holderName" label={t('bankAccount.holder')} autoCapitalize="characters" />
       {bankAccount && (

@@ -15,7 +15,7 @@ export interface PaperHandle {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-interface ReceiptOutput {
+interface PaperOutput {
   /** Pass to the `Paper` that is captured. */
   paperHandle: PaperHandle;
   isLaidOut: boolean;
@@ -25,7 +25,7 @@ interface ReceiptOutput {
 }
 
 /** Every output is a capture of the paper on screen, so the preview, the image, the PDF and the printout agree. */
-export function useReceiptOutput(): ReceiptOutput {
+export function usePaperOutput(): PaperOutput {
   const { fileSharing, printerTransport, viewCapture } = useDependencies();
   const { paperWidthMm } = useAppSelector(selectPrinterSettings);
   const ref = useRef<View>(null);

@@ -6,7 +6,7 @@ import { Column, DetailRow, Notice } from '../../../design-system';
 import type { Item } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectStockLevel } from '../../../shared/redux/items/itemSelectors';
-import { formatStock } from './formatStock';
+import { formatStock } from '../../../shared/redux/stock/formatStock';
 
 interface PurchasePreviewProps {
   item: Item;

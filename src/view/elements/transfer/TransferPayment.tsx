@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconBadge, ListRow, Notice } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
-import { selectNextReceiptNumber } from '../../../shared/redux/counter/completeSale';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { TransferQrCard } from '../../elements/TransferQrCard';
+import { TransferQrCard } from './TransferQrCard';
 
 interface TransferPaymentProps {
-  dueVnd: number;
+  amountVnd: number;
+  note: string;
   onAddBankAccount: () => void;
 }
 
-export function TransferPayment({ dueVnd, onAddBankAccount }: TransferPaymentProps): ReactElement {
+/** The transfer code, or the offer to add the bank account that it needs. */
+export function TransferPayment({ amountVnd, note, onAddBankAccount }: TransferPaymentProps): ReactElement {
   const { t } = useTranslation();
   const { bankAccount } = useShop();
-  const receiptNumber = useAppSelector(selectNextReceiptNumber);
+
   return (
     <>
       {bankAccount ? (
-        <TransferQrCard bankAccount={bankAccount} amountVnd={dueVnd} note={receiptNumber} />
+        <TransferQrCard bankAccount={bankAccount} amountVnd={amountVnd} note={note} />
       ) : (
         <Card>
           <ListRow
@@ -30,7 +30,7 @@ export function TransferPayment({ dueVnd, onAddBankAccount }: TransferPaymentPro
           <Button label={t('bankAccount.add')} variant="tonal" onPress={onAddBankAccount} />
         </Card>
       )}
-      <Notice tone="info" message={t('sell.transferHint')} />
+      <Notice tone="info" message={t('bankAccount.transferHint')} />
     </>
   );
 }

@@ -1,11 +1,12 @@
-import { addDays, formatDate, formatVnd, type BusinessDate } from '@tiemloc/domain';
+import { addDays, formatDate, formatDayAndMonth, formatVnd, type BusinessDate, type Totals } from '@tiemloc/domain';
+import type { TFunction } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Amount, Icon, IconButton, Row, sizes, SummaryCard, Text, Touchable } from '../../../design-system';
+import { Amount, Icon, IconButton, Row, sizes, spacing, SummaryCard, Text, Touchable } from '../../../design-system';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
@@ -19,10 +20,25 @@ interface DayCardProps {
   onChange: (date: BusinessDate) => void;
 }
 
+/** The parts that are not 0. They add up to the day's revenue. */
+function formatRevenueParts(t: TFunction, totals: Totals): string[] {
+  const refundsVnd = totals.refundCashVnd + totals.refundTransferVnd + totals.refundCreditVnd;
+  return [
+    { label: t('sales.payMethods.cash'), amountVnd: totals.cashVnd },
+    { label: t('sales.payMethods.transfer'), amountVnd: totals.transferVnd },
+    { label: t('debts.onCredit'), amountVnd: totals.creditVnd },
+    { label: t('sales.refunds'), amountVnd: -refundsVnd },
+  ]
+    .filter(({ amountVnd }) => amountVnd !== 0)
+    .map(({ label, amountVnd }) => `${label} ${formatVnd(amountVnd)}`);
+}
+
 export function DayCard({ date, today, caption, onChange }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const totals = useAppSelector(state => selectDailyTotals(state, date));
   const [isChoosing, setIsChoosing] = useState(false);
+  const dayName = date === today ? t('common.today') : formatWeekday(t, date);
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
 
   function selectDate(nextDate: BusinessDate): void {
     setIsChoosing(false);
@@ -40,8 +56,8 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
         />
         <Touchable accessibilityHint={t('sales.chooseDay')} onPress={() => setIsChoosing(true)} style={styles.summary}>
           <Row gap="xs">
-            <Text weight="bold" color="gold" align="center" maxFontSizeMultiplier={1.2}>
-              {`${date === today ? t('common.today') : formatWeekday(t, date)}, ${formatDate(date)}`}
+            <Text weight="bold" color="gold" align="center" maxFontSizeMultiplier={1.4} style={styles.date}>
+              {`${dayName}, ${isCurrentYear ? formatDayAndMonth(date) : formatDate(date)}`}
             </Text>
             <Icon icon={ChevronDown} size={16} color="gold" />
           </Row>
@@ -55,15 +71,20 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
         />
       </Row>
       <Amount variant="amount" color="onPrimary" align="center" valueVnd={totals.salesVnd} />
-      <Text variant="small" color="onPrimaryMuted" align="center">
-        {caption ??
-          t('sales.paymentSplit', { cash: formatVnd(totals.cashVnd), transfer: formatVnd(totals.transferVnd) })}
-      </Text>
+      <Row justify="center" wrap style={styles.captions}>
+        {(caption ? [caption] : formatRevenueParts(t, totals)).map(text => (
+          <Text key={text} variant="small" color="onPrimaryMuted" align="center">
+            {text}
+          </Text>
+        ))}
+      </Row>
       {isChoosing && <DaySheet date={date} today={today} onSelect={selectDate} onClose={() => setIsChoosing(false)} />}
     </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
+  date: { flexShrink: 1 },
+  captions: { rowGap: 0, columnGap: spacing.lg },
   summary: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

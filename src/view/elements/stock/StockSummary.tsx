@@ -7,9 +7,9 @@ import { Button, Row, spacing, SummaryCard, Text } from '../../../design-system'
 import type { Item } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectStockLevel } from '../../../shared/redux/items/itemSelectors';
-import { StockCountSheet } from './StockCountSheet';
-import { formatStock } from './formatStock';
+import { formatStock } from '../../../shared/redux/stock/formatStock';
 import { PurchaseSheet } from './PurchaseSheet';
+import { StockCountSheet } from './StockCountSheet';
 
 /** An item's stock and cost, with the two actions that change them. `link` is shown beside the title. */
 export function StockSummary({ item, link }: { item: Item; link?: ReactNode }): ReactElement {

@@ -3,8 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Amount, IconButton, ListRow, Row, Sheet, Text } from '../../../design-system';
+import { Amount, IconButton, ListRow, Row, RowGroup, Sheet, Text } from '../../../design-system';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
@@ -45,11 +44,11 @@ export function DaySheet({ date, today, onSelect, onClose }: DaySheetProps): Rea
   );
   return (
     <Sheet title={t('sales.chooseDay')} onClose={onClose} footer={monthControls}>
-      <View>
+      <RowGroup>
         {dates.map(day => (
           <DayRow key={day} date={day} onPress={() => onSelect(day)} />
         ))}
-      </View>
+      </RowGroup>
     </Sheet>
   );
 }

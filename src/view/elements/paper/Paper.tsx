@@ -4,7 +4,7 @@ import { elevation, paperColors, radius, Row, spacing, Text, type TextProps } fr
 import { paperSizes } from '../../../shared/receipt/paperSizes';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectPrinterSettings } from '../../../shared/redux/printer/printerSlice';
-import type { PaperHandle } from './useReceiptOutput';
+import type { PaperHandle } from './usePaperOutput';
 
 /** The strip that is captured. It looks the same in both themes and at every font scale. */
 export function Paper({ handle, children }: PropsWithChildren<{ handle: PaperHandle }>): ReactElement {

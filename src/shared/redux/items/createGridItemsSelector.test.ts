@@ -1,0 +1,48 @@
+import { createSignedInPhone, TestPhone } from '../../../../test/TestPhone';
+import type { Item } from '../../api/generated';
+import { dateChanged } from '../device/deviceSlice';
+import { createGridItemsSelector } from './createGridItemsSelector';
+import { deleteItem, saveItem } from './itemOperations';
+
+async function createShop(): Promise<{ phone: TestPhone; salt: Item; listNames: () => string[] }> {
+  const phone = await createSignedInPhone();
+  const salt = await phone.addItem({ name: 'Salt' });
+  await phone.addItem({ name: 'Milk' });
+  const selectGridItems = createGridItemsSelector(() => phone.state);
+  selectGridItems(phone.state);
+  return { phone, salt, listNames: () => selectGridItems(phone.state).map(item => item.name) };
+}
+
+test('a sale and an edit move no item', async () => {
+  const { phone, salt, listNames } = await createShop();
+
+  await phone.sell(salt);
+  await phone.dispatch(saveItem(salt.id, { name: 'Fine salt', unit: 'bag', sellPriceVnd: 5_000, vatRate: 0 }));
+
+  expect(listNames()).toEqual(['Milk', 'Fine salt']);
+});
+
+test('an item added today comes last', async () => {
+  const { phone, listNames } = await createShop();
+
+  await phone.addItem({ name: 'Egg' });
+
+  expect(listNames()).toEqual(['Milk', 'Salt', 'Egg']);
+});
+
+test('a deleted item leaves no gap', async () => {
+  const { phone, salt, listNames } = await createShop();
+
+  await phone.dispatch(deleteItem(salt));
+
+  expect(listNames()).toEqual(['Milk']);
+});
+
+test('the next day ranks the items again', async () => {
+  const { phone, salt, listNames } = await createShop();
+  await phone.sell(salt);
+
+  phone.dispatch(dateChanged('2027-01-11'));
+
+  expect(listNames()).toEqual(['Salt', 'Milk']);
+});
