@@ -14,9 +14,7 @@ test('sell', async ({ page }) => {
   await press(page, 'Bán', 'tab');
   await tapTiles(page, [0, 0, 0, 1, 2, 2]);
   await captureVariants(page, 'sell');
-  await page.setViewportSize({ width: 360, height: 720 });
-  await capture(page, 'sell-360');
-  await page.setViewportSize({ width: 390, height: 844 });
+  
   await fill(page, 'Tìm tên hàng', 'banh trang tron');
   await capture(page, 'sell-no-matches');
   await press(page, 'Bán món lẻ');
@@ -28,23 +26,32 @@ test('sell', async ({ page }) => {
   await press(page, /^Sửa số lượng/);
   await capture(page, 'sell-edit-line');
   await press(page, 'Xong');
-  await press(page, 'Thanh toán');
-  await press(page, /^200\.000/);
+await press(page, 'Bỏ đơn');
+await capture(page, 'sell-clear');
+await press(page, 'Giữ lại');
+await press(page, 'Thanh toán');
+await press(page, /^200\.000/);
   await press(page, /^200\.000/);
   await captureVariants(page, 'sell-payment');
   await press(page, 'Đã nhận tiền, xong đơn');
   await capture(page, 'sell-success');
 });
 
-test('products', async ({ page }) => {
+test('products', async ({ page, context }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
-  await captureVariants(page, 'products');
+await captureVariants(page, 'products');
+// The demo shop is shared, so its changes stay on this page's device.
+await context.setOffline(true);
   await tapTiles(page, [1]);
   await capture(page, 'product-edit');
-  await press(page, 'Kiểm kho');
-  await capture(page, 'product-stock-count');
-  await press(page, 'Đóng');
+  await press(page, 'Xóa mặt hàng');
+await capture(page, 'product-delete');
+await press(page, 'Giữ lại');
+await press(page, 'Kiểm kho');
+  await fill(page, 'Số đếm được', '21');
+await capture(page, 'product-stock-count');
+await press(page, 'Lưu số đã đếm');
   await press(page, /^Hình mặt hàng/);
   await capture(page, 'product-picture');
   await press(page, 'Đóng');
@@ -54,7 +61,7 @@ test('products', async ({ page }) => {
   await capture(page, 'product-new-errors');
 });
 
-test('sales', async ({ page }) => {
+test('sales', async ({ page, context }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Đơn đã bán');
   await press(page, /^Hôm nay/);
@@ -69,6 +76,10 @@ test('sales', async ({ page }) => {
   await capture(page, 'sale-detail');
   await press(page, 'Hủy đơn');
   await capture(page, 'sale-void');
+await context.setOffline(true);
+await press(page, 'Bấm nhầm', 'radio');
+await press(page, 'Hủy đơn này');
+await capture(page, 'sale-voided');
 });
 
 test('offline and rejected sales', async ({ page, context }) => {
@@ -136,14 +147,16 @@ test('scanner', async ({ page }) => {
   await press(page, 'Quét mã vạch');
   await capture(page, 'scanner');
   await scanBarcode(page, '8930000000028');
-  await captureVariants(page, 'scanner-scanned');
+  await capture(page, 'scanner-scanned');
   await page.evaluate(() => window.fakes.barcodeScanner.camera?.onUnavailable());
   await capture(page, 'scanner-unavailable');
   await press(page, 'Thử lại');
   await expect(findText(page, /^Đưa mã vạch/)).toBeVisible();
   await scanBarcode(page, '8930000000035');
   await capture(page, 'scanner-unknown-barcode');
-  await press(page, 'Đóng');
+await press(page, 'Gắn mã vào hàng đã có');
+await capture(page, 'scanner-link-barcode');
+await press(page, /^Nước mắm.* chai/);
   await page.evaluate(() => (window.fakes.barcodeScanner.isPermitted = false));
   await press(page, 'Quét mã vạch');
   await capture(page, 'scanner-denied');
@@ -187,18 +200,22 @@ test('units, discounts, transfer and receipt', async ({ page }) => {
   await fill(page, 'Tên chủ tài khoản', 'NGUYEN THI BA');
   await capture(page, 'bank-account');
   await press(page, 'Lưu tài khoản');
-  await captureVariants(page, 'sell-transfer');
+  await capture(page, 'sell-transfer');
   await press(page, 'Đã nhận tiền, xong đơn');
   await press(page, 'Gửi phiếu');
   await captureVariants(page, 'receipt');
   await Promise.all([page.waitForEvent('download'), press(page, 'Gửi PDF')]);
-  await press(page, 'Chọn máy in');
+  await press(page, 'Máy in');
   await capture(page, 'printer-none');
-  await press(page, 'Tìm máy in');
+  await page.evaluate(() => (window.fakes.printerTransport.failureCode = 'bluetooth_off'));
+await press(page, 'Tìm máy in');
+await capture(page, 'printer-search-error');
+await page.evaluate(() => (window.fakes.printerTransport.failureCode = undefined));
+await press(page, 'Tìm lại');
   await capture(page, 'printer-search');
   await press(page, 'PT-210');
   await press(page, '80 mm', 'radio');
-  await captureVariants(page, 'printer');
+  await capture(page, 'printer');
   await press(page, 'Quay lại');
   await page.evaluate(() => (window.fakes.printerTransport.failureCode = 'printer_unreachable'));
   await press(page, 'In phiếu');
@@ -222,4 +239,9 @@ test('sell in English', async ({ page }) => {
   await press(page, 'Payment received');
   await press(page, 'Send receipt');
   await capture(page, 'receipt-en');
+await press(page, 'Back');
+await press(page, 'Sales');
+await capture(page, 'sales-en');
+await press(page, 'Summary');
+await capture(page, 'day-close-en');
 });

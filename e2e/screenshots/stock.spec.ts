@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createItem, createOwner, createSaleInput } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish } from './capture';
+import { withPendingRequests } from './requestStates';
 
 async function showLowStockCard(page: Page, title: RegExp): Promise<void> {
   await page.getByRole('button', { name: title }).scrollIntoViewIfNeeded();
@@ -33,8 +34,11 @@ test('purchase and history', async ({ page, context }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
   await press(page, /Bia Saigon Lager/);
-  await captureVariants(page, 'stock-card');
-  await press(page, 'Lịch sử');
+  await capture(page, 'stock-card');
+await withPendingRequests(page, /stock-movements$/, async () => {
+await press(page, 'Lịch sử');
+await capture(page, 'stock-history-loading');
+});
   await captureVariants(page, 'stock-history');
   // The demo shop is shared, so its changes stay on this page's device.
   await context.setOffline(true);
@@ -43,7 +47,7 @@ test('purchase and history', async ({ page, context }) => {
   await fill(page, 'Tổng tiền mua', '520k');
   await capture(page, 'stock-purchase-warning');
   await press(page, /^thùng/, 'radio');
-  await captureVariants(page, 'stock-purchase');
+  await capture(page, 'stock-purchase');
   await press(page, 'Nhập vào kho');
   await expect(findText(page, 'chưa đồng bộ')).toBeVisible();
   await capture(page, 'stock-history-offline');

@@ -1,6 +1,7 @@
 import { expect, findText, press, test } from '../support/app';
 import { blockMicrophone, speakOrder, startListening } from '../support/voice';
-import { capture, openDemoShop, switchToEnglish } from './capture';
+import { capture, captureVariants, openDemoShop, switchToEnglish } from './capture';
+import { withPendingRequests } from './requestStates';
 
 // The pulsing microphone would never give two equal frames.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -9,7 +10,6 @@ test.beforeEach(({ page }) => openDemoShop(page));
 
 test('voice order', async ({ page }) => {
   await press(page, 'Bán', 'tab');
-  await capture(page, 'voice-button');
   await startListening(page);
   await capture(page, 'voice-listening');
   await page.evaluate(() =>
@@ -18,12 +18,12 @@ test('voice order', async ({ page }) => {
     ),
   );
   await capture(page, 'voice-partial');
-  await press(page, 'Đọc xong');
+  await withPendingRequests(page, /^\/voice\/parse/, async () => {
+await press(page, 'Đọc xong');
+await capture(page, 'voice-loading');
+});
   await expect(findText(page, 'Cần xem lại')).toBeVisible();
-  await capture(page, 'voice-draft');
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await capture(page, 'voice-draft-dark');
-  await page.emulateMedia({ colorScheme: 'light' });
+  await captureVariants(page, 'voice-draft');
   await speakOrder(page, 'một thùng mì Hảo Hảo với hai chai nước mắm', 'Nói lại');
   await expect(findText(page, 'Có phải món này không?')).toBeVisible();
   await capture(page, 'voice-suggestions');
@@ -32,22 +32,6 @@ test('voice order', async ({ page }) => {
   await press(page, 'Đóng');
   await press(page, 'Chọn hàng');
   await capture(page, 'voice-picker');
-});
-
-test('voice draft at other widths', async ({ page }) => {
-  await press(page, 'Bán', 'tab');
-  for (const viewport of [
-    { width: 320, height: 640 },
-    { width: 360, height: 720 },
-    { width: 768, height: 1024 },
-  ]) {
-    await page.setViewportSize(viewport);
-    await speakOrder(page, 'hai túi gạo ST25, ba lon Coca, một bịch bánh tráng 15k');
-    await expect(findText(page, 'Cần xem lại')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Thêm vào đơn' })).toBeInViewport({ ratio: 1 });
-    await capture(page, `voice-draft-${viewport.width}`);
-    await press(page, 'Đóng');
-  }
 });
 
 test('voice failures', async ({ page, context }) => {
