@@ -14,7 +14,7 @@ test('sell', async ({ page }) => {
   await press(page, 'Bán', 'tab');
   await tapTiles(page, [0, 0, 0, 1, 2, 2]);
   await captureVariants(page, 'sell');
-  
+
   await fill(page, 'Tìm tên hàng', 'banh trang tron');
   await capture(page, 'sell-no-matches');
   await press(page, 'Bán món lẻ');
@@ -26,11 +26,11 @@ test('sell', async ({ page }) => {
   await press(page, /^Sửa số lượng/);
   await capture(page, 'sell-edit-line');
   await press(page, 'Xong');
-await press(page, 'Bỏ đơn');
-await capture(page, 'sell-clear');
-await press(page, 'Giữ lại');
-await press(page, 'Thanh toán');
-await press(page, /^200\.000/);
+  await press(page, 'Bỏ đơn');
+  await capture(page, 'sell-clear');
+  await press(page, 'Giữ lại');
+  await press(page, 'Thanh toán');
+  await press(page, /^200\.000/);
   await press(page, /^200\.000/);
   await captureVariants(page, 'sell-payment');
   await press(page, 'Đã nhận tiền, xong đơn');
@@ -40,23 +40,23 @@ await press(page, /^200\.000/);
 test('products', async ({ page, context }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
-await captureVariants(page, 'products');
-// The demo shop is shared, so its changes stay on this page's device.
-await context.setOffline(true);
+  await captureVariants(page, 'products');
+  // The demo shop is shared, so its changes stay on this page's device.
+  await context.setOffline(true);
   await tapTiles(page, [1]);
   await capture(page, 'product-edit');
   await press(page, 'Xóa mặt hàng');
-await capture(page, 'product-delete');
-await press(page, 'Giữ lại');
-await press(page, 'Kiểm kho');
+  await capture(page, 'product-delete');
+  await press(page, 'Giữ lại');
+  await press(page, 'Kiểm kho');
   await fill(page, 'Số đếm được', '21');
-await capture(page, 'product-stock-count');
-await press(page, 'Lưu số đã đếm');
+  await capture(page, 'product-stock-count');
+  await press(page, 'Lưu số đã đếm');
   await press(page, /^Hình mặt hàng/);
   await capture(page, 'product-picture');
   await press(page, 'Đóng');
   await press(page, 'Quay lại');
-  await press(page, 'Thêm mặt hàng');
+  await press(page, 'Thêm');
   await press(page, 'Lưu mặt hàng');
   await capture(page, 'product-new-errors');
 });
@@ -76,10 +76,10 @@ test('sales', async ({ page, context }) => {
   await capture(page, 'sale-detail');
   await press(page, 'Hủy đơn');
   await capture(page, 'sale-void');
-await context.setOffline(true);
-await press(page, 'Bấm nhầm', 'radio');
-await press(page, 'Hủy đơn này');
-await capture(page, 'sale-voided');
+  await context.setOffline(true);
+  await press(page, 'Bấm nhầm', 'radio');
+  await press(page, 'Hủy đơn này');
+  await capture(page, 'sale-voided');
 });
 
 test('offline and rejected sales', async ({ page, context }) => {
@@ -154,9 +154,9 @@ test('scanner', async ({ page }) => {
   await expect(findText(page, /^Đưa mã vạch/)).toBeVisible();
   await scanBarcode(page, '8930000000035');
   await capture(page, 'scanner-unknown-barcode');
-await press(page, 'Gắn mã vào hàng đã có');
-await capture(page, 'scanner-link-barcode');
-await press(page, /^Nước mắm.* chai/);
+  await press(page, 'Gắn mã vào hàng đã có');
+  await capture(page, 'scanner-link-barcode');
+  await press(page, /^Nước mắm.* chai/);
   await page.evaluate(() => (window.fakes.barcodeScanner.isPermitted = false));
   await press(page, 'Quét mã vạch');
   await capture(page, 'scanner-denied');
@@ -208,10 +208,10 @@ test('units, discounts, transfer and receipt', async ({ page }) => {
   await press(page, 'Máy in');
   await capture(page, 'printer-none');
   await page.evaluate(() => (window.fakes.printerTransport.failureCode = 'bluetooth_off'));
-await press(page, 'Tìm máy in');
-await capture(page, 'printer-search-error');
-await page.evaluate(() => (window.fakes.printerTransport.failureCode = undefined));
-await press(page, 'Tìm lại');
+  await press(page, 'Tìm máy in');
+  await capture(page, 'printer-search-error');
+  await page.evaluate(() => (window.fakes.printerTransport.failureCode = undefined));
+  await press(page, 'Tìm lại');
   await capture(page, 'printer-search');
   await press(page, 'PT-210');
   await press(page, '80 mm', 'radio');
@@ -239,9 +239,9 @@ test('sell in English', async ({ page }) => {
   await press(page, 'Payment received');
   await press(page, 'Send receipt');
   await capture(page, 'receipt-en');
-await press(page, 'Back');
-await press(page, 'Sales');
-await capture(page, 'sales-en');
-await press(page, 'Summary');
-await capture(page, 'day-close-en');
+  await press(page, 'Back');
+  await press(page, 'Sales');
+  await capture(page, 'sales-en');
+  await press(page, 'Summary');
+  await capture(page, 'day-close-en');
 });

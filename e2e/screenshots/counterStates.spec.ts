@@ -71,7 +71,11 @@ test('long names and billions of đồng', async ({ page }) => {
     ['có đường', 1_250_000_000],
     ['ít đường', 12_500_000],
   ] as const) {
-    await createItem(owner, { name: `Sữa tươi tiệt trùng Vinamilk thùng 48 hộp ${variant}`, unit: 'thùng', sellPriceVnd });
+    await createItem(owner, {
+      name: `Sữa tươi tiệt trùng Vinamilk thùng 48 hộp ${variant}`,
+      unit: 'thùng',
+      sellPriceVnd,
+    });
   }
   await signIn(page, owner.phone);
   await press(page, 'Bán', 'tab');

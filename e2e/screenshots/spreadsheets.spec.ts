@@ -10,9 +10,9 @@ test('importing a file', async ({ page }) => {
   await openFromMore(page, 'Nhập, xuất Excel');
   await captureVariants(page, 'spreadsheets');
   await press(page, /Mỗi tháng một tệp/);
-await capture(page, 'spreadsheets-month');
-await press(page, 'Đóng');
-await chooseFile(page, 'Chọn tệp', kiotVietFile);
+  await capture(page, 'spreadsheets-month');
+  await press(page, 'Đóng');
+  await chooseFile(page, 'Chọn tệp', kiotVietFile);
   await expect(findText(page, 'Lưu 4 mặt hàng')).toBeVisible();
   await captureVariants(page, 'import-preview');
   await press(page, 'Dòng lỗi', 'radio');

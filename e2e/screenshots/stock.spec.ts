@@ -35,10 +35,10 @@ test('purchase and history', async ({ page, context }) => {
   await openFromMore(page, 'Hàng của tiệm');
   await press(page, /Bia Saigon Lager/);
   await capture(page, 'stock-card');
-await withPendingRequests(page, /stock-movements$/, async () => {
-await press(page, 'Lịch sử');
-await capture(page, 'stock-history-loading');
-});
+  await withPendingRequests(page, /stock-movements$/, async () => {
+    await press(page, 'Lịch sử');
+    await capture(page, 'stock-history-loading');
+  });
   await captureVariants(page, 'stock-history');
   // The demo shop is shared, so its changes stay on this page's device.
   await context.setOffline(true);

@@ -19,9 +19,9 @@ test('voice order', async ({ page }) => {
   );
   await capture(page, 'voice-partial');
   await withPendingRequests(page, /^\/voice\/parse/, async () => {
-await press(page, 'Đọc xong');
-await capture(page, 'voice-loading');
-});
+    await press(page, 'Đọc xong');
+    await capture(page, 'voice-loading');
+  });
   await expect(findText(page, 'Cần xem lại')).toBeVisible();
   await captureVariants(page, 'voice-draft');
   await speakOrder(page, 'một thùng mì Hảo Hảo với hai chai nước mắm', 'Nói lại');

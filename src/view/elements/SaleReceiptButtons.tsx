@@ -21,7 +21,7 @@ export function SaleReceiptButtons({ saleId, onOpen }: SaleReceiptButtonsProps):
   }
 
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" stackOnLargeText>
       <Button label={t('receipt.print')} icon={Printer} variant="tonal" fill onPress={() => openReceipt(true)} />
       <Button label={t('receipt.share')} icon={Share2} variant="tonal" fill onPress={() => openReceipt(false)} />
     </Row>

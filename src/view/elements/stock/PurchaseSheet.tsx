@@ -22,7 +22,11 @@ export function PurchaseSheet({ item, onClose }: { item: Item; onClose: () => vo
   const showToast = useToast();
   const baseUnit = { unit: item.unit, factor: 1 };
   const [{ unit, factor }, setUnit] = useState(baseUnit);
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(object({ qty: createQuantitySchema(t), amount: createPriceSchema(t) })),
     defaultValues: { qty: '', amount: '' },
   });
@@ -41,6 +45,7 @@ export function PurchaseSheet({ item, onClose }: { item: Item; onClose: () => vo
       title={t('stock.purchase.title')}
       submitLabel={t('stock.purchase.save')}
       submit={submit}
+      isDirty={isDirty}
       onClose={onClose}
     >
       <Text variant="label" color="textSecondary">

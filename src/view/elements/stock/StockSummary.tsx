@@ -32,7 +32,7 @@ export function StockSummary({ item, link }: { item: Item; link?: ReactNode }): 
         {costVnd === null ? t('stock.costUnknown') : t('stock.cost', { cost: formatVnd(costVnd), unit: item.unit })}
       </Text>
       {stockThousandths < 0 && <Text color="onPrimaryMuted">{t('products.negativeStockHint')}</Text>}
-      <Row gap="sm" align="stretch" style={styles.actions}>
+      <Row gap="sm" align="stretch" stackOnLargeText style={styles.actions}>
         <Button
           label={t('products.countStock')}
           variant="onNavy"

@@ -25,7 +25,11 @@ export function BankAccountSheet({ onClose }: { onClose: () => void }): ReactEle
   const showToast = useToast();
   const { bankAccount } = useShop();
   const [isChoosingBank, setIsChoosingBank] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(
       object({
         bankBin: string().required(t('bankAccount.bankRequired')),
@@ -65,7 +69,13 @@ export function BankAccountSheet({ onClose }: { onClose: () => void }): ReactEle
     );
   }
   return (
-    <FormSheet title={t('bankAccount.title')} submitLabel={t('bankAccount.save')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('bankAccount.title')}
+      submitLabel={t('bankAccount.save')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <SelectField
         label={t('bankAccount.bank')}
         placeholder={t('bankAccount.chooseBank')}

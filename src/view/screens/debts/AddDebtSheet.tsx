@@ -21,7 +21,11 @@ export function AddDebtSheet({ customer, onClose }: { customer: Customer; onClos
     amount: createAmountSchema(t, limits.totalVnd),
     note: createTextSchema(t, limits.reasonLength),
   });
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(schema), defaultValues: { amount: '', note: '' } });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ resolver: yupResolver(schema), defaultValues: { amount: '', note: '' } });
   const submit = useAsyncAction<[]>(
     handleSubmit(async ({ amount, note }) => {
       await dispatch(recordDebtEntry(customer, { kind: 'opening', amountVnd: readPrice(amount), note: note || null }));
@@ -29,7 +33,13 @@ export function AddDebtSheet({ customer, onClose }: { customer: Customer; onClos
     }),
   );
   return (
-    <FormSheet title={t('debts.addDebt')} submitLabel={t('common.save')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('debts.addDebt')}
+      submitLabel={t('common.save')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <FormPriceField
         control={control}
         name="amount"

@@ -32,7 +32,7 @@ export function CustomerScreen({ navigation, route }: RootScreenProps<'Customer'
     <Column gap="md" style={styles.header}>
       <BalanceCard debtVnd={account.debtVnd} />
       <SyncStatusNotice collection="customers" id={customerId} />
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" stackOnLargeText>
         <Button
           label={t('debts.addDebt')}
           icon={NotebookPen}

@@ -30,7 +30,11 @@ export function CustomerSheet({ customer, onClose }: { customer?: Customer; onCl
     phone: createCheckedSchema(text => (text === '' || normalizePhone(text) ? undefined : t('debts.phoneInvalid'))),
     openingDebt: createPriceSchema(t, { isOptional: true }),
   });
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(schema),
     defaultValues: { name: customer?.name ?? '', phone: formatPhone(customer?.phone ?? ''), openingDebt: '' },
   });
@@ -51,6 +55,7 @@ export function CustomerSheet({ customer, onClose }: { customer?: Customer; onCl
       title={t(customer ? 'debts.editCustomer' : 'debts.addCustomer')}
       submitLabel={t('common.save')}
       submit={submit}
+      isDirty={isDirty}
       onClose={onClose}
     >
       <FormTextField

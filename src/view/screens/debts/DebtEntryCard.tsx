@@ -6,17 +6,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Card,
-  Column,
-  IconBadge,
-  Row,
-  spacing,
-  StatusPill,
-  Text,
-  type IconComponent,
-  type Tone,
-} from '../../../design-system';
+import { Card, spacing, StatusPill, Text, type IconComponent, type Tone } from '../../../design-system';
+import { HistoryRow } from '../../elements/HistoryRow';
 import { SyncBadge } from '../../elements/SyncBadge';
 import { formatEntryAmount, formatEntryTitle } from './formatDebtEntry';
 
@@ -30,28 +21,28 @@ const badges: Record<DebtKind, { icon: IconComponent; tone: Tone }> = {
 export function DebtEntryCard({ entry, onPress }: { entry: DebtEntry; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const amountColor = entry.amountVnd < 0 ? 'success' : 'text';
+  const amount = (
+    <Text
+      variant="label"
+      weight="bold"
+      color={entry.voided ? 'textTertiary' : amountColor}
+      maxFontSizeMultiplier={1.6}
+      style={entry.voided && styles.voided}
+    >
+      {formatEntryAmount(entry)}
+    </Text>
+  );
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row>
-        <IconBadge {...badges[entry.kind]} />
-        <Column fill align="flex-start">
-          <Text variant="label">{formatEntryTitle(t, entry)}</Text>
-          {entry.saleId === null && entry.note !== null && <Text color="textSecondary">{entry.note}</Text>}
-          <Text variant="small" color="textTertiary">
-            {formatDateTime(entry.createdAt)}
-          </Text>
-          {entry.voided && <StatusPill tone="danger" label={t('debts.voided')} />}
-          <SyncBadge collection={entry.kind === 'sale' ? 'sales' : 'debtEntries'} id={entry.id} />
-        </Column>
-        <Text
-          variant="label"
-          weight="bold"
-          color={entry.voided ? 'textTertiary' : amountColor}
-          style={entry.voided && styles.voided}
-        >
-          {formatEntryAmount(entry)}
+      <HistoryRow badge={badges[entry.kind]} figures={amount}>
+        <Text variant="label">{formatEntryTitle(t, entry)}</Text>
+        {entry.saleId === null && entry.note !== null && <Text color="textSecondary">{entry.note}</Text>}
+        <Text variant="small" color="textTertiary">
+          {formatDateTime(entry.createdAt)}
         </Text>
-      </Row>
+        {entry.voided && <StatusPill tone="danger" label={t('debts.voided')} />}
+        <SyncBadge collection={entry.kind === 'sale' ? 'sales' : 'debtEntries'} id={entry.id} />
+      </HistoryRow>
     </Card>
   );
 }

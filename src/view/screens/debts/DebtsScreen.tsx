@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ledgerPicture from '../../../../assets/pictures/ledger.webp';
-import { Button, SkeletonList, StateMessage } from '../../../design-system';
+import { Button, HeaderButton, SkeletonList, StateMessage } from '../../../design-system';
 import { selectCustomerAccounts } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
@@ -24,16 +24,7 @@ export function DebtsScreen(): ReactElement {
       <ScreenHeader
         title={t('debts.title')}
         subtitle={t('debts.customerCount', { count: customerCount })}
-        actions={
-          <Button
-            label={t('common.add')}
-            aria-label={t('debts.addCustomer')}
-            icon={Plus}
-            variant="tonal"
-            size="medium"
-            onPress={() => setIsAdding(true)}
-          />
-        }
+        actions={<HeaderButton label={t('debts.addCustomer')} icon={Plus} onPress={() => setIsAdding(true)} />}
       />
       {customerCount > 0 && <CustomerList />}
       {customerCount === 0 && hasCompletedFirstSync && (

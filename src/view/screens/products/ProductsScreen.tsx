@@ -4,7 +4,7 @@ import { sortByName } from '@tiemloc/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipRow, SearchBar } from '../../../design-system';
+import { ChipRow, HeaderButton, SearchBar } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -33,14 +33,7 @@ export function ProductsScreen(): ReactElement {
         title={t('products.title')}
         subtitle={t('products.count', { count: items.length })}
         actions={
-          <Button
-            label={t('common.add')}
-            aria-label={t('products.addTitle')}
-            icon={Plus}
-            variant="tonal"
-            size="medium"
-            onPress={() => navigation.navigate('ProductForm', {})}
-          />
+          <HeaderButton label={t('common.add')} icon={Plus} onPress={() => navigation.navigate('ProductForm', {})} />
         }
       />
       {items.length === 0 ? (

@@ -2,9 +2,10 @@ import { formatDateTime } from '@tiemloc/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, IconBadge, Row, StatusPill, Text } from '../../../design-system';
+import { Amount, Card, Row, StatusPill, Text } from '../../../design-system';
 import type { SaleReturn } from '../../../shared/api/generated';
 import { formatLineSummary } from '../../../shared/redux/sales/formatSaleLines';
+import { HistoryRow } from '../../elements/HistoryRow';
 import { SyncBadge } from '../../elements/SyncBadge';
 import { RefundRows } from './RefundRows';
 
@@ -13,16 +14,15 @@ export function ReturnCard({ saleReturn }: { saleReturn: SaleReturn }): ReactEle
   const { id, lines, restocks, totalVnd, creditVnd, payMethod, adjustmentStatus, createdAt } = saleReturn;
   return (
     <Card>
-      <Row>
-        <IconBadge icon={Undo2} tone="warning" />
-        <Column fill>
-          <Text variant="subtitle">{t('returns.cardTitle')}</Text>
-          <Text variant="small" color="textTertiary">
-            {formatDateTime(createdAt)}
-          </Text>
-        </Column>
-        <Amount variant="subtitle" color="warning" valueVnd={-totalVnd} />
-      </Row>
+      <HistoryRow
+        badge={{ icon: Undo2, tone: 'warning' }}
+        figures={<Amount variant="subtitle" color="warning" valueVnd={-totalVnd} />}
+      >
+        <Text variant="subtitle">{t('returns.cardTitle')}</Text>
+        <Text variant="small" color="textTertiary">
+          {formatDateTime(createdAt)}
+        </Text>
+      </HistoryRow>
       <Text color="textSecondary">{formatLineSummary(lines)}</Text>
       <RefundRows totalVnd={totalVnd} creditVnd={creditVnd} payMethod={payMethod} />
       <Row gap="sm" wrap>

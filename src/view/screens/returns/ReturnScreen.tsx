@@ -1,7 +1,8 @@
 import { formatVnd, hasBindingInvoice } from '@tiemloc/domain';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, RowGroup, useToast } from '../../../design-system';
+import { HeaderButton, Notice, RowGroup, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Sale } from '../../../shared/api/generated';
@@ -45,12 +46,7 @@ function ReturnEditor({ sale }: { sale: Sale }): ReactElement {
       title={t('returns.title')}
       subtitle={t('sales.numbered', { number: getSaleNumber(sale) })}
       actions={
-        <Button
-          label={t('returns.all')}
-          variant="tonal"
-          size="medium"
-          onPress={() => setQuantities(unreturnedQuantities)}
-        />
+        <HeaderButton label={t('returns.all')} icon={CheckCheck} onPress={() => setQuantities(unreturnedQuantities)} />
       }
       submitLabel={hasLines ? t('returns.confirmAmount', { amount }) : t('returns.confirm')}
       submit={submit}

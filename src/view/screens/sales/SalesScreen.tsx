@@ -2,7 +2,7 @@ import type { BusinessDate } from '@tiemloc/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../design-system';
+import { HeaderButton } from '../../../design-system';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -20,11 +20,9 @@ export function SalesScreen({ navigation }: RootScreenProps<'Sales'>): ReactElem
       <ScreenHeader
         title={t('sales.title')}
         actions={
-          <Button
+          <HeaderButton
             label={t('sales.openDayClose')}
             icon={Wallet}
-            variant="tonal"
-            size="medium"
             onPress={() => navigation.navigate('DayClose', { date })}
           />
         }

@@ -35,6 +35,7 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+
   const { clock } = useDependencies();
   const savedCartCount = useAppSelector(state => selectSavedCarts(state).length);
   const { totalVnd } = useAppSelector(selectCartTotals);
@@ -57,17 +58,20 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
   if (editedLine) {
     return <EditLineSheet line={editedLine} onClose={() => setEditedLine(undefined)} />;
   }
+
   const footer = (
     <>
       <SaleTotalRow lines={cart.lines} totalVnd={totalVnd} />
-      <Row gap="sm">
-        <IconButton
-          label={t('sell.clear')}
-          icon={Trash2}
-          size={sizes.control}
-          onPress={() => setIsConfirmingClear(true)}
-        />
-        <Button label={t('sell.saveCart')} variant="tonal" onPress={saveCart} />
+      <Row gap="sm" stackOnLargeText>
+        <Row gap="sm">
+          <IconButton
+            label={t('sell.clear')}
+            icon={Trash2}
+            size={sizes.control}
+            onPress={() => setIsConfirmingClear(true)}
+          />
+          <Button label={t('sell.saveCart')} variant="tonal" onPress={saveCart} />
+        </Row>
         <Button label={t('sell.pay')} fill onPress={onPay} />
       </Row>
     </>

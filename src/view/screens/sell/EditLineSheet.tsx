@@ -35,7 +35,11 @@ export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () =
       readPrice(discount) <= calculateTypedAmount(qty, price) ||
       context.createError({ path: 'discount', message: t('sell.errors.sale_discount_too_large') }),
   );
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
       qty: formatQuantity(line.qty),
@@ -58,7 +62,7 @@ export function EditLineSheet({ line, onClose }: { line: CartLine; onClose: () =
   }
 
   return (
-    <FormSheet title={line.name} submitLabel={t('common.done')} submit={submit} onClose={onClose}>
+    <FormSheet title={line.name} submitLabel={t('common.done')} submit={submit} isDirty={isDirty} onClose={onClose}>
       <FormQuantityField
         control={control}
         name="qty"

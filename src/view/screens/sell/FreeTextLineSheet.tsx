@@ -32,7 +32,11 @@ interface FreeTextLineSheetProps {
 export function FreeTextLineSheet({ initialName, onAdded, onClose }: FreeTextLineSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(
       object({
         price: createPriceSchema(t),
@@ -57,7 +61,13 @@ export function FreeTextLineSheet({ initialName, onAdded, onClose }: FreeTextLin
   );
 
   return (
-    <FormSheet title={t('sell.sellFreeText')} submitLabel={t('sell.addToSale')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('sell.sellFreeText')}
+      submitLabel={t('sell.addToSale')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <FormPriceField control={control} name="price" label={t('sell.unitPrice')} autoFocus />
       <FormTextField control={control} name="name" label={t('sell.freeTextName')} />
       <FormQuantityField control={control} name="qty" label={t('sell.quantity')} />

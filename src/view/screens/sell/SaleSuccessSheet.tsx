@@ -15,16 +15,12 @@ export function SaleSuccessSheet({
   onClose,
 }: CompletedSale & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const footer = (
-    <>
-      <SaleReceiptButtons saleId={sale.id} onOpen={onClose} />
-      <Button label={t('sell.nextSale')} onPress={onClose} />
-    </>
-  );
+  const footer = <Button label={t('sell.nextSale')} onPress={onClose} />;
   return (
     <Sheet title={t('sell.successTitle')} onClose={onClose} footer={footer}>
       <SuccessSummary amountVnd={sale.totalVnd} message={t('sell.successMessage')} />
       {changeVnd > 0 && <ChangeDueCard changeVnd={changeVnd} />}
+      <SaleReceiptButtons saleId={sale.id} onOpen={onClose} />
       <Card>
         <SaleFacts sale={sale} />
       </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header } from '../../../design-system';
+import { Header, HeaderButton } from '../../../design-system';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
@@ -15,15 +15,7 @@ export const SellHeader = memo(function SellHeader(): ReactElement {
     <Header
       title={t('sell.title')}
       subtitle={t('sell.soldToday', { count: saleCount })}
-      actions={
-        <Button
-          label={t('sales.title')}
-          icon={History}
-          variant="neutral"
-          size="medium"
-          onPress={() => navigation.navigate('Sales')}
-        />
-      }
+      actions={<HeaderButton label={t('sales.title')} icon={History} onPress={() => navigation.navigate('Sales')} />}
     />
   );
 });

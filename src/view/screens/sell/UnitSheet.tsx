@@ -1,7 +1,7 @@
 import { formatQuantity } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, findItemPicture, Row, Sheet, Text, Thumbnail } from '../../../design-system';
+import { Amount, findItemPicture, ListRow, RowGroup, Sheet, Thumbnail } from '../../../design-system';
 import type { Item, SellingUnit } from '../../../shared/api/generated';
 
 interface UnitSheetProps {
@@ -15,23 +15,21 @@ export function UnitSheet({ item, onSelect, onClose }: UnitSheetProps): ReactEle
   const { t } = useTranslation();
   return (
     <Sheet title={item.name} onClose={onClose}>
-      {[undefined, ...item.sellingUnits].map((sellingUnit, index) => {
-        const { unit, sellPriceVnd } = sellingUnit ?? item;
-        return (
-          <Card key={index} onPress={() => onSelect(sellingUnit)}>
-            <Row>
-              <Thumbnail name={item.name} {...findItemPicture(item.picture)} size={44} />
-              <Column fill>
-                <Text variant="title">{`1 ${unit}`}</Text>
-                <Text color="textSecondary">
-                  {sellingUnit ? `${formatQuantity(sellingUnit.factor)} ${item.unit}` : t('sell.baseUnit')}
-                </Text>
-              </Column>
-              <Amount variant="title" color="link" valueVnd={sellPriceVnd} />
-            </Row>
-          </Card>
-        );
-      })}
+      <RowGroup>
+        {[undefined, ...item.sellingUnits].map((sellingUnit, index) => {
+          const { unit, sellPriceVnd } = sellingUnit ?? item;
+          return (
+            <ListRow
+              key={index}
+              leading={<Thumbnail name={item.name} {...findItemPicture(item.picture)} size={52} />}
+              title={`1 ${unit}`}
+              subtitle={sellingUnit ? `${formatQuantity(sellingUnit.factor)} ${item.unit}` : t('sell.baseUnit')}
+              trailing={<Amount variant="title" color="link" valueVnd={sellPriceVnd} />}
+              onPress={() => onSelect(sellingUnit)}
+            />
+          );
+        })}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -34,7 +34,11 @@ export function UnknownBarcodeSheet({ barcode, onSaved, onClose }: UnknownBarcod
   // A retry after a failed save reuses the id, so it cannot create a second item.
   const [itemId] = useState(() => createUuid());
   const [isPicking, setIsPicking] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(
       object({
         name: createRequiredTextSchema(t, limits.nameLength, t('products.nameRequired')),
@@ -74,7 +78,13 @@ export function UnknownBarcodeSheet({ barcode, onSaved, onClose }: UnknownBarcod
     );
   }
   return (
-    <FormSheet title={t('sell.newItemTitle')} submitLabel={t('sell.saveAndSell')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('sell.newItemTitle')}
+      submitLabel={t('sell.saveAndSell')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <Notice tone="info" icon={ScanBarcode} message={t('sell.unknownBarcode', { barcode })} />
       <Button
         label={t('sell.linkBarcode')}

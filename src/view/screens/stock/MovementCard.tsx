@@ -8,24 +8,14 @@ import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  IconBadge,
-  Row,
-  spacing,
-  StatusPill,
-  Text,
-  type IconComponent,
-  type Tone,
-} from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, spacing, StatusPill, Text, type IconComponent, type Tone } from '../../../design-system';
 import type { Purchase, StockMovement } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOrder } from '../../../shared/redux/orders/orderSelectors';
 import { formatStock } from '../../../shared/redux/stock/formatStock';
 import type { HistoryMovement } from '../../../shared/redux/stock/stockHistorySelectors';
+import { HistoryRow } from '../../elements/HistoryRow';
 
 type MovementType = StockMovement['kind'] | 'purchase' | 'purchaseVoid';
 
@@ -63,27 +53,31 @@ export function MovementCard({ movement, unit, onVoid }: MovementCardProps): Rea
     : supplierName;
   const isIncrease = stockThousandths > 0;
 
+  const figures = (
+    <>
+      <Text
+        variant="subtitle"
+        color={isIncrease ? 'success' : 'text'}
+        align="right"
+      >{`${isIncrease ? '+' : ''}${formatStock(stockThousandths, unit)}`}</Text>
+      <Text variant="small" color="textSecondary" align="right">
+        {t('stock.history.balance', { stock: formatStock(balanceThousandths, unit) })}
+      </Text>
+    </>
+  );
+
   return (
     <Card style={styles.card}>
-      <Row gap="sm" accessible>
-        <IconBadge {...badges[type]} size={36} />
-        <Column fill align="flex-start">
+      <View accessible>
+        <HistoryRow badge={badges[type]} figures={figures}>
           <Text variant="label">{[t(`stock.movements.${type}`), receiptNumber].filter(Boolean).join(' · ')}</Text>
           {detail ? <Text color="textSecondary">{detail}</Text> : null}
           <Text variant="small" color="textTertiary">
             {formatDateTime(movement.createdAt)}
           </Text>
           {movement.isUnsynced && <StatusPill tone="warning" icon={CloudOff} label={t('outbox.notSynced')} />}
-        </Column>
-        <Column align="flex-end" style={styles.figures}>
-          <Text variant="subtitle" color={isIncrease ? 'success' : 'text'} align="right">
-            {`${isIncrease ? '+' : ''}${formatStock(stockThousandths, unit)}`}
-          </Text>
-          <Text variant="small" color="textSecondary" align="right">
-            {t('stock.history.balance', { stock: formatStock(balanceThousandths, unit) })}
-          </Text>
-        </Column>
-      </Row>
+        </HistoryRow>
+      </View>
       {purchase && !purchase.voided && (
         <Button label={t('stock.void.open')} variant="neutral" size="medium" onPress={() => onVoid(purchase)} />
       )}
@@ -91,4 +85,4 @@ export function MovementCard({ movement, unit, onVoid }: MovementCardProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md }, figures: { maxWidth: '40%' } });
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

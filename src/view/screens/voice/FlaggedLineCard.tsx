@@ -60,7 +60,7 @@ export function FlaggedLineCard({ line, onEdit, onPickItem }: DraftLineProps): R
         line.suggestions.map(suggestion => (
           <Suggestion key={`${suggestion.itemId}/${suggestion.unit}`} line={line} {...suggestion} />
         ))}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" stackOnLargeText>
         <Button label={t('products.pick')} icon={Search} variant="outlined" size="medium" fill onPress={onPickItem} />
         <Button
           label={t(line.needsPrice ? 'voice.enterPrice' : 'voice.editPrice')}

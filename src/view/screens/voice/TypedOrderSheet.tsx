@@ -17,7 +17,11 @@ interface TypedOrderSheetProps {
 
 export function TypedOrderSheet({ initialText, onSubmit, onClose }: TypedOrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(
       object({ text: createTextSchema(t, limits.transcriptLength).required(t('voice.textRequired')) }),
     ),
@@ -26,7 +30,13 @@ export function TypedOrderSheet({ initialText, onSubmit, onClose }: TypedOrderSh
   const submit = useAsyncAction<[]>(handleSubmit(({ text }) => onSubmit(text)));
 
   return (
-    <FormSheet title={t('voice.typeTitle')} submitLabel={t('voice.findItems')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('voice.typeTitle')}
+      submitLabel={t('voice.findItems')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="text"
