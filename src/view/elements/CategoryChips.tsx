@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Chip } from '../../design-system';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectItemCategories } from '../../shared/redux/items/itemSelectors';
@@ -11,7 +12,7 @@ interface CategoryChipsProps {
 }
 
 export function CategoryChips({ allLabel, category, onChange }: CategoryChipsProps): ReactElement {
-  const categories = useAppSelector(selectItemCategories);
+  const categories = useAppSelector(selectItemCategories, shallowEqual);
   return (
     <>
       <Chip label={allLabel} isSelected={category === null} onPress={() => onChange(null)} />

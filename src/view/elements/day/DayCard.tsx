@@ -1,16 +1,16 @@
-import { addDays, formatDate, formatDayAndMonth, formatVnd, type BusinessDate, type Totals } from '@tiemloc/domain';
-import type { TFunction } from 'i18next';
+import { addDays, formatDate, formatDayAndMonth, type BusinessDate } from '@tiemloc/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Amount, Icon, IconButton, Row, sizes, spacing, SummaryCard, Text, Touchable } from '../../../design-system';
+import { Amount, Icon, IconButton, Row, sizes, SummaryCard, Text, Touchable } from '../../../design-system';
 import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectDailyTotals } from '../../../shared/redux/sales/saleSelectors';
 import { DaySheet } from './DaySheet';
+import { RevenueParts } from './RevenueParts';
 
 interface DayCardProps {
   date: BusinessDate;
@@ -18,19 +18,6 @@ interface DayCardProps {
   /** Replaces the split by payment method. */
   caption?: string;
   onChange: (date: BusinessDate) => void;
-}
-
-/** The parts that are not 0. They add up to the day's revenue. */
-function formatRevenueParts(t: TFunction, totals: Totals): string[] {
-  const refundsVnd = totals.refundCashVnd + totals.refundTransferVnd + totals.refundCreditVnd;
-  return [
-    { label: t('sales.payMethods.cash'), amountVnd: totals.cashVnd },
-    { label: t('sales.payMethods.transfer'), amountVnd: totals.transferVnd },
-    { label: t('debts.onCredit'), amountVnd: totals.creditVnd },
-    { label: t('sales.refunds'), amountVnd: -refundsVnd },
-  ]
-    .filter(({ amountVnd }) => amountVnd !== 0)
-    .map(({ label, amountVnd }) => `${label} ${formatVnd(amountVnd)}`);
 }
 
 export function DayCard({ date, today, caption, onChange }: DayCardProps): ReactElement {
@@ -71,13 +58,13 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
         />
       </Row>
       <Amount variant="amount" color="onPrimary" align="center" valueVnd={totals.salesVnd} />
-      <Row justify="center" wrap style={styles.captions}>
-        {(caption ? [caption] : formatRevenueParts(t, totals)).map(text => (
-          <Text key={text} variant="small" color="onPrimaryMuted" align="center">
-            {text}
-          </Text>
-        ))}
-      </Row>
+      {caption ? (
+        <Text variant="small" color="onPrimaryMuted" align="center">
+          {caption}
+        </Text>
+      ) : (
+        <RevenueParts totals={totals} />
+      )}
       {isChoosing && <DaySheet date={date} today={today} onSelect={selectDate} onClose={() => setIsChoosing(false)} />}
     </SummaryCard>
   );
@@ -85,6 +72,6 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },
-  captions: { rowGap: 0, columnGap: spacing.lg },
+
   summary: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

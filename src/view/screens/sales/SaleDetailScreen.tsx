@@ -2,6 +2,7 @@ import { hasBindingInvoice } from '@tiemloc/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Amount, Button, Card, Notice, Row, RowGroup, SkeletonList, SummaryCard, Text } from '../../../design-system';
 import { useLoader } from '../../../hooks/useLoader';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -59,7 +60,7 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
           </Text>
           <Text color="onPrimaryMuted">{t('sell.pieceCount', { count: countPieces(sale.lines) })}</Text>
         </Row>
-        <Amount variant="display" color="onPrimary" valueVnd={sale.totalVnd} />
+        <Amount variant="display" color="onPrimary" valueVnd={sale.totalVnd} style={isVoided && styles.voided} />
       </SummaryCard>
       {isVoided && <Notice tone="danger" icon={Ban} message={t('sales.voidedBecause', { reason: sale.voidReason })} />}
       <SyncStatusNotice collection="sales" id={sale.id} />
@@ -81,3 +82,5 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ voided: { textDecorationLine: 'line-through' } });

@@ -43,7 +43,7 @@ test("another phone's sale renders only its card and the day's totals", async ()
   await otherPhone.sell(await otherPhone.addItem({ name: 'Salt', sellPriceVnd: 5_000 }));
   await otherPhone.sync();
 
-  const dayTexts = ['Today, 10/01', '665.000', 'Cash 665.000\u00a0₫'];
+  const dayTexts = ['Today, 10/01', '665.000', 'Cash', '665.000'];
   const cardTexts = ['Sale B0001', '1\u00a0×\u00a0Salt', '09:30 · Cash', '5.000'];
   expect(await listRenderedTexts(() => emitChangeHint(phone))).toEqual([...dayTexts, ...cardTexts]);
 });

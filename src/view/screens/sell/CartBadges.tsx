@@ -29,7 +29,7 @@ export function CartBadges({ qty, exceedsStock }: { qty: number; exceedsStock: b
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  column: { alignItems: 'flex-end', gap: spacing.sm, position: 'absolute', right: 3, top: 3 },
+  column: { alignItems: 'flex-end', gap: 2, position: 'absolute', right: 3, top: 3 },
   badge: { alignItems: 'center', borderRadius: radius.pill, justifyContent: 'center', minHeight: 28, minWidth: 28 },
   quantity: { backgroundColor: colors.primary, paddingHorizontal: spacing.sm },
   warning: { backgroundColor: colors.gold },

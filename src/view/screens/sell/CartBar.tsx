@@ -4,7 +4,18 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ActionBar, Button, Icon, IconButton, Row, sizes, spacing, Text, Touchable } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  Icon,
+  IconButton,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../design-system';
 import { countPieces, selectCart, selectCartTotals } from '../../../shared/redux/counter/counterSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { CompactAmount } from './CompactAmount';
@@ -22,19 +33,20 @@ export function CartBar({ onOpenCart, onExactCash, onPay }: CartBarProps): React
   const { t } = useTranslation();
 
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <ActionBar variant="navy">
-      <Row gap="sm" justify="flex-end" wrap>
-        <CartSummary onPress={onOpenCart} />
-        <Row gap="sm">
-          {width >= LABELED_CASH_MIN_WIDTH * fontScale ? (
+      <Row gap="sm" stackOnLargeText>
+        <Row gap="sm" style={styles.fill}>
+          <CartSummary onPress={onOpenCart} />
+          {isLargeText || width >= LABELED_CASH_MIN_WIDTH * fontScale ? (
             <Button label={t('sales.payMethods.cash')} variant="onNavy" size="medium" onPress={onExactCash} />
           ) : (
             <IconButton icon={Banknote} label={t('sales.payMethods.cash')} variant="onNavy" onPress={onExactCash} />
           )}
-          <Button label={t('sell.pay')} variant="gold" size="medium" onPress={onPay} />
         </Row>
+        <Button label={t('sell.pay')} variant="gold" size="medium" fill={isLargeText} onPress={onPay} />
       </Row>
     </ActionBar>
   );
@@ -59,7 +71,7 @@ function CartSummary({ onPress }: { onPress: () => void }): ReactElement {
         <Icon icon={ChevronUp} size={16} color="onPrimaryMuted" />
       </Row>
       <CompactAmount
-        characterCount={10}
+        characterCount={9}
         variant="title"
         weight="extrabold"
         color="onPrimary"
@@ -71,5 +83,6 @@ function CartSummary({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
+  fill: { flex: 1 },
+  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
 });

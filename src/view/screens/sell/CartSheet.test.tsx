@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
@@ -87,7 +87,7 @@ test('a saved cart is discarded without resuming it', async () => {
 
   await press('Clear');
   await screen.findByText('Discard this held sale?');
-  await userEvent.press(screen.getByText('Clear'));
+  await press('Clear');
 
   await waitFor(() => expect(screen.queryByText(/On hold/)).not.toBeOnTheScreen());
 });

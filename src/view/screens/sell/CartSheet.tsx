@@ -3,17 +3,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ConfirmDialog,
-  IconBadge,
-  IconButton,
-  ListRow,
-  Row,
-  Sheet,
-  sizes,
-  useToast,
-} from '../../../design-system';
+import { Button, IconBadge, IconButton, ListRow, Row, Sheet, sizes, useToast } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { MAX_SAVED_CART_COUNT, type Cart, type CartLine } from '../../../shared/redux/counter/Cart';
 import { selectCartTotals, selectSavedCarts } from '../../../shared/redux/counter/counterSelectors';
@@ -22,6 +12,7 @@ import { editCart } from '../../../shared/redux/counter/editCart';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { SaleTotalRow } from '../../elements/SaleTotalRow';
 import { CartLineRow } from './CartLineRow';
+import { ClearCartDialog } from './ClearCartDialog';
 import { EditLineSheet } from './EditLineSheet';
 import { SaleDiscountSheet } from './SaleDiscountSheet';
 
@@ -90,13 +81,8 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
         />
       </Sheet>
       {isConfirmingClear && (
-        <ConfirmDialog
-          icon={Trash2}
+        <ClearCartDialog
           title={t('sell.clearTitle')}
-          message={t('sell.clearMessage')}
-          confirmLabel={t('sell.clear')}
-          cancelLabel={t('common.keep')}
-          isDestructive
           onConfirm={() => dispatch(editCart(cartCleared()))}
           onCancel={() => setIsConfirmingClear(false)}
         />

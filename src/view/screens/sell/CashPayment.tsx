@@ -41,7 +41,7 @@ export function CashPayment({ dueVnd, initialGivenVnd, onGivenChange }: CashPaym
 
   return (
     <>
-      <Row gap="sm" align="stretch" wrap>
+      <Row gap="sm" align="stretch">
         <GivenAmountField
           value={givenText}
           placeholder={formatInteger(dueVnd)}

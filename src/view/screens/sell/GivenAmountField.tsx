@@ -17,7 +17,7 @@ import {
 
 const MAX_AMOUNT_LENGTH = 15;
 const LABEL_HEIGHT = 22;
-const MIN_WIDTH = 180;
+const MAX_FONT_SCALE = 1.4;
 
 interface GivenAmountFieldProps {
   value: string;
@@ -31,18 +31,18 @@ export function GivenAmountField({ onUndo, ...inputProps }: GivenAmountFieldProp
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const labelHeight = LABEL_HEIGHT * fontScale;
+  const labelHeight = LABEL_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   return (
-    <Row gap="xs" style={[styles.field, { flexBasis: MIN_WIDTH * fontScale }]}>
+    <Row gap="xs" style={styles.field}>
       <Column fill>
-        <Text variant="small" color="textSecondary" style={styles.label}>
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
           {t('sell.amountGiven')}
         </Text>
         <TextInput
           {...inputProps}
           aria-label={t('sell.amountGiven')}
           inputMode="numeric"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           maxLength={MAX_AMOUNT_LENGTH}
           placeholderTextColor={colors.textTertiary}
           selectTextOnFocus
@@ -58,8 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: {
     backgroundColor: colors.input,
     borderRadius: radius.button,
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: sizes.control,
     paddingLeft: spacing.lg,
   },

@@ -32,6 +32,7 @@ export function ItemGrid({ items, filterKey, onSelect, onChooseUnit }: ItemGridP
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <FlashList
+        key={columnCount}
         {...listProps}
         numColumns={columnCount}
         keyExtractor={item => item.id}

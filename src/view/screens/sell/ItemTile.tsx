@@ -20,7 +20,7 @@ import { UnitButton } from './UnitButton';
 
 /** Variants of a product differ at the end of their names, so a tile grows to show about 60 characters. */
 const MAX_NAME_LINE_COUNT = 5;
-const PICTURE_HEIGHT = 72;
+const PICTURE_HEIGHT = 64;
 const ROW_PICTURE_WIDTH = 96;
 
 interface ItemTileProps {

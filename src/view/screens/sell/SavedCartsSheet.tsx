@@ -1,15 +1,16 @@
 import { calculateSaleTotals, formatDateTime } from '@tiemloc/domain';
-import type { ReactElement } from 'react';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Amount, Card, Sheet, spacing, Text, Touchable } from '../../../design-system';
+import { Amount, Card, IconButton, Sheet, spacing, Text, Touchable } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import type { SavedCart } from '../../../shared/redux/counter/Cart';
 import { countPieces } from '../../../shared/redux/counter/counterSelectors';
 import { savedCartRemoved, savedCartResumed } from '../../../shared/redux/counter/counterSlice';
 import { editCart } from '../../../shared/redux/counter/editCart';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { DeleteButton } from '../../elements/DeleteButton';
+import { ClearCartDialog } from './ClearCartDialog';
 
 interface SavedCartsSheetProps {
   savedCarts: readonly SavedCart[];
@@ -20,18 +21,29 @@ export function SavedCartsSheet({ savedCarts, onClose }: SavedCartsSheetProps): 
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { clock } = useDependencies();
+  const [saleIdToRemove, setSaleIdToRemove] = useState<string>();
 
   function resumeCart(saleId: string): void {
     dispatch(editCart(savedCartResumed({ saleId, savedAt: clock.now().toISOString() })));
     onClose();
   }
 
-  function removeCart(saleId: string): Promise<void> {
+  function removeCart(saleId: string): void {
     dispatch(editCart(savedCartRemoved(saleId)));
+    setSaleIdToRemove(undefined);
     if (savedCarts.length === 1) {
       onClose();
     }
-    return Promise.resolve();
+  }
+
+  if (saleIdToRemove) {
+    return (
+      <ClearCartDialog
+        title={t('sell.removeSavedCartTitle')}
+        onConfirm={() => removeCart(saleIdToRemove)}
+        onCancel={() => setSaleIdToRemove(undefined)}
+      />
+    );
   }
 
   return (
@@ -46,12 +58,7 @@ export function SavedCartsSheet({ savedCarts, onClose }: SavedCartsSheetProps): 
             <Text color="textSecondary">{`${t('sell.pieceCount', { count: countPieces(cart.lines) })} · ${formatDateTime(savedAt)}`}</Text>
             <Amount variant="title" color="link" valueVnd={calculateSaleTotals(cart).totalVnd} />
           </Touchable>
-          <DeleteButton
-            label={t('sell.clear')}
-            title={t('sell.removeSavedCartTitle')}
-            message={t('sell.clearMessage')}
-            onDelete={() => removeCart(cart.saleId)}
-          />
+          <IconButton icon={Trash2} label={t('sell.clear')} onPress={() => setSaleIdToRemove(cart.saleId)} />
         </Card>
       ))}
     </Sheet>
