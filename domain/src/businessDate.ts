@@ -31,6 +31,11 @@ export function countDaysBetween(from: BusinessDate, to: BusinessDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** Also accepts a tax period, which starts with its year. */
+export function getYear(date: BusinessDate): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: BusinessDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;

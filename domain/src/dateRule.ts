@@ -1,6 +1,6 @@
 import { getSunLongitude } from './astronomy';
-import type { BusinessDate } from './businessDate';
-import { convertSolarToLunar, getDayNumber, getLunarAnniversary, getSolarYear } from './lunarCalendar';
+import { getYear, type BusinessDate } from './businessDate';
+import { convertSolarToLunar, getDayNumber, getLunarAnniversary } from './lunarCalendar';
 
 /** When a holiday or an observance falls. */
 export type DateRule =
@@ -16,9 +16,7 @@ export function createDateRuleMatcher(date: BusinessDate): (rule: DateRule) => b
 
   return rule => {
     if ('solarMonth' in rule) {
-      return (
-        solarMonth === rule.solarMonth && solarDay === rule.solarDay && getSolarYear(date) >= (rule.firstYear ?? 0)
-      );
+      return solarMonth === rule.solarMonth && solarDay === rule.solarDay && getYear(date) >= (rule.firstYear ?? 0);
     }
     if ('lunarMonth' in rule) {
       return month === rule.lunarMonth && getLunarAnniversary({ month, day: rule.lunarDay }, year) === date;

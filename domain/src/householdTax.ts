@@ -1,6 +1,6 @@
-import { countDaysBetween, type BusinessDate } from './businessDate';
+import { countDaysBetween, getYear, type BusinessDate } from './businessDate';
 import { scaleRoundHalfUp } from './money';
-import { findQuarterNumber, getPeriodRange, getYear, listQuarters, type TaxPeriod } from './taxPeriod';
+import { findQuarterNumber, getPeriodRange, listQuarters, type TaxPeriod } from './taxPeriod';
 import type { ActivityGroup, TaxRegime } from './taxProfile';
 import { sumPeriodRevenue, type TotalsByQuarter } from './taxRevenue';
 import { findYearRules, type TaxRules, type TaxYearRules } from './taxRules';

@@ -1,5 +1,5 @@
 import { findLunation, getNewMoonDayNumber, getSunLongitude } from './astronomy';
-import { addDays, countDaysBetween, type BusinessDate } from './businessDate';
+import { addDays, countDaysBetween, getYear, type BusinessDate } from './businessDate';
 
 export interface LunarDate {
   year: number;
@@ -27,12 +27,8 @@ export function getDayNumber(date: BusinessDate): number {
   return countDaysBetween(DAY_ZERO, date);
 }
 
-export function getSolarYear(date: BusinessDate): number {
-  return Number(date.slice(0, 4));
-}
-
 export function isInCalendarRange(date: BusinessDate): boolean {
-  const year = getSolarYear(date);
+  const year = getYear(date);
   return year >= FIRST_CALENDAR_YEAR && year <= LAST_CALENDAR_YEAR;
 }
 
@@ -79,7 +75,7 @@ function getMonths(solsticeYear: number): LunarMonth[] {
 
 export function convertSolarToLunar(solarDate: BusinessDate): LunarDate {
   const dayNumber = getDayNumber(solarDate);
-  const solarYear = getSolarYear(solarDate);
+  const solarYear = getYear(solarDate);
   const containsDay = ({ startDayNumber, dayCount }: LunarMonth): boolean =>
     dayNumber >= startDayNumber && dayNumber < startDayNumber + dayCount;
   const lunarMonth = getMonths(solarYear - 1).find(containsDay) ?? getMonths(solarYear).find(containsDay);

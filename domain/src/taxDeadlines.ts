@@ -1,6 +1,6 @@
-import { addDays, addMonths, getWeekdayIndex, type BusinessDate } from './businessDate';
+import { addDays, addMonths, getWeekdayIndex, getYear, type BusinessDate } from './businessDate';
 import { findFirstFilingQuarter, isTaxedOnProfit, type TaxContext } from './householdTax';
-import { getPeriodRange, getYear, listQuarters, type TaxPeriod } from './taxPeriod';
+import { getPeriodRange, listQuarters, type TaxPeriod } from './taxPeriod';
 import { findYearRules, type FilingKind, type TaxYearRules } from './taxRules';
 
 const SATURDAY_INDEX = 5;

@@ -1,4 +1,4 @@
-import { addDays, addMonths, type BusinessDate } from './businessDate';
+import { addDays, addMonths, getYear, type BusinessDate } from './businessDate';
 
 /** A year as YYYY, or a quarter as YYYY-Qn. */
 export type TaxPeriod = string;
@@ -10,11 +10,6 @@ export interface DateRange {
   from: BusinessDate;
   /** Inclusive. */
   to: BusinessDate;
-}
-
-/** Accepts a date or a period. */
-export function getYear(dateOrPeriod: BusinessDate): number {
-  return Number(dateOrPeriod.slice(0, 4));
 }
 
 export function getQuarter(date: BusinessDate): TaxPeriod {
