@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { pressBackButton } from '../../../../test/pressBackButton';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { HttpError } from '../../../../test/server/types';
 import { createSignedInPhone, TEST_PHONE_NUMBER, TestPhone } from '../../../../test/TestPhone';
@@ -31,6 +32,29 @@ test('Acceptance 1: a new number signs in, completes setup, and Home shows 0 rev
   expect(await screen.findByLabelText("Today's revenue: 0 ₫")).toBeOnTheScreen();
   expect(screen.getByText('Member')).toBeOnTheScreen();
   expect(screen.getByText('0 stamps')).toBeOnTheScreen();
+});
+
+test("Android's back button asks before it discards the typed shop details", async () => {
+  const phone = new TestPhone();
+  await requestCode(phone);
+  await enterSentCode(phone);
+  await fill('Shop name', 'Tạp hóa Mẫu');
+
+  await pressBackButton();
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('the phone number uses the phone keypad', async () => {
+  await renderApp(new TestPhone());
+
+  expect(screen.getByLabelText('Phone number')).toHaveProp('inputMode', 'tel');
+});
+
+test('the code uses the numeric keypad', async () => {
+  await requestCode(new TestPhone());
+
+  expect(await screen.findByLabelText('Sign-in code')).toHaveProp('inputMode', 'numeric');
 });
 
 test('an owner who has a shop lands on Home', async () => {
