@@ -26,9 +26,9 @@ test('sign in', async ({ page }) => {
   await press(page, 'Nhận mã');
   await fill(page, 'Mã đăng nhập', '000000');
   await expect(page.getByRole('alert')).toBeVisible();
-  // The countdown would keep the picture changing.
-  await page.evaluate(() => window.fakes.clock.setNow(new Date(Date.now() + 600_000).toISOString()));
   await capture(page, 'sign-in-code-error');
+  await page.evaluate(() => window.fakes.clock.setNow(new Date(Date.now() + 60_000)));
+  await expect(findText(page, 'Gửi lại mã')).toBeVisible();
   await fill(page, 'Mã đăng nhập', '482');
   await capture(page, 'sign-in-code');
 });
@@ -42,6 +42,9 @@ test("a new owner's first day", async ({ page }) => {
   await fill(page, 'Tên chủ tiệm', 'cô Ba');
   await press(page, /Tỉnh, thành phố/);
   await capture(page, 'shop-setup-province');
+  await fill(page, 'Tìm theo tên mới hoặc tên cũ', 'Hà Tây');
+  await capture(page, 'shop-setup-province-no-match');
+  await press(page, 'Xóa chữ đang tìm');
   await press(page, 'Hà Nội', 'radio');
   await fill(page, 'Địa chỉ nhận hàng', '12 Hàng Bạc, Hoàn Kiếm');
   await press(page, 'Dùng số khác');
@@ -62,13 +65,25 @@ test("a new owner's first day", async ({ page }) => {
   await press(page, 'Tiền mặt');
   await press(page, 'Tiệm', 'tab');
   await capture(page, 'home-first-sale');
+  await press(page, 'Nhập', 'tab');
+  await press(page, /^Thêm Coca-Cola/);
+  await press(page, /Xem giỏ/);
+  await press(page, 'Đặt hàng');
+  await expect(findText(page, 'Theo dõi đơn')).toBeVisible();
+  await capture(page, 'first-order');
+  await press(page, 'Theo dõi đơn');
+  await press(page, 'Quay lại');
+  await press(page, 'Tiệm', 'tab');
+  await capture(page, 'home-first-order');
 });
 
 test('home, more and settings', async ({ page }) => {
   await openDemoShop(page);
   await captureVariants(page, 'home');
+  await page.setViewportSize({ width: 320, height: 640 });
   await scrollToEnd(page);
   await capture(page, 'home-end');
+  await page.setViewportSize({ width: 390, height: 844 });
   await press(page, 'Thêm', 'tab');
   await captureVariants(page, 'more');
   await scrollToEnd(page);
@@ -154,7 +169,9 @@ test('an expired session', async ({ page }) => {
   await page.reload();
   await expect(findText(page, /^Cần nhập mã mới/)).toBeVisible();
   await capture(page, 'home-session-expired');
-  await press(page, /^Cần nhập mã mới/);
+  await openFromMore(page, /^Đồng bộ/);
+  await capture(page, 'outbox-session-expired');
+  await press(page, 'Đăng nhập lại');
   await capture(page, 'renew-session');
 });
 

@@ -1,7 +1,9 @@
 /** Runs in the page. Lists the controls that lack a role or a name, or are smaller than `minSize`. */
 export function auditControls(minSize: number): string[] {
+  // A toast is one alert to a screen reader, although a tap dismisses it.
   const controls = Array.from(document.querySelectorAll<HTMLElement>('[tabindex="0"], button, input, textarea')).filter(
-    element => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]'),
+    element =>
+      element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"], [role="alert"]'),
   );
 
   return controls.flatMap(control => {

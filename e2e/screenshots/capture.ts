@@ -75,7 +75,7 @@ export function scrollToEnd(page: Page): Promise<void> {
 export async function openDemoShop(page: Page): Promise<void> {
   await signIn(page, DEMO_PHONE);
   await expect(findText(page, DEMO_SHOP_NAME)).toBeVisible();
-  await expect(page.getByText(/Hôm qua bán 0/)).toBeHidden();
+  await expect(findText(page, 'Doanh thu hôm nay')).toBeVisible();
 }
 
 /** Opens a row of the More tab. */

@@ -18,14 +18,20 @@ export async function withPendingRequests(page: Page, path: RegExp, steps: Steps
 /** Runs `steps` while the API answers `path` with status 500. */
 export async function withFailingRequests(page: Page, path: RegExp, steps: Steps): Promise<void> {
   const matchUrl = matchApiPath(path);
-  await page.route(matchUrl, route => route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }));
+  await page.route(matchUrl, route =>
+    route.fulfill({
+      status: 500,
+      json: { error: { code: 'internal_error', message: 'Simulated failure' } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
   await steps();
   await page.unroute(matchUrl);
 }
 
-/** Runs `steps` without a network. */
+/** Runs `steps` without a network. The browser stays online, because it downloads the pictures that a phone has bundled. */
 export async function withoutNetwork(page: Page, steps: Steps): Promise<void> {
-  await page.context().setOffline(true);
+  await page.evaluate(() => window.fakes.networkMonitor.setOnline(false));
   await steps();
-  await page.context().setOffline(false);
+  await page.evaluate(() => window.fakes.networkMonitor.setOnline(true));
 }

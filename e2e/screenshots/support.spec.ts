@@ -4,7 +4,7 @@ import { createAgentClient } from '../support/agent';
 import { createOwner } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish } from './capture';
-import { withFailingRequests, withPendingRequests } from './requestStates';
+import { withFailingRequests, withoutNetwork, withPendingRequests } from './requestStates';
 
 test('tickets and chat', async ({ page }) => {
   await openDemoShop(page);
@@ -87,7 +87,7 @@ test('display decisions', async ({ page }) => {
   await capture(page, 'display-rejected');
 });
 
-test('diagnostics, export and deletion', async ({ page, context }) => {
+test('diagnostics, export and deletion', async ({ page }) => {
   await signIn(page, (await createOwner()).phone);
   await openFromMore(page, 'Cài đặt');
   await page.getByRole('button', { name: 'Đăng xuất' }).scrollIntoViewIfNeeded();
@@ -95,12 +95,12 @@ test('diagnostics, export and deletion', async ({ page, context }) => {
   await press(page, /Thông tin máy/);
   await capture(page, 'diagnostics');
   await press(page, 'Đóng');
-  await context.setOffline(true);
-  await press(page, 'Xóa tài khoản');
-  await capture(page, 'delete-account-offline');
   await withFailingRequests(page, /deletion-policy/, async () => {
-    await context.setOffline(false);
-    await press(page, 'Thử lại');
+    await withoutNetwork(page, async () => {
+      await press(page, 'Xóa tài khoản');
+      await capture(page, 'delete-account-offline');
+    });
+    await expect(findText(page, 'Chưa tải được')).toBeVisible();
     await capture(page, 'delete-account-error');
   });
   await withPendingRequests(page, /deletion-policy/, async () => {

@@ -75,7 +75,7 @@ export function FloatingTabBar({
                 style={styles.button}
               >
                 <Icon icon={icon} color={color} />
-                <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+                <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
                   {t(labelKey)}
                 </Text>
               </Pressable>

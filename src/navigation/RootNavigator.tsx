@@ -59,6 +59,7 @@ const Stack = createStackNavigator<RootParamList>();
 
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
+/** With `getComponent`, Metro's inline requires load a screen's module on its first visit instead of at launch. */
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
   const status = useAppSelector(selectSessionStatus);
@@ -78,54 +79,54 @@ export function RootNavigator(): ReactElement {
       <OverlayProvider>
         <Stack.Navigator screenOptions={isMotionReduced ? { ...screenOptions, animation: 'none' } : screenOptions}>
           {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
-          {status === 'needsShop' && <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />}
+          {status === 'needsShop' && <Stack.Screen name="ShopSetup" getComponent={() => ShopSetupScreen} />}
           {status === 'ready' && (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
-              <Stack.Screen name="Products" component={ProductsScreen} />
-              <Stack.Screen name="ProductForm" component={ProductFormScreen} />
-              <Stack.Screen name="CatalogProduct" component={CatalogProductScreen} />
-              <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
-              <Stack.Screen name="Reorder" component={ReorderScreen} />
-              <Stack.Screen name="Sales" component={SalesScreen} />
-              <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
-              <Stack.Screen name="InvoiceSalePicker" component={InvoiceSalePickerScreen} />
-              <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
-              <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
-              <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
-              <Stack.Screen name="Signature" component={SignatureScreen} />
-              <Stack.Screen name="SignatureForm" component={SignatureFormScreen} />
-              <Stack.Screen name="TaxRequest" component={TaxRequestScreen} />
-              <Stack.Screen name="Receipt" component={ReceiptScreen} />
-              <Stack.Screen name="Spreadsheets" component={SpreadsheetsScreen} />
-              <Stack.Screen name="Printer" component={PrinterScreen} />
-              <Stack.Screen name="EventForm" component={EventFormScreen} />
-              <Stack.Screen name="Fortune" component={FortuneScreen} />
-              <Stack.Screen name="FortuneHistory" component={FortuneHistoryScreen} />
-              <Stack.Screen name="FortuneSlip" component={FortuneSlipScreen} />
-              <Stack.Screen name="Prayers" component={PrayersScreen} />
-              <Stack.Screen name="Prayer" component={PrayerScreen} />
-              <Stack.Screen name="Return" component={ReturnScreen} />
-              <Stack.Screen name="DayClose" component={DayCloseScreen} />
-              <Stack.Screen name="Debts" component={DebtsScreen} />
-              <Stack.Screen name="Customer" component={CustomerScreen} />
-              <Stack.Screen name="DebtReminder" component={DebtReminderScreen} />
-              <Stack.Screen name="Outbox" component={OutboxScreen} />
-              <Stack.Screen name="Support" component={SupportScreen} />
-              <Stack.Screen name="Ticket" component={TicketScreen} />
-              <Stack.Screen name="NewTicket" component={NewTicketScreen} />
-              <Stack.Screen name="SourcingCart" component={SourcingCartScreen} />
-              <Stack.Screen name="PurchaseOrders" component={PurchaseOrdersScreen} />
-              <Stack.Screen name="PurchaseOrder" component={PurchaseOrderScreen} />
-              <Stack.Screen name="Vouchers" component={VouchersScreen} />
-              <Stack.Screen name="StampHistory" component={StampHistoryScreen} />
-              <Stack.Screen name="DisplayPartner" component={DisplayPartnerScreen} />
-              <Stack.Screen name="DisplayApplication" component={DisplayApplicationScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-              <Stack.Screen name="Licenses" component={LicensesScreen} />
-              <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
+              <Stack.Screen name="RenewSession" getComponent={() => RenewSessionScreen} />
+              <Stack.Screen name="Products" getComponent={() => ProductsScreen} />
+              <Stack.Screen name="ProductForm" getComponent={() => ProductFormScreen} />
+              <Stack.Screen name="CatalogProduct" getComponent={() => CatalogProductScreen} />
+              <Stack.Screen name="StockHistory" getComponent={() => StockHistoryScreen} />
+              <Stack.Screen name="Reorder" getComponent={() => ReorderScreen} />
+              <Stack.Screen name="Sales" getComponent={() => SalesScreen} />
+              <Stack.Screen name="SaleDetail" getComponent={() => SaleDetailScreen} />
+              <Stack.Screen name="InvoiceSalePicker" getComponent={() => InvoiceSalePickerScreen} />
+              <Stack.Screen name="InvoiceForm" getComponent={() => InvoiceFormScreen} />
+              <Stack.Screen name="InvoiceDetail" getComponent={() => InvoiceDetailScreen} />
+              <Stack.Screen name="InvoicePdf" getComponent={() => InvoicePdfScreen} />
+              <Stack.Screen name="Signature" getComponent={() => SignatureScreen} />
+              <Stack.Screen name="SignatureForm" getComponent={() => SignatureFormScreen} />
+              <Stack.Screen name="TaxRequest" getComponent={() => TaxRequestScreen} />
+              <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+              <Stack.Screen name="Spreadsheets" getComponent={() => SpreadsheetsScreen} />
+              <Stack.Screen name="Printer" getComponent={() => PrinterScreen} />
+              <Stack.Screen name="EventForm" getComponent={() => EventFormScreen} />
+              <Stack.Screen name="Fortune" getComponent={() => FortuneScreen} />
+              <Stack.Screen name="FortuneHistory" getComponent={() => FortuneHistoryScreen} />
+              <Stack.Screen name="FortuneSlip" getComponent={() => FortuneSlipScreen} />
+              <Stack.Screen name="Prayers" getComponent={() => PrayersScreen} />
+              <Stack.Screen name="Prayer" getComponent={() => PrayerScreen} />
+              <Stack.Screen name="Return" getComponent={() => ReturnScreen} />
+              <Stack.Screen name="DayClose" getComponent={() => DayCloseScreen} />
+              <Stack.Screen name="Debts" getComponent={() => DebtsScreen} />
+              <Stack.Screen name="Customer" getComponent={() => CustomerScreen} />
+              <Stack.Screen name="DebtReminder" getComponent={() => DebtReminderScreen} />
+              <Stack.Screen name="Outbox" getComponent={() => OutboxScreen} />
+              <Stack.Screen name="Support" getComponent={() => SupportScreen} />
+              <Stack.Screen name="Ticket" getComponent={() => TicketScreen} />
+              <Stack.Screen name="NewTicket" getComponent={() => NewTicketScreen} />
+              <Stack.Screen name="SourcingCart" getComponent={() => SourcingCartScreen} />
+              <Stack.Screen name="PurchaseOrders" getComponent={() => PurchaseOrdersScreen} />
+              <Stack.Screen name="PurchaseOrder" getComponent={() => PurchaseOrderScreen} />
+              <Stack.Screen name="Vouchers" getComponent={() => VouchersScreen} />
+              <Stack.Screen name="StampHistory" getComponent={() => StampHistoryScreen} />
+              <Stack.Screen name="DisplayPartner" getComponent={() => DisplayPartnerScreen} />
+              <Stack.Screen name="DisplayApplication" getComponent={() => DisplayApplicationScreen} />
+              <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+              <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+              <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+              <Stack.Screen name="ShopProfile" getComponent={() => ShopProfileScreen} />
             </>
           )}
         </Stack.Navigator>

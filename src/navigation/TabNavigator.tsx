@@ -38,14 +38,14 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Source" component={SourceScreen} />
-      <Tab.Screen name="Sell" component={SellScreen} />
-      <Tab.Screen name="Invoices" component={InvoicesScreen} />
-      <Tab.Screen name="Rewards" component={RewardsScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
-      <Tab.Screen name="Revenue" component={RevenueScreen} />
-      <Tab.Screen name="TaxHelp" component={TaxHelpScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Source" getComponent={() => SourceScreen} />
+      <Tab.Screen name="Sell" getComponent={() => SellScreen} />
+      <Tab.Screen name="Invoices" getComponent={() => InvoicesScreen} />
+      <Tab.Screen name="Rewards" getComponent={() => RewardsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
+      <Tab.Screen name="Revenue" getComponent={() => RevenueScreen} />
+      <Tab.Screen name="TaxHelp" getComponent={() => TaxHelpScreen} />
+      <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
     </Tab.Navigator>
   );
 }

@@ -13,6 +13,7 @@ interface Appearance {
   fill?: ColorName;
   border?: ColorName;
   gradient?: GradientStops;
+  disabled?: Appearance;
 }
 
 const appearances = {
@@ -20,11 +21,16 @@ const appearances = {
   gold: { text: 'onGold', gradient: gradients.gold },
   red: { text: 'onPrimary', gradient: gradients.red },
   tonal: { text: 'link', fill: 'tint' },
-  neutral: { text: 'text', fill: 'input' },
+  neutral: { text: 'text', fill: 'neutralFill' },
   outlined: { text: 'text', fill: 'card', border: 'border' },
   danger: { text: 'danger', fill: 'dangerFill' },
   link: { text: 'link' },
-  onNavy: { text: 'onPrimary', fill: 'onPrimaryFill', border: 'onPrimaryBorder' },
+  onNavy: {
+    text: 'onPrimary',
+    fill: 'onPrimaryFill',
+    border: 'onPrimaryBorder',
+    disabled: { text: 'onPrimaryMuted', fill: 'onPrimaryFaint' },
+  },
 } satisfies Record<string, Appearance>;
 
 const disabledAppearance: Appearance = { text: 'textSecondary', fill: 'track' };
@@ -55,7 +61,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const appearance: Appearance = isDisabled ? disabledAppearance : appearances[variant];
+  const enabledAppearance: Appearance = appearances[variant];
+  const appearance = isDisabled ? (enabledAppearance.disabled ?? disabledAppearance) : enabledAppearance;
   return (
     <Touchable
       {...props}
@@ -81,6 +88,7 @@ export function Button({
         weight="bold"
         color={appearance.text}
         align="center"
+        maxFontSizeMultiplier={1.7}
         style={styles.label}
       >
         {label}

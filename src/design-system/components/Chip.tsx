@@ -24,7 +24,7 @@ export function Chip({ label, onPress, isSelected, count, icon }: ChipProps): Re
     <Touchable role={isAction ? 'button' : 'radio'} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isAction && styles.action, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={18} color={color} />}
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" color={color} maxFontSizeMultiplier={1.6}>
           {count === undefined ? label : `${label} · ${count}`}
         </Text>
       </View>
@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     minHeight: 40,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   action: { backgroundColor: colors.tint, borderColor: colors.tint, paddingLeft: spacing.md },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },

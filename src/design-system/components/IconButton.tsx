@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 
 const appearances = {
-  neutral: { icon: 'text', fill: 'input' },
+  neutral: { icon: 'text', fill: 'neutralFill' },
   tonal: { icon: 'link', fill: 'tint' },
   primary: { icon: 'onPrimary', fill: 'primary' },
   plain: { icon: 'link', fill: 'transparent' },

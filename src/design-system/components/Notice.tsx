@@ -22,7 +22,13 @@ export function Notice({ message, tone, icon = CircleAlert, onPress }: NoticePro
   const content = (
     <>
       <Icon icon={icon} size={20} color={tones[tone].text} />
-      <Text weight="semibold" color={tones[tone].text} role={tone === 'danger' ? 'alert' : undefined} fill>
+      <Text
+        weight="semibold"
+        color={tones[tone].text}
+        role={tone === 'danger' ? 'alert' : undefined}
+        maxFontSizeMultiplier={1.6}
+        fill
+      >
         {message}
       </Text>
     </>

@@ -22,7 +22,7 @@ function PlainRow({ gap = 'md', align = 'center', justify, wrap, style, ...props
       {...props}
       style={[
         styles.row,
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        { columnGap: spacing[gap], rowGap: spacing[gap], alignItems: align, justifyContent: justify },
         wrap && styles.wrap,
         style,
       ]}

@@ -33,7 +33,7 @@ export function SearchBar({ trailing, ...inputProps }: SearchBarProps): ReactEle
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.textTertiary}
         {...inputProps}

@@ -37,7 +37,12 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && styles.selected,
             ]}
           >
-            <Text variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../tokens';
+import { sizes, spacing } from '../tokens';
 import { FieldFrame, type FieldLabels } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,13 @@ export function SelectField({ value, placeholder, onPress, ...labels }: SelectFi
   return (
     <FieldFrame {...labels}>
       <Touchable aria-label={`${labels.label}: ${value ?? placeholder}`} onPress={onPress} style={styles.control}>
-        <Text variant="subtitle" weight="medium" color={value ? 'text' : 'textTertiary'} fill>
+        <Text
+          variant="subtitle"
+          weight="medium"
+          color={value ? 'text' : 'textTertiary'}
+          maxFontSizeMultiplier={1.75}
+          fill
+        >
           {value ?? placeholder}
         </Text>
         <Icon icon={ChevronDown} color="textSecondary" />
@@ -28,5 +34,11 @@ export function SelectField({ value, placeholder, onPress, ...labels }: SelectFi
 }
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center', flex: 1, flexDirection: 'row', minHeight: sizes.control - 3 },
+  control: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: sizes.control - 3,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -27,7 +27,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.75}
         placeholderTextColor={colors.textTertiary}
         {...inputProps}
         onFocus={event => {

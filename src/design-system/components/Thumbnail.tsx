@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type DimensionValue, type ImageSourcePropType } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
-import { lightTints, radius, type TintName } from '../tokens';
+import { lightTints, radius, type TextVariant, type TintName } from '../tokens';
 import { Text } from './Text';
 
 export interface ThumbnailProps {
@@ -32,6 +32,13 @@ function deriveTintName(name: string): TintName {
   return tintNames[checksum % tintNames.length] ?? 'blue';
 }
 
+function getInitialsVariant(size: number): TextVariant {
+  if (size < 40) {
+    return 'small';
+  }
+  return size > 60 ? 'amount' : 'title';
+}
+
 export function Thumbnail({ name, source, tint, size = 52, width = size, onError }: ThumbnailProps): ReactElement {
   const { fill, text } = useTheme().tints[tint ?? deriveTintName(name)];
   const pictureSize = size * 0.72;
@@ -45,7 +52,7 @@ export function Thumbnail({ name, source, tint, size = 52, width = size, onError
           style={{ height: pictureSize, width: pictureSize }}
         />
       ) : (
-        <Text variant={size > 60 ? 'amount' : 'title'} allowFontScaling={false} style={{ color: text }}>
+        <Text variant={getInitialsVariant(size)} weight="extrabold" allowFontScaling={false} style={{ color: text }}>
           {getInitials(name)}
         </Text>
       )}

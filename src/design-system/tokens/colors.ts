@@ -27,6 +27,7 @@ export const lightColors = {
   ...fixedColors,
   background: '#F8FAFC',
   input: '#F1F5F9',
+  neutralFill: '#F1F5F9',
   card: '#FFFFFF',
   track: '#E2E8F0',
   text: '#0F172A',
@@ -56,6 +57,7 @@ export const darkColors: Colors = {
   ...fixedColors,
   background: '#040814',
   input: '#091124',
+  neutralFill: '#16244A',
   card: '#0D1730',
   track: '#1C2B50',
   text: '#F8FAFC',
@@ -80,7 +82,7 @@ export const darkColors: Colors = {
 
 /** A text color and the fill behind it. */
 export const tones = {
-  neutral: { text: 'textSecondary', fill: 'input' },
+  neutral: { text: 'textSecondary', fill: 'neutralFill' },
   primary: { text: 'link', fill: 'tint' },
   info: { text: 'info', fill: 'infoFill' },
   success: { text: 'success', fill: 'successFill' },

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, ListRow, SearchBar, Sheet, Text, Touchable } from '../../design-system';
+import { Divider, Icon, ListRow, SearchBar, Sheet, Text, Touchable } from '../../design-system';
 import { createSearchIndex } from '../../shared/search/createSearchIndex';
 
 interface Option<Value> {
@@ -49,13 +49,14 @@ function OptionList<Value extends string | number>({
     <>
       {searchPlaceholder ? <SearchBar value={query} onChangeText={setQuery} placeholder={searchPlaceholder} /> : null}
       <View role="radiogroup">
-        {matches.map(option => (
+        {matches.map((option, optionIndex) => (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
             onPress={() => onSelect(option.value)}
           >
+            {optionIndex > 0 && <Divider />}
             <ListRow
               title={option.label}
               subtitle={option.description}

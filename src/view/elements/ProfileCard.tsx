@@ -4,6 +4,7 @@ import Award from 'lucide-react-native/icons/award';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Icon, Logo, Row, SummaryCard, Text, Touchable, useIsLargeText } from '../../design-system';
 import { useShop } from '../../hooks/useShop';
 import { useAppSelector } from '../../shared/redux/hooks';
@@ -24,7 +25,10 @@ export function ProfileCard(): ReactElement {
             <Text variant="title" color="onPrimary" numberOfLines={2}>
               {shop.name}
             </Text>
-            <Text color="onPrimaryMuted">{`${shop.ownerName} · ${formatPhone(phone).replaceAll(' ', '\u00a0')}`}</Text>
+            <Row wrap style={styles.owner}>
+              <Text color="onPrimaryMuted">{shop.ownerName}</Text>
+              <Text color="onPrimaryMuted">{formatPhone(phone)}</Text>
+            </Row>
             <Row gap="xs">
               <Icon icon={Award} size={16} color="gold" />
               <Text weight="bold" color="gold" fill>
@@ -38,3 +42,5 @@ export function ProfileCard(): ReactElement {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ owner: { rowGap: 0 } });

@@ -8,7 +8,7 @@ export function UnreadBadge({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
   return count === 0 ? null : (
     <View accessible aria-label={t('support.unreadCount', { count })} style={styles.badge}>
-      <Text variant="small" weight="bold" color="card" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="small" weight="bold" color="card" align="center" allowFontScaling={false}>
         {count}
       </Text>
     </View>

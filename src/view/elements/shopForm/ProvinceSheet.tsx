@@ -1,4 +1,4 @@
-import { provinces } from '@tiemloc/domain';
+import { provinces, sortByName } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../OptionSheet';
@@ -9,10 +9,17 @@ interface ProvinceSheetProps {
   onClose: () => void;
 }
 
+/** Hà Nội and Hồ Chí Minh, where most shops are, come before the alphabetical list. */
+const leadingCodes = ['01', '79'];
+const orderedProvinces = [
+  ...provinces.filter(({ code }) => leadingCodes.includes(code)),
+  ...sortByName(provinces.filter(({ code }) => !leadingCodes.includes(code))),
+];
+
 /** A province is also found by the names of the provinces that merged into it. */
 export function ProvinceSheet({ selectedCode, onSelect, onClose }: ProvinceSheetProps): ReactElement {
   const { t } = useTranslation();
-  const options = provinces.map(({ code, name, formerNames }) => ({
+  const options = orderedProvinces.map(({ code, name, formerNames }) => ({
     value: code,
     label: name,
     description: formerNames.length > 0 ? t('shop.formerProvinces', { names: formerNames.join(', ') }) : undefined,

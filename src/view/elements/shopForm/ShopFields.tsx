@@ -33,6 +33,7 @@ export function ShopFields({ form: { control, setFocus } }: { form: UseFormRetur
         control={control}
         name="ownerName"
         label={t('shop.ownerName')}
+        placeholder={t('shop.ownerNamePlaceholder')}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"

@@ -118,5 +118,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.tint },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   solarDay: { lineHeight: 20 },
-  dots: { position: 'absolute', right: 2, top: 4 },
+  dots: { left: '50%', marginLeft: 12, position: 'absolute', top: 4 },
 }));

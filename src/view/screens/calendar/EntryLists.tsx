@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup, StatusPill } from '../../../design-system';
 import { formatLunarDate } from '../../../shared/i18n/formatLunarDate';
+import { formatWeekday } from '../../../shared/i18n/formatWeekday';
 import { selectCalendarEvents } from '../../../shared/redux/calendar/calendarSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { describeTaxDeadline } from '../../../shared/redux/tax/describeTaxDeadline';
@@ -28,6 +29,13 @@ function describeEntry(t: TFunction, entry: CalendarEntry): string {
       return entry.event.repeatLunarYearly ? `${time} · ${t('calendar.yearly')}` : time;
     }
   }
+}
+
+/** The first days of Tết are named after their lunar date, so they show the weekday instead. */
+function describeUpcomingDate(t: TFunction, date: BusinessDate): string {
+  const lunarDate = convertSolarToLunar(date);
+  const isTet = lunarDate.month === 1 && lunarDate.day <= 3;
+  return isTet ? formatWeekday(t, date) : formatLunarDate(t, lunarDate);
 }
 
 export function DayEntries({ date }: { date: BusinessDate }): ReactElement | null {
@@ -58,7 +66,7 @@ export function UpcomingEntries({ today }: { today: BusinessDate }): ReactElemen
         <EntryRow
           key={entry.key}
           entry={entry}
-          subtitle={`${formatDayAndMonth(entry.date)} · ${formatLunarDate(t, convertSolarToLunar(entry.date))}`}
+          subtitle={`${formatDayAndMonth(entry.date)} · ${describeUpcomingDate(t, entry.date)}`}
           trailing={
             <StatusPill
               tone={entryTones[entry.kind]}

@@ -69,7 +69,7 @@ export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): Re
         {entryKinds.map(kind => (
           <Row key={kind} gap="xs">
             <EntryDot kind={kind} />
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {t(`calendar.legend.${kind}`)}
             </Text>
           </Row>
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
-  legend: { paddingVertical: spacing.xs, rowGap: 0 },
+  legend: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, rowGap: 0 },
 });

@@ -20,6 +20,9 @@ function formatChoice(t: TFunction, minutes: number | 'none'): string {
   if (minutes === 0) {
     return t('calendar.form.onTime');
   }
+  if (minutes === 60) {
+    return t('calendar.form.hourBefore');
+  }
   return minutes % DAY_MINUTES === 0
     ? t('calendar.form.daysBefore', { count: minutes / DAY_MINUTES })
     : t('calendar.form.minutesBefore', { minutes });

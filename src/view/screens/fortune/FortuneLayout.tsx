@@ -41,7 +41,13 @@ export function FortuneLayout({
             <Text variant="title" role="heading" color="onPrimary" align="center" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
-            <Text align="center" maxFontSizeMultiplier={1.4} style={styles.subtitle}>
+            <Text
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+              style={styles.subtitle}
+            >
               {`${formatLunarDate(t, lunarDate)}, ${getYearCanChi(lunarDate.year)}`}
             </Text>
           </Column>

@@ -72,7 +72,7 @@ export function FortuneScreen({ navigation }: RootScreenProps<'Fortune'>): React
             <Button
               label={t('fortune.draw')}
               icon={Sparkles}
-              variant="gold"
+              variant={canDraw ? 'gold' : 'onNavy'}
               isDisabled={!canDraw}
               isLoading={isShaking}
               onPress={drawAction.run}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Column, IconBadge, Row, spacing, Text, type IconComponent, type Tone } from '../../../design-system';
 
 interface HalfCardProps {
@@ -10,6 +10,8 @@ interface HalfCardProps {
   onPress?: () => void;
 }
 
+const MIN_ICON_WINDOW_WIDTH = 350;
+
 /** One of the two cards that share a row on Home. */
 export function HalfCard({
   icon,
@@ -19,10 +21,11 @@ export function HalfCard({
   onPress,
   children,
 }: PropsWithChildren<HalfCardProps>): ReactElement {
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="sm">
-        <IconBadge icon={icon} tone={tone} size={40} />
+        {hasIcon && <IconBadge icon={icon} tone={tone} size={40} />}
         <Column fill>
           <Text weight="bold">{title}</Text>
           <Text color="textSecondary">{subtitle}</Text>

@@ -1,6 +1,8 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Logo, Row } from '../../../design-system';
+import { Header, Logo, Notice, Row, SkeletonList } from '../../../design-system';
+import { useIsAwaitingFirstSync } from '../../../hooks/useIsAwaitingFirstSync';
 import { useShop } from '../../../hooks/useShop';
 import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
 import { Screen } from '../../elements/Screen';
@@ -17,6 +19,7 @@ import { TierCard } from './TierCard';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const shop = useShop();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   return (
     <Screen>
       <Header
@@ -28,15 +31,35 @@ export function HomeScreen(): ReactElement {
       <ScreenContent>
         <SyncNotice />
         <UnsentInvoiceNotice />
-        <RevenueCard />
-        <FirstStepsCard />
-        <LunarDayCard />
-        <OpenOrdersCard />
-        <Row align="stretch" stackOnLargeText>
-          <TierCard />
-          <ProductsCard />
-        </Row>
+        {isAwaitingFirstSync ? <FirstSyncProgress /> : <ShopOverview />}
       </ScreenContent>
     </Screen>
+  );
+}
+
+function ShopOverview(): ReactElement {
+  return (
+    <>
+      <RevenueCard />
+      <FirstStepsCard />
+      <LunarDayCard />
+      <OpenOrdersCard />
+      <Row align="stretch" stackOnLargeText>
+        <TierCard />
+        <ProductsCard />
+      </Row>
+    </>
+  );
+}
+
+/** The totals of a partial download would look like lost sales. */
+function FirstSyncProgress(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tone="info" icon={CloudDownload} message={t('home.downloading')} />
+      <LunarDayCard />
+      <SkeletonList count={4} />
+    </>
   );
 }

@@ -8,7 +8,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, IconBadge, ListRow, RowGroup } from '../../../design-system';
+import { Header, HeaderButton, IconBadge, ListRow, RowGroup } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
 import { ProfileCard } from '../../elements/ProfileCard';
@@ -29,7 +29,13 @@ export function MoreScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={t('more.tab')} subtitle={t('more.subtitle')} />
+      <Header
+        title={t('more.tab')}
+        subtitle={t('more.subtitle')}
+        actions={
+          <HeaderButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
+        }
+      />
       <ScreenContent>
         <ProfileCard />
         <RowGroup title={t('more.shopGroup')}>
@@ -60,8 +66,8 @@ export function MoreScreen(): ReactElement {
         </RowGroup>
         <CalendarRows />
         <RowGroup title={t('more.appGroup')}>
-          <DisplayPartnerRow />
           <SupportRow />
+          <DisplayPartnerRow />
           <ListRow
             leading={<IconBadge icon={CloudUpload} tone={unsyncedCount > 0 ? 'warning' : 'success'} />}
             title={t('outbox.title')}
@@ -72,11 +78,6 @@ export function MoreScreen(): ReactElement {
             leading={<IconBadge icon={Printer} tone="info" />}
             title={t('printer.title')}
             onPress={() => navigation.navigate('Printer')}
-          />
-          <ListRow
-            leading={<IconBadge icon={Settings} />}
-            title={t('settings.title')}
-            onPress={() => navigation.navigate('Settings')}
           />
         </RowGroup>
       </ScreenContent>

@@ -45,3 +45,15 @@ test('a rejected sale reopens in the cart for correction', async () => {
 
   expect(await screen.findByLabelText('View the sale: 1 item, 110.000 ₫')).toBeOnTheScreen();
 });
+
+test('with an expired session, the sync screen leads to signing in again', async () => {
+  const phone = await createSignedInPhone();
+  await phone.dependencies.tokenStorage.clear();
+  await renderApp(phone);
+  await press('More', 'tab');
+  await press(/^Sync/);
+
+  await press('Sign in again');
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});

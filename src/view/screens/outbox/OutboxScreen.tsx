@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, illustrations, StateMessage } from '../../../design-system';
+import { ActionBar, Button, illustrations, Notice, StateMessage } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectIsSessionExpired } from '../../../shared/redux/session/sessionSlice';
 import { RuleError } from '../../../shared/RuleError';
 import { synchronize } from '../../../shared/sync/synchronize';
 import { selectUnsyncedEntries } from '../../../shared/sync/syncSelectors';
@@ -17,6 +20,8 @@ import { OutboxEntryCard } from './OutboxEntryCard';
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isExpired = useAppSelector(selectIsSessionExpired);
   const entries = useAppSelector(selectUnsyncedEntries);
   const rejectedFirst = [
     ...entries.filter(entry => entry.status === 'rejected'),
@@ -50,8 +55,17 @@ export function OutboxScreen(): ReactElement {
         />
       )}
       <ActionBar>
-        <ErrorNotice message={syncNow.errorMessage} />
-        <Button label={t('outbox.syncNow')} icon={RefreshCw} isLoading={syncNow.isRunning} onPress={syncNow.run} />
+        {isExpired ? (
+          <>
+            <Notice tone="warning" icon={KeyRound} message={t('signIn.expiredNotice')} />
+            <Button label={t('signIn.renewTitle')} onPress={() => navigation.navigate('RenewSession')} />
+          </>
+        ) : (
+          <>
+            <ErrorNotice message={syncNow.errorMessage} />
+            <Button label={t('outbox.syncNow')} icon={RefreshCw} isLoading={syncNow.isRunning} onPress={syncNow.run} />
+          </>
+        )}
       </ActionBar>
     </Screen>
   );
