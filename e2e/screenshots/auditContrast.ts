@@ -25,7 +25,7 @@ export function auditContrast(texts: HTMLElement[]): string[] {
       layers.push(ancestor);
       for (let sibling = ancestor.previousElementSibling; sibling; sibling = sibling.previousElementSibling) {
         if (isBehindText(sibling)) {
-          layers.push(...[sibling, ...sibling.querySelectorAll('*')].filter(isBehindText).reverse());
+          layers.push(...[sibling, ...Array.from(sibling.querySelectorAll('*'))].filter(isBehindText).reverse());
         }
       }
     }

@@ -42,7 +42,7 @@ export function auditTextLayout(texts: HTMLElement[]): string[] {
     const faults = [
       AXES.some(axis => isOverflowing(text, axis)) && 'overflows its container',
       hasWrappedWord(text) && 'wraps inside a word',
-      /^\S*\d\s₫$/.test(text.innerText) && text.scrollWidth > text.clientWidth + TOLERANCE && 'is a truncated amount',
+      /^\S*\d\s₫$/.test(text.innerText) && text.scrollWidth > text.clientWidth && 'is a truncated amount',
     ];
     return faults.filter(Boolean).map(fault => `text "${text.innerText.slice(0, 50)}" ${fault}`);
   });

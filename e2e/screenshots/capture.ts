@@ -64,7 +64,7 @@ export async function capture(page: Page, name: string): Promise<void> {
 /** Scrolls the top screen or sheet to its end. */
 export function scrollToEnd(page: Page): Promise<void> {
   return page.evaluate(() => {
-    for (const element of document.querySelectorAll('div:not([aria-hidden="true"] *)')) {
+    for (const element of Array.from(document.querySelectorAll('div:not([aria-hidden="true"] *)'))) {
       if (getComputedStyle(element).overflowY === 'auto') {
         element.scrollTop = element.scrollHeight;
       }

@@ -18,7 +18,7 @@ export function scaleText(fontScale: number): void {
   const texts = roots.map(root => {
     const props = window.readNativeProps(root);
     const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
-    const spans = [root, ...root.querySelectorAll('span')].map(element => {
+    const spans = [root, ...Array.from(root.querySelectorAll('span'))].map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight };
     });
@@ -39,8 +39,12 @@ export function scaleText(fontScale: number): void {
   }
 
   writeRules();
-  for (const text of texts.filter(({ root, shrinksToFit }) => shrinksToFit && root.scrollWidth > root.clientWidth)) {
-    text.fitScale = (text.root.clientWidth - 1) / (text.root.scrollWidth + 1);
+  for (const text of texts.filter(({ shrinksToFit }) => shrinksToFit)) {
+    const range = new Range();
+    range.selectNodeContents(text.root);
+    const widthRatio = text.root.getBoundingClientRect().width / range.getBoundingClientRect().width;
+    // Glyph widths are rounded, so an exact fit could still end in an ellipsis.
+    text.fitScale = widthRatio < 0.999 ? widthRatio * 0.97 : 1;
   }
   writeRules();
   styleSheet.dataset.layout = describeLayout();

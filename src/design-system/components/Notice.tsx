@@ -26,7 +26,7 @@ export function Notice({ message, tone, icon = CircleAlert, onPress }: NoticePro
         weight="semibold"
         color={tones[tone].text}
         role={tone === 'danger' ? 'alert' : undefined}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={1.5}
         fill
       >
         {message}

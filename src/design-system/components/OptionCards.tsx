@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Gradient } from '../surfaces/Gradient';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useIsLargeText } from '../theme/useIsLargeText';
-import { gradients, radius, spacing } from '../tokens';
+import { gradients, radius, sizes, spacing } from '../tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -35,11 +35,11 @@ export function OptionCards<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.card}
+            style={[styles.card, isLargeText && styles.inline]}
           >
             {isSelected && <Gradient stops={gradients.primary} />}
             <Icon icon={option.icon} color={color} />
-            <Text weight="bold" color={color} align="center">
+            <Text weight="bold" color={color} align="center" maxFontSizeMultiplier={1.6} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -63,4 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     padding: spacing.sm,
   },
+  inline: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.control },
+  label: { flexShrink: 1 },
 }));
