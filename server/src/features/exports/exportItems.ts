@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { renderXlsx } from '../../documents/renderXlsx';
 import type { ItemRow } from '../itemImports/itemColumns';
+import type { Item } from '../items/schemas';
 import { items } from '../items/tables';
 import { stockLevels } from '../stock/tables';
 import { createTableSheet, type ExportColumn } from './createTableSheet';
@@ -22,7 +23,26 @@ const columns: ExportColumn<ItemRow>[] = [
   { header: 'Mã ĐVT Cơ bản', width: 38, getValue: row => row.baseCode },
 ];
 
+interface StoredItem {
+  item: Item;
+  stockThousandths: number | null;
+  costVnd: number | null;
+}
+
 /** A selling unit is its own row below its item, as in KiotViet's files. The code is the item's id. */
+function* generateItemRows(storedItems: readonly StoredItem[]): Generator<ItemRow> {
+  for (const { item, stockThousandths, costVnd } of storedItems) {
+    yield {
+      ...item,
+      code: item.id,
+      category: item.category ?? undefined,
+      stock: convertFromThousandths(stockThousandths ?? 0),
+      costVnd: costVnd ?? undefined,
+    };
+    yield* item.sellingUnits.map(sellingUnit => ({ ...sellingUnit, name: item.name, baseCode: item.id }));
+  }
+}
+
 export async function exportItems({ database }: Dependencies, shopId: string): Promise<Buffer> {
   const storedItems = await database
     .select({ item: items, stockThousandths: stockLevels.stockThousandths, costVnd: stockLevels.costVnd })
@@ -30,15 +50,5 @@ export async function exportItems({ database }: Dependencies, shopId: string): P
     .leftJoin(stockLevels, and(eq(stockLevels.shopId, items.shopId), eq(stockLevels.itemId, items.id)))
     .where(and(eq(items.shopId, shopId), eq(items.deleted, false)))
     .orderBy(items.name, items.id);
-  const rows = storedItems.flatMap(({ item, stockThousandths, costVnd }): ItemRow[] => [
-    {
-      ...item,
-      code: item.id,
-      category: item.category ?? undefined,
-      stock: convertFromThousandths(stockThousandths ?? 0),
-      costVnd: costVnd ?? undefined,
-    },
-    ...item.sellingUnits.map(sellingUnit => ({ ...sellingUnit, name: item.name, baseCode: item.id })),
-  ]);
-  return renderXlsx([createTableSheet('Hàng hóa', columns, rows)]);
+  return renderXlsx([createTableSheet('Hàng hóa', columns, generateItemRows(storedItems))]);
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
@@ -19,6 +20,10 @@ export const stockMovements = pgTable(
   table => [
     primaryKey({ columns: [table.shopId, table.itemId, table.sourceId, table.kind] }),
     index('stock_movements_history_index').on(table.shopId, table.itemId, table.createdAt),
+    // Nearly all movements are sales, which the searches for an item's receipts and counts skip.
+    index('stock_movements_non_sale_index')
+      .on(table.shopId, table.itemId)
+      .where(sql`kind <> 'sale'`),
   ],
 );
 

@@ -1,4 +1,5 @@
 import { formatInteger } from '@tiemloc/domain';
+import { setImmediate } from 'node:timers/promises';
 import { renderPdf } from '../../documents/renderPdf';
 import type { BookColumn, RevenueBook } from './createRevenueBook';
 
@@ -64,12 +65,14 @@ function formatCell(value: string | number = ''): string {
   return typeof value === 'number' ? formatInteger(value) : value;
 }
 
-function drawTable(document: Document, { columns, rows }: RevenueBook): void {
+async function drawTable(document: Document, { columns, rows }: RevenueBook): Promise<void> {
   drawColumnTitles(document, columns);
   for (const [index, row] of rows.entries()) {
     // The signature shares its page with the last row.
     const requiredHeight = ROW_HEIGHT + (index === rows.length - 1 ? FOOTER_HEIGHT : 0);
     if (document.y + requiredHeight > document.page.maxY()) {
+      // Other requests run between pages.
+      await setImmediate();
       drawColumnTitles(document.addPage(), columns);
     }
     document.font(row.isBold ? 'bold' : 'regular');
@@ -90,9 +93,9 @@ function drawFooter(document: Document, book: RevenueBook): void {
 }
 
 export function renderBookPdf(book: RevenueBook): Promise<Buffer> {
-  return renderPdf(book.form, document => {
+  return renderPdf(book.form, async document => {
     drawHeading(document, book);
-    drawTable(document, book);
+    await drawTable(document, book);
     drawFooter(document, book);
   });
 }

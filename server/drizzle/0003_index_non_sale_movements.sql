@@ -1,0 +1,1 @@
+CREATE INDEX "stock_movements_non_sale_index" ON "stock_movements" USING btree ("shop_id","item_id") WHERE kind <> 'sale';
