@@ -15,7 +15,7 @@ export function formatRootTag(name: 'workbook' | 'worksheet' | 'styleSheet'): st
   return `${XML_DECLARATION}<${name} xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">`;
 }
 
-export interface WorkbookPart {
+interface WorkbookPart {
   type: 'worksheet' | 'styles';
   /** Relative to xl/. */
   path: string;

@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { countDaysBetween } from '@tiemloc/domain';
+import pLimit from 'p-limit';
 import type { App } from '../../http/createHttpApp';
 import { createFileResponse, describeFileResponses, mimeTypes } from '../../http/fileResponse';
 import { dateSchema } from '../../http/schemas';
@@ -45,19 +46,25 @@ const exportDebtsRoute = createRoute({
   responses: describeFileResponses(mimeTypes.xlsx),
 });
 
+/** An export holds its rows in memory, some 50 MB for a large shop, so further ones wait. */
+const runExport = pLimit(2);
+
+async function createWorkbookResponse(name: string, renderWorkbook: () => Promise<Buffer>): Promise<Response> {
+  return createFileResponse({ name, mimeType: mimeTypes.xlsx, content: await runExport(renderWorkbook) });
+}
+
 export function registerExportRoutes(app: App): void {
-  app.openapi(exportItemsRoute, async context => {
-    const content = await exportItems(context.var.dependencies, context.var.shopId);
-    return createFileResponse({ name: 'hang-hoa.xlsx', mimeType: mimeTypes.xlsx, content });
-  });
+  app.openapi(exportItemsRoute, context =>
+    createWorkbookResponse('hang-hoa.xlsx', () => exportItems(context.var.dependencies, context.var.shopId)),
+  );
 
-  app.openapi(exportSalesRoute, async context => {
-    const content = await exportSales(context.var.dependencies, context.var.shopId, context.req.valid('query'));
-    return createFileResponse({ name: 'ban-hang.xlsx', mimeType: mimeTypes.xlsx, content });
-  });
+  app.openapi(exportSalesRoute, context =>
+    createWorkbookResponse('ban-hang.xlsx', () =>
+      exportSales(context.var.dependencies, context.var.shopId, context.req.valid('query')),
+    ),
+  );
 
-  app.openapi(exportDebtsRoute, async context => {
-    const content = await exportDebts(context.var.dependencies, context.var.shopId);
-    return createFileResponse({ name: 'so-no.xlsx', mimeType: mimeTypes.xlsx, content });
-  });
+  app.openapi(exportDebtsRoute, context =>
+    createWorkbookResponse('so-no.xlsx', () => exportDebts(context.var.dependencies, context.var.shopId)),
+  );
 }
