@@ -68,11 +68,11 @@ function formatCell(value: string | number = ''): string {
 async function drawTable(document: Document, { columns, rows }: RevenueBook): Promise<void> {
   drawColumnTitles(document, columns);
   for (const [index, row] of rows.entries()) {
+    // Other requests run between rows.
+    await setImmediate();
     // The signature shares its page with the last row.
     const requiredHeight = ROW_HEIGHT + (index === rows.length - 1 ? FOOTER_HEIGHT : 0);
     if (document.y + requiredHeight > document.page.maxY()) {
-      // Other requests run between pages.
-      await setImmediate();
       drawColumnTitles(document.addPage(), columns);
     }
     document.font(row.isBold ? 'bold' : 'regular');
