@@ -48,7 +48,7 @@ test('invoices of the demo shop', async ({ page }) => {
   await scrollTo(page, /^Muốn hủy đơn này/);
   await capture(page, 'sale-with-invoice');
   await press(page, 'Quay lại');
-  await press(page, 'Xem PDF');
+  await press(page, 'Xem bản in');
   await expect.poll(() => hasRenderedPdf(page), { timeout: 30_000 }).toBe(true);
   await capture(page, 'invoice-pdf');
   await press(page, 'Quay lại');
@@ -60,7 +60,12 @@ test('invoices of the demo shop', async ({ page }) => {
   await press(page, 'Tất cả', 'radio');
   await switchToEnglish(page);
   await press(page, 'Invoices', 'tab');
-  await capture(page, 'invoices-en');
+  await capture(page, 'invoices-english');
+  await press(page, /An Phú/);
+  await capture(page, 'invoice-english');
+  await page.route('**/pdf', () => undefined);
+  await press(page, 'View PDF');
+  await capture(page, 'invoice-pdf-loading');
 });
 
 test('issuing', async ({ page }) => {
@@ -71,6 +76,9 @@ test('issuing', async ({ page }) => {
   await expect(findText(page, '1 đơn chưa có hóa đơn')).toBeVisible();
   await press(page, 'Xuất hóa đơn');
   await capture(page, 'invoice-sale-picker');
+  await press(page, 'Ngày trước');
+  await capture(page, 'invoice-sale-picker-empty');
+  await press(page, 'Ngày sau');
   await press(page, /^Đơn A0001/);
   await capture(page, 'invoice-form');
   await press(page, 'Công ty', 'radio');
@@ -81,13 +89,22 @@ test('issuing', async ({ page }) => {
   await page.evaluate(() => window.fakes.networkMonitor.setOnline(false));
   await press(page, 'Ký và gửi cơ quan thuế');
   await capture(page, 'invoice-form-offline');
+  await press(page, 'Xóa hóa đơn');
+  await capture(page, 'invoice-draft-delete');
+  await press(page, 'Giữ lại');
+  await press(page, 'Quay lại');
+  await press(page, 'Quay lại');
   await page.evaluate(() => window.fakes.networkMonitor.setOnline(true));
+  await capture(page, 'invoices-unsent');
+  await press(page, /^Còn 1 hóa đơn chưa gửi/);
   await press(page, 'Ký và gửi cơ quan thuế');
   await expect(findText(page, /^Đã gửi, đang chờ/)).toBeVisible();
   await capture(page, 'invoice-pending');
   await owner.http.post('/dev/invoice-issuer', { phone: owner.phone, mode: 'reject' });
   await expect(findText(page, /^Cơ quan thuế từ chối/)).toBeVisible({ timeout: 30_000 });
   await capture(page, 'invoice-rejected');
+  await press(page, 'Sửa người mua');
+  await capture(page, 'invoice-edit-buyer');
 });
 
 test('payment sheet', async ({ page }) => {
@@ -111,6 +128,8 @@ test('signature registration', async ({ page }) => {
   await capture(page, 'invoices-empty');
   await press(page, 'Xuất hóa đơn');
   await captureVariants(page, 'signature-form');
+  await press(page, 'Gửi đăng ký');
+  await capture(page, 'signature-form-errors');
   await press(page, /^2 năm/, 'radio');
   await scrollTo(page, 'Chọn gói');
   await capture(page, 'signature-packages');
@@ -139,10 +158,18 @@ for (const [action, notice] of [
 test('invoices loading and offline', async ({ page }) => {
   await page.route(`${apiUrl}/invoices*`, () => undefined);
   await openInvoices(page, await createSigningOwner());
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.screenshot({ path: 'screenshots/invoices-loading.png' });
+  await capture(page, 'invoices-loading');
   await page.route(`${apiUrl}/invoices*`, route => route.abort());
   await press(page, 'Đã xuất', 'radio');
   await expect(findText(page, 'Thử lại')).toBeVisible();
   await capture(page, 'invoices-offline');
+});
+
+test('an invoice that fails to load', async ({ page }) => {
+  await openDemoShop(page);
+  await press(page, 'Hóa đơn', 'tab');
+  await page.route(`${apiUrl}/invoices/*`, route => route.abort());
+  await press(page, /An Phú/);
+  await expect(findText(page, 'Thử lại')).toBeVisible();
+  await capture(page, 'invoice-error');
 });

@@ -3,7 +3,7 @@ import { createItem, createOwner } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { saveCatalogProduct } from '../support/catalog';
 import { deliverOrder, placeOrder } from '../support/orders';
-import { capture, captureVariants, openDemoShop, switchToEnglish } from './capture';
+import { capture, captureVariants, openDemoShop, scrollToEnd, switchToEnglish } from './capture';
 
 async function scrollTo(page: Page, text: string | RegExp): Promise<void> {
   await page
@@ -52,17 +52,20 @@ test('sourcing cart', async ({ page, context }) => {
   await press(page, 'Hủy đơn');
   await capture(page, 'order-cancel');
   await press(page, 'Giữ lại');
-  await press(page, 'Đặt lại');
+  await press(page, 'Mua lại');
   await press(page, 'Xóa giỏ hàng');
+  await capture(page, 'sourcing-cart-clear');
   await press(page, 'Xóa hết');
   await capture(page, 'sourcing-cart-empty');
 });
 
-test('purchase orders', async ({ page }) => {
+test('purchase orders', async ({ page, context }) => {
   await openDemoShop(page);
-  await capture(page, 'home-open-orders');
+
   await press(page, /Đã giao/);
   await captureVariants(page, 'order-delivered');
+  await scrollToEnd(page);
+  await capture(page, 'order-delivered-end');
   await page
     .getByRole('button', { name: /^Đổi hàng trong kho/ })
     .first()
@@ -76,6 +79,14 @@ test('purchase orders', async ({ page }) => {
   await captureVariants(page, 'orders');
   await press(page, /NH-.*Đã hủy|Đã hủy.*NH-/);
   await capture(page, 'order-cancelled');
+  await press(page, 'Quay lại');
+  await press(page, 'Quay lại');
+  await switchToEnglish(page);
+  await context.setOffline(true);
+  await press(page, /: Open orders$/);
+  await capture(page, 'orders-offline-english');
+  await press(page, /Shipping.*NH-/);
+  await capture(page, 'order-offline-english');
 });
 
 test('order receipt', async ({ page }) => {
@@ -117,8 +128,8 @@ test('rewards', async ({ page, context }) => {
   await press(page, 'Quay lại');
   await press(page, 'Xem hết: Phiếu giảm giá');
   await captureVariants(page, 'vouchers');
-  await press(page, 'Nhập mã ưu đãi');
-  await fill(page, 'Mã ưu đãi', 'SAIMA');
+  await press(page, 'Nhập mã giảm giá');
+  await fill(page, 'Mã giảm giá', 'SAIMA');
   await press(page, 'Nhận phiếu');
   await capture(page, 'voucher-code-error');
   await press(page, 'Đóng');
@@ -126,5 +137,13 @@ test('rewards', async ({ page, context }) => {
   await switchToEnglish(page);
   await context.setOffline(true);
   await press(page, 'Rewards', 'tab');
-  await capture(page, 'rewards-offline-en');
+  await capture(page, 'rewards-offline-english');
+});
+
+test('vouchers while loading', async ({ page }) => {
+  await page.route('**/vouchers', () => undefined);
+  await signIn(page, (await createOwner()).phone);
+  await press(page, 'Ưu đãi', 'tab');
+  await press(page, 'Xem hết: Phiếu giảm giá');
+  await capture(page, 'vouchers-loading');
 });

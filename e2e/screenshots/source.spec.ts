@@ -12,6 +12,12 @@ async function openSource(page: Page): Promise<void> {
   await press(page, 'Nhập', 'tab');
 }
 
+/** The demo shop shows the products of its orders while the catalog is unavailable. */
+async function openSourceOfNewShop(page: Page): Promise<void> {
+  await signIn(page, (await createOwner()).phone);
+  await press(page, 'Nhập', 'tab');
+}
+
 test('source', async ({ page }) => {
   await openSource(page);
   await press(page, `Thêm ${FIRST_PRODUCT}`);
@@ -39,6 +45,9 @@ test('catalog product', async ({ page }) => {
   await press(page, 'Thêm vào giỏ');
   await findText(page, 'Giá ở nhà phân phối khác').evaluate(heading => heading.scrollIntoView());
   await capture(page, 'catalog-product-offers');
+  await page.evaluate(() => window.fakes.networkMonitor.setOnline(false));
+  await findText(page, /^Đang mất mạng/).scrollIntoViewIfNeeded();
+  await capture(page, 'catalog-product-offline');
 });
 
 test('source in English', async ({ page }) => {
@@ -47,20 +56,21 @@ test('source in English', async ({ page }) => {
   await press(page, 'Source', 'tab');
   await press(page, `Add ${FIRST_PRODUCT}`);
   await capture(page, 'source-english');
+  await press(page, /^Coca-Cola lon/);
+  await capture(page, 'catalog-product-english');
+  await press(page, 'View cart');
+  await capture(page, 'sourcing-cart-english');
 });
 
 test('source while loading', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.route(isSearchUrl, () => undefined);
-  await openSource(page);
+  await openSourceOfNewShop(page);
   await capture(page, 'source-loading');
 });
 
 test('source without products', async ({ page }) => {
   await page.route(isSearchUrl, route => route.abort());
-  // The demo shop would show the products of its orders instead.
-  await signIn(page, (await createOwner()).phone);
-  await press(page, 'Nhập', 'tab');
+  await openSourceOfNewShop(page);
   await expect(findText(page, 'Thử lại')).toBeVisible();
   await capture(page, 'source-error');
   await page.route(isSearchUrl, route => route.fulfill({ json: { products: [], nextCursor: null } }));

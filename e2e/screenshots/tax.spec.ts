@@ -12,7 +12,7 @@ async function captureSheet(page: Page, buttonName: string | RegExp, name: strin
 
 test('revenue', async ({ page }) => {
   await openDemoShop(page);
-  await capture(page, 'revenue-home-card');
+
   await press(page, 'Xem chi tiết doanh thu');
   await captureVariants(page, 'revenue');
   await findText(page, /^Đã bán/).waitFor();
@@ -21,6 +21,8 @@ test('revenue', async ({ page }) => {
     .last()
     .evaluate(element => element.scrollIntoView());
   await capture(page, 'revenue-best-sellers');
+  await findText(page, 'Lãi bán hàng').evaluate(element => element.scrollIntoView());
+  await capture(page, 'revenue-profit');
   await press(page, 'Ngày', 'radio');
   await capture(page, 'revenue-day');
   await press(page, 'Tháng', 'radio');
@@ -79,4 +81,11 @@ test('tax help before the rules are cached', async ({ page }) => {
   await openFromMore(page, 'Hỗ trợ thuế');
   await expect(page.getByRole('button', { name: 'Thử lại' })).toBeVisible();
   await capture(page, 'tax-offline');
+});
+
+test('tax help while loading', async ({ page }) => {
+  await page.route('**/tax/rules', () => undefined);
+  await signIn(page, (await createOwner()).phone);
+  await openFromMore(page, 'Hỗ trợ thuế');
+  await capture(page, 'tax-loading');
 });

@@ -2,7 +2,7 @@ import { createSigningPhone, sellWithIssuedInvoice } from '../../../../test/invo
 import { voidSale } from '../sales/saleOperations';
 import { consumerBuyer } from './invoiceDraftsSlice';
 import { issueInvoice } from './invoiceOperations';
-import { selectInvoiceDrafts } from './invoiceSelectors';
+import { selectInvoiceDrafts, selectUnsentDrafts } from './invoiceSelectors';
 import type { Sale } from '../../api/generated';
 import type { TestPhone } from '../../../../test/TestPhone';
 
@@ -31,6 +31,16 @@ test('after reconnecting, issuing uploads the sale and removes the draft', async
   await phone.dispatch(issueInvoice(sale, consumerBuyer));
 
   expect(phone.state.local.invoiceDrafts.drafts).toEqual([]);
+});
+
+test('a draft is not unsent while its request is in flight', async () => {
+  const phone = await createSigningPhone();
+  const sale = await phone.sell(await phone.addItem());
+
+  const request = phone.dispatch(issueInvoice(sale, consumerBuyer));
+
+  expect(selectUnsentDrafts(phone.state)).toEqual([]);
+  await request;
 });
 
 test("a voided sale's draft is not listed", async () => {

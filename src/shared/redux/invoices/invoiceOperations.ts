@@ -1,4 +1,4 @@
-import { api, type Invoice, type Sale, type SignatureInput } from '../../api/generated';
+import { api, type Invoice, type Sale } from '../../api/generated';
 import { downloadFile } from '../../api/downloadFile';
 import { NETWORK_ERROR_CODE } from '../../api/RequestError';
 import type { FileContent } from '../../../services/fileSharing/FileSharing';
@@ -8,6 +8,7 @@ import { selectSyncStatus } from '../../sync/syncSelectors';
 import type { AppThunk } from '../AppThunk';
 import { getSaleNumber } from '../sales/getSaleNumber';
 import { invoiceDraftRemoved, invoiceDraftSaved, type InvoiceBuyer } from './invoiceDraftsSlice';
+import { invoiceRequestEnded, invoiceRequestStarted } from './invoiceRequestsSlice';
 
 /** Shows the server's response at once, and pulls the sale's new invoice status. */
 function applyInvoice(invoice: Invoice): AppThunk {
@@ -36,12 +37,17 @@ export function sendInvoiceRequest(saleId: string, buyer?: InvoiceBuyer): AppThu
 
 /** Saves a draft first, which stays when the request fails. */
 export function issueInvoice(sale: Sale, buyer: InvoiceBuyer): AppThunk<Promise<Invoice>> {
-  return (dispatch, _getState, { dependencies }) => {
+  return async (dispatch, _getState, { dependencies }) => {
     const savedAt = dependencies.clock.now().toISOString();
+    dispatch(invoiceRequestStarted(sale.id));
     dispatch(
       invoiceDraftSaved({ saleId: sale.id, saleNumber: getSaleNumber(sale), totalVnd: sale.totalVnd, buyer, savedAt }),
     );
-    return dispatch(sendInvoiceRequest(sale.id, buyer));
+    try {
+      return await dispatch(sendInvoiceRequest(sale.id, buyer));
+    } finally {
+      dispatch(invoiceRequestEnded(sale.id));
+    }
   };
 }
 
@@ -58,11 +64,4 @@ export function downloadInvoiceFile(
   format: 'pdf' | 'xml',
 ): AppThunk<Promise<FileContent>> {
   return downloadFile(`hoa-don-${series}-${number}.${format}`, `/invoices/${id}/${format}`);
-}
-
-export function requestSignature(signatureInput: SignatureInput): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(api.endpoints.requestSignature.initiate({ signatureInput }, { track: false })).unwrap();
-    await dispatch(synchronize());
-  };
 }

@@ -42,6 +42,11 @@ export function selectInvoiceDrafts(state: RootState): InvoiceDraft[] {
   });
 }
 
+/** The drafts that wait for the owner, because no request for them is in flight. Returns a new array on every call. */
+export function selectUnsentDrafts(state: RootState): InvoiceDraft[] {
+  return selectInvoiceDrafts(state).filter(({ saleId }) => !state.invoiceRequests.saleIds.includes(saleId));
+}
+
 export function selectInvoiceDraft(state: RootState, saleId: string): InvoiceDraft | undefined {
   return selectInvoiceDrafts(state).find(draft => draft.saleId === saleId);
 }

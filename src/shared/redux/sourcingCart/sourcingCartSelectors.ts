@@ -1,4 +1,3 @@
-import { calculateSum } from '@tiemloc/domain';
 import type { RootState } from '../rootReducer';
 import type { SourcingCartLine } from './sourcingCartSlice';
 
@@ -9,8 +8,4 @@ export function selectSourcingLines(state: RootState): SourcingCartLine[] {
 /** Returns 0 for a product that is not in the cart. */
 export function selectSourcingQty(state: RootState, productId: string): number {
   return selectSourcingLines(state).find(({ product }) => product.id === productId)?.qty ?? 0;
-}
-
-export function selectSourcingSubtotalVnd(state: RootState): number {
-  return calculateSum(selectSourcingLines(state).map(({ product, qty }) => Math.round(product.priceVnd * qty)));
 }

@@ -6,13 +6,13 @@ import { shallowEqual } from 'react-redux';
 import { Notice } from '../../../design-system';
 import { selectIsOnline } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectInvoiceDrafts } from '../../../shared/redux/invoices/invoiceSelectors';
+import { selectUnsentDrafts } from '../../../shared/redux/invoices/invoiceSelectors';
 
 /** Opens the oldest invoice draft. It shows only while online, when the draft can be sent. */
 export function UnsentInvoiceNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const drafts = useAppSelector(state => (selectIsOnline(state) ? selectInvoiceDrafts(state) : []), shallowEqual);
+  const drafts = useAppSelector(state => (selectIsOnline(state) ? selectUnsentDrafts(state) : []), shallowEqual);
   const oldestDraft = drafts.at(-1);
   if (!oldestDraft) {
     return null;

@@ -2,7 +2,17 @@ import { formatVnd, type VoucherTerms } from '@tiemloc/domain';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, createThemedStyles, Gradient, gradients, radius, Row, spacing, Text } from '../../../design-system';
+import {
+  Column,
+  createThemedStyles,
+  Gradient,
+  gradients,
+  radius,
+  Row,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '../../../design-system';
 
 const PANEL_WIDTH = 104;
 const NOTCH_SIZE = 16;
@@ -29,12 +39,13 @@ export function VoucherTicket({
 }: PropsWithChildren<VoucherTicketProps>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { gradient, color } = appearances[isInactive ? 'inactive' : discountType];
   return (
-    <View style={styles.ticket}>
-      <View style={styles.panel}>
+    <View style={[styles.ticket, isLargeText && styles.stackedTicket]}>
+      <View style={[styles.panel, isLargeText && styles.stackedPanel]}>
         {gradient && <Gradient stops={gradient} />}
-        <Text weight="semibold" color={color} maxFontSizeMultiplier={1.3}>
+        <Text weight="semibold" color={color} maxFontSizeMultiplier={isLargeText ? 2 : 1.3}>
           {t('rewards.save')}
         </Text>
         <Text
@@ -42,20 +53,22 @@ export function VoucherTicket({
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={isLargeText ? 2 : 1.3}
         >
           {discountType === 'amount' ? formatVnd(value) : `${value}%`}
         </Text>
       </View>
-      <View style={styles.seam}>
-        <View style={styles.notch} />
-        {dashIndexes.map(index => (
-          <View key={index} style={styles.dash} />
-        ))}
-        <View style={styles.notch} />
-      </View>
-      <Row gap="sm" justify="flex-end" wrap style={styles.body}>
-        <Column style={styles.texts}>{children}</Column>
+      {!isLargeText && (
+        <View style={styles.seam}>
+          <View style={styles.notch} />
+          {dashIndexes.map(index => (
+            <View key={index} style={styles.dash} />
+          ))}
+          <View style={styles.notch} />
+        </View>
+      )}
+      <Row gap="sm" justify="flex-end" wrap style={[styles.body, isLargeText && styles.stackedBody]}>
+        <Column style={[styles.texts, isLargeText && styles.stackedTexts]}>{children}</Column>
         {action}
       </Row>
     </View>
@@ -97,9 +110,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     borderTopRightRadius: radius.button,
     borderWidth: 1,
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     padding: spacing.md,
     paddingRight: spacing.sm,
   },
+  stackedTicket: { flexDirection: 'column' },
+  stackedPanel: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm, width: '100%' },
+  stackedBody: { borderBottomLeftRadius: radius.button, borderTopRightRadius: 0, flexBasis: 'auto' },
+  stackedTexts: { flexBasis: '100%' },
   texts: { flexBasis: 130, flexGrow: 1, flexShrink: 1 },
 }));

@@ -29,12 +29,20 @@ export function BuyerFields({ control }: { control: Control<BuyerFormValues> }):
           name="name"
           label={type === 'person' ? t('invoices.buyer.personName') : t('invoices.buyer.businessName')}
           autoCapitalize="words"
+          multiline={type === 'business'}
+          submitBehavior="blurAndSubmit"
         />
       )}
       {type === 'business' && (
         <>
           <FormTextField control={control} name="taxCode" label={t('invoices.buyer.taxCode')} inputMode="numeric" />
-          <FormTextField control={control} name="address" label={t('invoices.buyer.address')} />
+          <FormTextField
+            control={control}
+            name="address"
+            label={t('invoices.buyer.address')}
+            multiline
+            submitBehavior="blurAndSubmit"
+          />
         </>
       )}
     </>

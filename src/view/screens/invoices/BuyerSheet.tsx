@@ -16,7 +16,7 @@ interface BuyerSheetProps {
 
 export function BuyerSheet({ buyer, submitLabel, onSubmit, onClose }: BuyerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useBuyerForm(buyer);
+  const { control, handleSubmit, formState } = useBuyerForm(buyer);
   const submit = useAsyncAction<[]>(
     handleSubmit(async values => {
       await onSubmit(convertToBuyer(values));
@@ -24,7 +24,13 @@ export function BuyerSheet({ buyer, submitLabel, onSubmit, onClose }: BuyerSheet
     }),
   );
   return (
-    <FormSheet title={t('invoices.buyer.title')} submitLabel={submitLabel} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('invoices.buyer.title')}
+      submitLabel={submitLabel}
+      submit={submit}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <BuyerFields control={control} />
     </FormSheet>
   );

@@ -10,11 +10,14 @@ import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { CancelInvoiceButton } from './CancelInvoiceButton';
-import { PdfActions, RetryActions } from './InvoiceActions';
 import { formatInvoiceTitle } from './InvoiceCard';
+import { InvoiceFacts } from './InvoiceFacts';
+import { InvoiceLines } from './InvoiceLines';
+import { InvoiceLinks } from './InvoiceLinks';
 import { findCancellation, InvoiceNotice } from './InvoiceNotice';
-import { InvoiceFacts, InvoiceLines, InvoiceLinks } from './InvoiceSections';
 import { InvoiceStatusPill } from './InvoiceStatusPill';
+import { PdfActions } from './PdfActions';
+import { RetryActions } from './RetryActions';
 import { useInvoice } from './useInvoice';
 
 export function InvoiceDetailScreen({ route }: RootScreenProps<'InvoiceDetail'>): ReactElement {

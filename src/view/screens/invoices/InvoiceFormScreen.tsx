@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDateTime, getInvoiceForm } from '@tiemloc/domain';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Card, Notice, RowGroup, SkeletonList, SummaryCard, Text } from '../../../design-system';
+import { Amount, Card, Notice, RowGroup, SkeletonList, SummaryCard, Text } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLoader } from '../../../hooks/useLoader';
 import { useShop } from '../../../hooks/useShop';
@@ -18,6 +17,7 @@ import { selectInvoiceDraft } from '../../../shared/redux/invoices/invoiceSelect
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { loadSale } from '../../../shared/redux/sales/loadSales';
 import { selectSale } from '../../../shared/redux/sales/saleSelectors';
+import { DeleteButton } from '../../elements/DeleteButton';
 import { ErrorState } from '../../elements/ErrorState';
 import { FormScreen } from '../../elements/form/FormScreen';
 import { SaleLineRow } from '../../elements/SaleLineRow';
@@ -72,15 +72,26 @@ function InvoiceForm({ sale }: { sale: Sale }): ReactElement {
   );
   const showsDraft = draft !== undefined && !submit.isRunning;
 
-  function discardDraft(): void {
+  function discardDraft(): Promise<void> {
     dispatch(invoiceDraftRemoved(sale.id));
     setIsDiscarded(true);
+    return Promise.resolve();
   }
 
   return (
     <FormScreen
       title={t('invoices.issue')}
       subtitle={t('sales.numbered', { number: getSaleNumber(sale) })}
+      actions={
+        showsDraft && (
+          <DeleteButton
+            label={t('invoices.form.discardDraft')}
+            title={t('invoices.form.discardTitle')}
+            message={t('invoices.form.discardMessage')}
+            onDelete={discardDraft}
+          />
+        )
+      }
       submitLabel={t('invoices.form.submit')}
       submit={{ ...submit, run: () => runIfIssuable(submit.run) }}
       isDirty={formState.isDirty}
@@ -106,9 +117,6 @@ function InvoiceForm({ sale }: { sale: Sale }): ReactElement {
         ))}
       </RowGroup>
       <Notice tone="info" icon={Info} message={t('invoices.form.hint')} />
-      {showsDraft && (
-        <Button label={t('invoices.form.discardDraft')} icon={Trash} variant="danger" onPress={discardDraft} />
-      )}
     </FormScreen>
   );
 }

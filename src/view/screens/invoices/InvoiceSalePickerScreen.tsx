@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatQuantity, getBusinessTime } from '@tiemloc/domain';
+import { getBusinessTime } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { illustrations, Notice, SkeletonList, StateMessage } from '../../../design-system';
@@ -9,6 +9,7 @@ import type { Sale } from '../../../shared/api/generated';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectUninvoicedSales } from '../../../shared/redux/invoices/invoiceSelectors';
+import { formatLineSummary } from '../../../shared/redux/sales/formatSaleLines';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { loadSalesOnDate } from '../../../shared/redux/sales/loadSales';
 import { DayCard } from '../../elements/day/DayCard';
@@ -70,7 +71,7 @@ function SaleOption({ sale, onPress }: { sale: Sale; onPress: () => void }): Rea
   return (
     <ListCard
       title={t('sales.numbered', { number: getSaleNumber(sale) })}
-      summary={sale.lines.map(line => `${formatQuantity(line.qty)} × ${line.name}`).join(', ')}
+      summary={formatLineSummary(sale.lines)}
       caption={getBusinessTime(sale.createdAt)}
       totalVnd={sale.totalVnd}
       onPress={onPress}

@@ -103,7 +103,33 @@ test('offline, the draft stays in the list with its buyer', async () => {
   await press('Back');
   await press('Back');
 
-  expect(await screen.findByRole('button', { name: 'Anh Ba' })).toHaveTextContent(/Draft/);
+  expect(await screen.findByRole('button', { name: 'Anh Ba' })).toHaveTextContent(/Not sent/);
+});
+
+test('once online, a notice leads back to the draft', async () => {
+  const phone = await openInvoiceForm();
+  await setOnline(phone, false);
+  await press('Sign and send');
+  await press('Back');
+  await press('Back');
+
+  await setOnline(phone, true);
+  await press('1 invoice is not sent yet. Tap to send it.');
+
+  expect(await screen.findByText('This invoice is saved on the phone and has not been sent.')).toBeOnTheScreen();
+});
+
+test('a draft is deleted after a confirmation', async () => {
+  const phone = await openInvoiceForm();
+  await setOnline(phone, false);
+  await press('Sign and send');
+
+  await press('Delete invoice');
+  await screen.findByRole('heading', { name: 'Delete this unsent invoice?' });
+  await press('Delete invoice');
+
+  await press('Back');
+  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
 });
 
 test('the PDF is shared under the series and number', async () => {

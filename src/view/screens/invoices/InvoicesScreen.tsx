@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { invoiceStatuses, type InvoiceStatus } from '@tiemloc/domain';
+import type { InvoiceStatus } from '@tiemloc/domain';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Chip,
-  ChipRow,
   Column,
   Header,
   IconButton,
@@ -17,11 +15,13 @@ import {
   StateMessage,
 } from '../../../design-system';
 import { ErrorState } from '../../elements/ErrorState';
+import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
 import { Screen } from '../../elements/Screen';
 import { contentStyles, ListSeparator } from '../../elements/ScreenContent';
 import { SignatureNotice } from '../signature/SignatureNotice';
 import { InvoiceCard, InvoiceDraftCard } from './InvoiceCard';
 import { InvoiceSettingsSheet } from './InvoiceSettingsSheet';
+import { InvoiceStatusChips } from './InvoiceStatusChips';
 import { TodayCard } from './TodayCard';
 import { useInvoiceList, type InvoiceList } from './useInvoiceList';
 
@@ -35,8 +35,9 @@ export function InvoicesScreen(): ReactElement {
   const listHeader = (
     <Column gap="sm" style={styles.listHeader}>
       <TodayCard />
+      <UnsentInvoiceNotice />
       <SignatureNotice />
-      <StatusChips status={status} counts={list.counts} onChange={setStatus} />
+      <InvoiceStatusChips status={status} counts={list.counts} onChange={setStatus} />
       {isStale && <Notice tone="warning" message={t('invoices.list.stale')} onPress={list.reload} />}
     </Column>
   );
@@ -62,34 +63,6 @@ export function InvoicesScreen(): ReactElement {
       />
       {areSettingsOpen && <InvoiceSettingsSheet onClose={() => setAreSettingsOpen(false)} />}
     </Screen>
-  );
-}
-
-interface StatusChipsProps {
-  status: InvoiceStatus | null;
-  counts: InvoiceList['counts'];
-  onChange: (status: InvoiceStatus | null) => void;
-}
-
-function StatusChips({ status, counts, onChange }: StatusChipsProps): ReactElement {
-  const { t } = useTranslation();
-  // A status that needs attention has a chip only while it has invoices.
-  const visibleStatuses = invoiceStatuses.filter(
-    option => option === status || !(option in counts) || Boolean(counts[option]),
-  );
-  return (
-    <ChipRow>
-      <Chip label={t('common.all')} isSelected={status === null} onPress={() => onChange(null)} />
-      {visibleStatuses.map(option => (
-        <Chip
-          key={option}
-          label={t(`invoices.statuses.${option}`)}
-          count={counts[option]}
-          isSelected={option === status}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </ChipRow>
   );
 }
 

@@ -38,7 +38,7 @@ export function OrderActions({ order }: { order: PurchaseOrder }): ReactElement 
       {isOrderOpen(order.status) && stamps > 0 && (
         <Row gap="xs" justify="center">
           <Icon icon={Sprout} size={18} color="warning" />
-          <Text weight="semibold" color="warning" style={styles.hint}>
+          <Text weight="semibold" color="warning" maxFontSizeMultiplier={1.3} style={styles.hint}>
             {t('orders.earnsStamps', { count: stamps })}
           </Text>
         </Row>

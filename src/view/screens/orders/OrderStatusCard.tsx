@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { Column, Row, SummaryCard, Text } from '../../../design-system';
+import { Column, Row, SummaryCard, Text, useIsLargeText } from '../../../design-system';
 import type { PurchaseOrder } from '../../../shared/api/generated';
 import { statusAppearances } from './statusAppearances';
 
 export function OrderStatusCard({ order: { status, cancelReason } }: { order: PurchaseOrder }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <SummaryCard>
       <Row>
@@ -20,7 +21,7 @@ export function OrderStatusCard({ order: { status, cancelReason } }: { order: Pu
               : t('orders.cancelledBecause', { reason: cancelReason })}
           </Text>
         </Column>
-        <Image source={statusAppearances[status].picture} style={styles.picture} aria-hidden />
+        {!isLargeText && <Image source={statusAppearances[status].picture} style={styles.picture} aria-hidden />}
       </Row>
     </SummaryCard>
   );

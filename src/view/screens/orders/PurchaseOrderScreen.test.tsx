@@ -81,6 +81,18 @@ test('an item that a receipt creates asks for its sell price', async () => {
   expect(await screen.findByRole('button', { name: 'New item: set its sell price' })).toBeOnTheScreen();
 });
 
+test("the receipt summary opens a new item's form", async () => {
+  const phone = await createSignedInPhone();
+  addToSourcingCart(phone, 12);
+  await orderCart(phone, 'delivered');
+  await openOrderFromHome(phone);
+  await press('Confirm receipt');
+
+  await press('1 new item has no sell price. Tap to set it.');
+
+  expect(await screen.findByDisplayValue('Cola')).toBeOnTheScreen();
+});
+
 test('a line is relinked to an existing item with a factor', async () => {
   const phone = await createSignedInPhone();
   await phone.addItem({ name: 'Loose rice', unit: 'kg' });

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { calculateStamps, getTier } from '@tiemloc/domain';
 import Award from 'lucide-react-native/icons/award';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Button, DetailRow, Notice, Sheet } from '../../../design-system';
 import type { PurchaseOrder } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -18,11 +20,19 @@ interface ReceiptSuccessSheetProps {
 
 export function ReceiptSuccessSheet({ order, previousStamps, onClose }: ReceiptSuccessSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const stamps = calculateStamps(order.totalVnd);
   const tier = getTier(previousStamps + stamps);
-  const unpricedCount = useAppSelector(
-    state => order.lines.filter(line => selectItem(state, line.receipt?.itemId ?? '')?.needsPrice).length,
+  const unpricedItemIds = useAppSelector(
+    state =>
+      order.lines.flatMap(line => line.receipt?.itemId ?? []).filter(itemId => selectItem(state, itemId)?.needsPrice),
+    shallowEqual,
   );
+
+  function openPriceForm(): void {
+    onClose();
+    navigation.navigate('ProductForm', { itemId: unpricedItemIds[0] });
+  }
 
   return (
     <Sheet
@@ -42,8 +52,13 @@ export function ReceiptSuccessSheet({ order, previousStamps, onClose }: ReceiptS
       {tier !== getTier(previousStamps) && (
         <Notice tone="success" icon={Award} message={t('orders.tierReached', { tier: t(`shop.tiers.${tier}`) })} />
       )}
-      {unpricedCount > 0 && (
-        <Notice tone="warning" icon={Tag} message={t('orders.unpricedItems', { count: unpricedCount })} />
+      {unpricedItemIds.length > 0 && (
+        <Notice
+          tone="warning"
+          icon={Tag}
+          message={t('orders.unpricedItems', { count: unpricedItemIds.length })}
+          onPress={openPriceForm}
+        />
       )}
     </Sheet>
   );

@@ -66,7 +66,7 @@ export function LowStockItemCard({ lowStockItem, onRecordPurchase }: LowStockIte
       {line ? (
         <ReorderLineRow line={line} isInCart={cartLine !== undefined} />
       ) : (
-        <Row>
+        <Row stackOnLargeText>
           <Text color="textSecondary" fill>
             {t('reorder.noOffer')}
           </Text>

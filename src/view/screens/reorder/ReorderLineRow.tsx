@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { calculateCheckoutLineAmount } from '@tiemloc/domain';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Amount, Column, Icon, sizes, spacing, StatusPill, Text, Touchable } from '../../../design-system';
+import { Amount, Column, Icon, Row, sizes, spacing, StatusPill, Text, Touchable } from '../../../design-system';
 import type { SourcingCartLine } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
 import { describeQuantity } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
@@ -17,14 +18,16 @@ export function ReorderLineRow({ line, isInCart }: { line: SourcingCartLine; isI
   return (
     <Touchable onPress={() => navigation.navigate('CatalogProduct', { productId: product.id })} style={styles.row}>
       <Column fill>
-        <Text variant="label" weight="bold">
-          {describeQuantity(qty, product)}
-        </Text>
-        <SupplierName name={product.supplierName} isVerified={product.supplierVerified} color="textSecondary" />
-      </Column>
-      <Column align="flex-end">
-        <Amount color="link" valueVnd={Math.round(product.priceVnd * qty)} />
-        {isInCart && <StatusPill tone="success" icon={Check} label={t('reorder.inCart')} />}
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="label" weight="bold">
+            {describeQuantity(qty, product)}
+          </Text>
+          <Amount color="link" valueVnd={calculateCheckoutLineAmount(line)} />
+        </Row>
+        <Row gap="xs" justify="space-between" wrap>
+          <SupplierName name={product.supplierName} isVerified={product.supplierVerified} color="textSecondary" />
+          {isInCart && <StatusPill tone="success" icon={Check} label={t('reorder.inCart')} />}
+        </Row>
       </Column>
       <Icon icon={ChevronRight} size={20} color="textTertiary" />
     </Touchable>

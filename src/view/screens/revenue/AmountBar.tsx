@@ -12,8 +12,8 @@ interface AmountBarProps {
 export function AmountBar({ label, valueVnd, maxVnd, stops }: AmountBarProps): ReactElement {
   return (
     <Column gap="sm">
-      <Row>
-        <Text variant="label" weight="medium" color="textSecondary" fill>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="label" weight="medium" color="textSecondary">
           {label}
         </Text>
         <Amount variant="subtitle" valueVnd={valueVnd} />

@@ -11,8 +11,8 @@ export function PaymentSplitCard({ totals }: { totals: Totals }): ReactElement {
   const maxVnd = salesVnd + refundsVnd;
   return (
     <Card>
-      <Row>
-        <Text variant="subtitle" role="heading" fill>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="subtitle" role="heading">
           {t('revenue.paymentSplit')}
         </Text>
         <Text variant="small" color="textTertiary">

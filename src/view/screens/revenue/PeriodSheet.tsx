@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectSalesAmounts } from '../../../shared/redux/revenue/revenueSelectors';
 import { OptionSheet } from '../../elements/OptionSheet';
-import { formatPeriodName, formatRange } from './describePeriod';
+import { formatPeriodName, formatRange } from '../../elements/revenue/periodTexts';
 
 interface PeriodSheetProps {
   period: RevenuePeriod;

@@ -16,7 +16,7 @@ import { StyleSheet } from 'react-native';
 import { Amount, Icon, Row, sizes, spacing, SummaryCard, Text, Touchable } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectRangeTotals } from '../../../shared/redux/revenue/revenueSelectors';
-import { formatComparisonName, formatPeriodName, formatRange } from './describePeriod';
+import { formatComparisonName, formatPeriodName, formatRange } from '../../elements/revenue/periodTexts';
 import { PeriodSheet } from './PeriodSheet';
 
 const trendAppearances = {
@@ -63,10 +63,12 @@ export function PeriodSummaryCard({ period, today, salesVnd, onChange }: PeriodS
         onPress={() => setIsChoosing(true)}
         style={styles.periodButton}
       >
-        <Text weight="bold" color="gold" fill>
-          {name}
-        </Text>
-        <Text color="onPrimaryMuted">{formatRange(period)}</Text>
+        <Row gap="xs" justify="space-between" wrap style={styles.periodTexts}>
+          <Text weight="bold" color="gold">
+            {name}
+          </Text>
+          <Text color="onPrimaryMuted">{formatRange(period)}</Text>
+        </Row>
         <Icon icon={ChevronDown} size={18} color="onPrimaryMuted" />
       </Touchable>
       <Amount
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     marginVertical: -14,
     minHeight: sizes.touchTarget,
   },
+  periodTexts: { flex: 1, paddingVertical: 14 },
   // The button above extends under the amount.
   amount: { pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ import { Card, Row, Text } from '../../../design-system';
 import { formatShortWeekday } from '../../../shared/i18n/formatWeekday';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectSalesAmounts } from '../../../shared/redux/revenue/revenueSelectors';
-import { formatRange } from './describePeriod';
+import { formatRange } from '../../elements/revenue/periodTexts';
 import { RevenueBars, type RevenueBar } from './RevenueBars';
 
 const unitsVnd = { thousand: 1_000, million: 1_000_000, billion: 1_000_000_000 };
@@ -61,8 +61,8 @@ export function RevenueChartCard({
 
   return (
     <Card>
-      <Row>
-        <Text variant="subtitle" role="heading" fill>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="subtitle" role="heading">
           {t(`revenue.chartTitles.${period.interval}`)}
         </Text>
         <Text variant="small" color="textTertiary">

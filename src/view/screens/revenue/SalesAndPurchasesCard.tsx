@@ -10,6 +10,9 @@ export function SalesAndPurchasesCard({ totals: { salesVnd, purchasesVnd } }: { 
   const differenceVnd = salesVnd - purchasesVnd;
   return (
     <Card>
+      <Text variant="subtitle" role="heading">
+        {t('revenue.salesAndPurchases')}
+      </Text>
       <AmountBar label={t('revenue.sales')} valueVnd={salesVnd} maxVnd={maxVnd} stops={chartGradients.blue} />
       <AmountBar label={t('revenue.purchases')} valueVnd={purchasesVnd} maxVnd={maxVnd} stops={chartGradients.slate} />
       <Divider />
@@ -17,7 +20,12 @@ export function SalesAndPurchasesCard({ totals: { salesVnd, purchasesVnd } }: { 
         <Text variant="label" weight="bold">
           {t('revenue.difference')}
         </Text>
-        <Text variant="heading" color={differenceVnd < 0 ? 'warning' : 'success'}>
+        <Text
+          variant="heading"
+          color={differenceVnd < 0 ? 'warning' : 'success'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {(differenceVnd > 0 ? '+' : '') + formatVnd(differenceVnd)}
         </Text>
       </Row>

@@ -8,7 +8,7 @@ import { selectOwnedVouchers } from '../../../shared/redux/rewards/rewardSelecto
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { SectionHeader } from '../../elements/SectionHeader';
-import { ClaimableVouchers } from './ClaimableVouchers';
+import { ClaimableVouchers } from '../../elements/vouchers/ClaimableVouchers';
 import { ShopVoucherTicket } from './ShopVoucherTicket';
 import { StampCard } from './StampCard';
 import { TierList } from './TierList';

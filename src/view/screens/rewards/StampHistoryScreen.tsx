@@ -5,7 +5,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, gradients, illustrations, spacing, Text } from '../../../design-system';
+import { Card, Column, gradients, illustrations, Row, spacing, Text } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
 import type { StampEvent } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -55,11 +55,13 @@ function StampEventCard({ event: { orderId, stamps, at } }: { event: StampEvent 
       <Medal stops={gradients.gold} icon={Sprout} size={44} />
       <Column fill>
         <Text variant="label">{order?.supplierName}</Text>
-        <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
+          <Text variant="subtitle" color="success">
+            {t('rewards.stampsEarned', { count: stamps })}
+          </Text>
+        </Row>
       </Column>
-      <Text variant="subtitle" color="success">
-        {t('rewards.stampsEarned', { count: stamps })}
-      </Text>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { SectionHeader } from '../../elements/SectionHeader';
-import { ClaimableVouchers } from './ClaimableVouchers';
+import { ClaimableVouchers } from '../../elements/vouchers/ClaimableVouchers';
 import { ShopVoucherTicket } from './ShopVoucherTicket';
 import { VoucherCodeButton } from './VoucherCodeButton';
 

@@ -11,6 +11,7 @@ import {
   Icon,
   Notice,
   radius,
+  Row,
   SkeletonList,
   spacing,
   Text,
@@ -78,20 +79,22 @@ function PackageOption({ option, isSelected, onPress }: PackageOptionProps): Rea
       style={[styles.option, isSelected && styles.selected]}
     >
       <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'link' : 'controlOff'} />
-      <Column fill>
-        <Text variant="subtitle">{formatTerm(t, monthCount)}</Text>
-        <Text variant="small" color="textSecondary">
-          {t('signature.perMonth', { amount: formatVnd(monthlyPriceVnd) })}
-        </Text>
-      </Column>
-      <Column align="flex-end">
-        <Amount variant="subtitle" color="link" valueVnd={priceVnd} />
-        {listPriceVnd > priceVnd && (
-          <Text variant="small" color="textSecondary" style={styles.listPrice}>
-            {formatVnd(listPriceVnd)}
+      <Row gap="xs" justify="space-between" wrap style={styles.texts}>
+        <Column style={styles.term}>
+          <Text variant="subtitle">{formatTerm(t, monthCount)}</Text>
+          <Text variant="small" color="textSecondary">
+            {t('signature.perMonth', { amount: formatVnd(monthlyPriceVnd) })}
           </Text>
-        )}
-      </Column>
+        </Column>
+        <Column align="flex-end">
+          <Amount variant="subtitle" color="link" valueVnd={priceVnd} />
+          {listPriceVnd > priceVnd && (
+            <Text variant="small" color="textSecondary" style={styles.listPrice}>
+              {formatVnd(listPriceVnd)}
+            </Text>
+          )}
+        </Column>
+      </Row>
     </Touchable>
   );
 }
@@ -107,5 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.md,
   },
   selected: { backgroundColor: colors.tint, borderColor: colors.link },
+  term: { flexShrink: 1 },
+  texts: { flex: 1 },
   listPrice: { textDecorationLine: 'line-through' },
 }));

@@ -2,22 +2,22 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { limits, normalizeIdNumber, normalizeTaxCode } from '@tiemloc/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
 import { object, string } from 'yup';
-import pen from '../../../../assets/pictures/pen.webp';
-import { Card, Column, Notice, Row, SummaryCard, Text, useToast } from '../../../design-system';
+import { Card, Notice, Text, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useShop } from '../../../hooks/useShop';
 import type { SignatureInput } from '../../../shared/api/generated';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { requestSignature } from '../../../shared/redux/invoices/invoiceOperations';
+import { requestSignature } from '../../../shared/redux/invoices/requestSignature';
 import { selectLatestSignatureRequest } from '../../../shared/redux/invoices/invoiceSelectors';
 import { createCheckedSchema, createRequiredTextSchema } from '../../elements/form/fieldSchemas';
 import { FormScreen } from '../../elements/form/FormScreen';
 import { FormTextField } from '../../elements/form/FormTextField';
+import { SuggestionChips } from '../../elements/form/SuggestionChips';
 import { PackageField } from './PackageField';
+import { SignatureIntroduction } from './SignatureIntroduction';
 
 /** The first registration stays open, because its screen then shows the request. A later one closes when it is sent. */
 export function SignatureForm({ isFirstRegistration }: { isFirstRegistration: boolean }): ReactElement {
@@ -42,6 +42,7 @@ export function SignatureForm({ isFirstRegistration }: { isFirstRegistration: bo
       package: '',
     },
   });
+  const suggestedIdNumber = normalizeIdNumber(useWatch({ control, name: 'taxCode' }));
   const submit = useAsyncAction<[]>(
     handleSubmit(async values => {
       await dispatch(requestSignature(values));
@@ -60,7 +61,7 @@ export function SignatureForm({ isFirstRegistration }: { isFirstRegistration: bo
       isDirty={formState.isDirty && !isSent}
       isDone={isSent && !isFirstRegistration}
     >
-      {isFirstRegistration && <Introduction />}
+      {isFirstRegistration && <SignatureIntroduction />}
       <Card>
         <FormTextField
           control={control}
@@ -84,6 +85,8 @@ export function SignatureForm({ isFirstRegistration }: { isFirstRegistration: bo
           inputMode="numeric"
           autoComplete="off"
         />
+        {/* A household's tax code is its owner's ID number. */}
+        <SuggestionChips control={control} name="idNumber" suggestions={suggestedIdNumber ? [suggestedIdNumber] : []} />
       </Card>
       <Card>
         <Text variant="subtitle" role="heading">
@@ -95,22 +98,3 @@ export function SignatureForm({ isFirstRegistration }: { isFirstRegistration: bo
     </FormScreen>
   );
 }
-
-function Introduction(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SummaryCard>
-      <Row>
-        <Column fill gap="xs">
-          <Text variant="subtitle" color="gold">
-            {t('signature.intro.title')}
-          </Text>
-          <Text color="onPrimaryMuted">{t('signature.intro.message')}</Text>
-        </Column>
-        <Image source={pen} style={styles.picture} aria-hidden />
-      </Row>
-    </SummaryCard>
-  );
-}
-
-const styles = StyleSheet.create({ picture: { height: 64, width: 64 } });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createSigningPhone, TAX_CODE } from '../../../../test/invoices';
 import { fill, press, renderApp, setOnline } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
@@ -25,6 +25,25 @@ test('a sent request shows its status and a masked ID number', async () => {
 
   expect(await screen.findByText('••••••••4321')).toBeOnTheScreen();
   expect(screen.getByText('Submitted')).toBeOnTheScreen();
+});
+
+test('a shop without a tax code takes the one in its request', async () => {
+  const phone = await createSignedInPhone();
+  await openSignature(phone);
+  await fillForm();
+
+  await press('Send request');
+
+  await waitFor(() => expect(phone.serverShop.details.taxCode).toBe('079175001234'));
+});
+
+test('a tax code of 12 digits fills the ID number with one tap', async () => {
+  await openSignature(await createSignedInPhone());
+  await fill('Tax code', '079175001234');
+
+  await press('079175001234', 'radio');
+
+  expect(screen.getByLabelText('ID number')).toHaveDisplayValue('079175001234');
 });
 
 test('an ID number needs 12 digits', async () => {

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate, formatVnd, isOpenSignatureRequest, isSignatureExpiring } from '@tiemloc/domain';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, Card, DetailRow, Notice, Row, StatusPill, SummaryCard, Text } from '../../../design-system';
+import { ActionBar, Button, Card, DetailRow, Row, StatusPill, SummaryCard, Text } from '../../../design-system';
 import type { SignatureRequest } from '../../../shared/api/generated';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectActiveSignature, selectIssueViolationCode } from '../../../shared/redux/invoices/invoiceSelectors';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { formatTerm, getDisplayStatus, statusTones } from './signatureDisplay';
+import { SignatureStatusNotices } from './SignatureStatusNotices';
 import { SignatureTimeline } from './SignatureTimeline';
 
 export function SignatureStatusView({ request }: { request: SignatureRequest }): ReactElement {
@@ -44,7 +42,7 @@ export function SignatureStatusView({ request }: { request: SignatureRequest }):
             <Text color="onPrimaryMuted">{t(validityKey, { date: formatDate(request.validUntil) })}</Text>
           )}
         </SummaryCard>
-        <StatusNotices request={request} />
+        <SignatureStatusNotices request={request} />
         <Card>
           <Text variant="subtitle" role="heading">
             {t('signature.progress')}
@@ -70,33 +68,5 @@ export function SignatureStatusView({ request }: { request: SignatureRequest }):
         </ActionBar>
       )}
     </Screen>
-  );
-}
-
-function StatusNotices({ request }: { request: SignatureRequest }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useAppSelector(selectToday);
-  const activeSignature = useAppSelector(selectActiveSignature);
-  const violationCode = useAppSelector(selectIssueViolationCode);
-  const date = activeSignature?.validUntil && formatDate(activeSignature.validUntil);
-  return (
-    <>
-      {isOpenSignatureRequest(request) && <Notice tone="info" icon={Phone} message={t('signature.waiting')} />}
-      {request.status === 'rejected' && (
-        <Notice tone="danger" message={t('signature.rejectedBecause', { reason: request.rejectionReason })} />
-      )}
-      {isSignatureExpiring(request, today) && <Notice tone="warning" message={t('signature.expiring', { date })} />}
-      {activeSignature && activeSignature.id !== request.id && (
-        <Notice tone="success" icon={BadgeCheck} message={t('signature.stillActive', { date })} />
-      )}
-      {activeSignature && violationCode && (
-        <Notice
-          tone="warning"
-          message={t(`invoices.errors.${violationCode}`)}
-          onPress={() => navigation.navigate('ShopProfile')}
-        />
-      )}
-    </>
   );
 }

@@ -1,26 +1,31 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Chip, ChipRow, createThemedStyles, IconBadge, radius, spacing, Text, Touchable } from '../../../design-system';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { createThemedStyles, IconBadge, radius, sizes, spacing, Text, Touchable } from '../../../design-system';
 import type { CatalogCategory } from '../../../shared/api/generated';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
 
 export const RAIL_WIDTH = 80;
 const PICTURE_SIZE = 44;
 
-interface CategoryFilterProps {
+export interface CategoryFilterProps {
   categories: readonly CatalogCategory[];
   /** Null selects all categories. */
   category: string | null;
   onChange: (category: string | null) => void;
 }
 
-export function CategoryRail({ categories, category, onChange }: CategoryFilterProps): ReactElement {
+export const CategoryRail = memo(function CategoryRail({
+  categories,
+  category,
+  onChange,
+}: CategoryFilterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isAtWindowEdge = useWindowDimensions().width <= sizes.maxContentWidth;
   return (
-    <View style={styles.rail}>
+    <View style={[styles.rail, isAtWindowEdge && styles.railAtEdge]}>
       <ScrollView role="radiogroup" showsVerticalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <RailButton label={t('common.all')} isSelected={category === null} onPress={() => onChange(null)}>
           <IconBadge icon={LayoutGrid} size={PICTURE_SIZE} />
@@ -33,20 +38,7 @@ export function CategoryRail({ categories, category, onChange }: CategoryFilterP
       </ScrollView>
     </View>
   );
-}
-
-/** Replaces the rail where it would leave too little width for two tiles. */
-export function CategoryChipRow({ categories, category, onChange }: CategoryFilterProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ChipRow>
-      <Chip label={t('common.all')} isSelected={category === null} onPress={() => onChange(null)} />
-      {categories.map(({ name }) => (
-        <Chip key={name} label={name} isSelected={category === name} onPress={() => onChange(name)} />
-      ))}
-    </ChipRow>
-  );
-}
+});
 
 function RailButton({
   label,
@@ -82,16 +74,15 @@ function RailButton({
 const useStyles = createThemedStyles(({ colors }) => ({
   rail: {
     backgroundColor: colors.card,
-    borderBottomRightRadius: radius.card,
     borderColor: colors.border,
-    borderLeftWidth: 0,
-    borderTopRightRadius: radius.card,
+    borderRadius: radius.card,
     borderWidth: 1,
     marginBottom: spacing.sm,
     marginTop: spacing.xs,
     overflow: 'hidden',
     width: RAIL_WIDTH,
   },
+  railAtEdge: { borderBottomLeftRadius: 0, borderLeftWidth: 0, borderTopLeftRadius: 0 },
   button: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs, paddingVertical: 6 },
   selected: { backgroundColor: colors.tint },
   indicator: {

@@ -1,8 +1,9 @@
 import { formatVnd } from '@tiemloc/domain';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, spacing, StatusPill, Text, Touchable } from '../../../design-system';
+import { Column, Icon, Row, spacing, StatusPill, Text, Touchable } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
 import { describeMinimum, describePack } from '../../elements/sourcing/productTexts';
 import { SupplierName } from '../../elements/SupplierName';
@@ -22,13 +23,15 @@ export function OfferRow({ offer, product, onPress }: OfferRowProps): ReactEleme
     <Touchable onPress={onPress} style={styles.row}>
       <Column fill>
         <SupplierName name={offer.supplierName} isVerified={offer.supplierVerified} variant="label" />
-        <Text color="textSecondary">{describePack(t, offer)}</Text>
-        <Text color="textSecondary">{describeMinimum(t, offer)}</Text>
+        <Row gap="sm" wrap>
+          <UnitPrice product={offer} variant="subtitle" />
+          {savingVnd > 0 && (
+            <StatusPill tone="success" label={t('source.cheaperBy', { amount: formatVnd(savingVnd) })} />
+          )}
+        </Row>
+        <Text color="textSecondary">{`${describePack(t, offer)} · ${describeMinimum(t, offer)}`}</Text>
       </Column>
-      <Column align="flex-end" gap="xs">
-        <UnitPrice product={offer} variant="subtitle" />
-        {savingVnd > 0 && <StatusPill tone="success" label={t('source.cheaperBy', { amount: formatVnd(savingVnd) })} />}
-      </Column>
+      <Icon icon={ChevronRight} size={20} color="textTertiary" />
     </Touchable>
   );
 }

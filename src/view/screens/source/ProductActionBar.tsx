@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { calculateCheckoutLineAmount } from '@tiemloc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Amount, Button, Column, Row, Text } from '../../../design-system';
@@ -17,11 +18,15 @@ export function ProductActionBar({ product }: { product: CatalogProduct }): Reac
   return (
     <ActionBar>
       {qty > 0 && (
-        <Row>
-          <Text variant="label" color="textSecondary" fill>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {describeQuantity(qty, product)}
           </Text>
-          <Amount variant="title" valueVnd={Math.round(product.priceVnd * qty)} />
+          <Amount
+            variant="title"
+            maxFontSizeMultiplier={1.3}
+            valueVnd={calculateCheckoutLineAmount({ product, qty })}
+          />
         </Row>
       )}
       <Row gap="sm">

@@ -9,7 +9,9 @@ import { QuantitySheet } from '../../elements/sourcing/QuantitySheet';
 import { ProductTile } from './ProductTile';
 import type { CatalogSearch } from './useCatalogSearch';
 
-const MIN_TILE_WIDTH = 140;
+/** A stepper's three touch targets and the tile's margins. */
+const MIN_COLUMN_WIDTH = 150;
+const MIN_TEXT_WIDTH = 140;
 
 interface ProductGridProps {
   search: CatalogSearch;
@@ -26,7 +28,8 @@ export function ProductGrid({ search, filterKey, width, onRefresh }: ProductGrid
   const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<CatalogProduct>>(null);
   const [editedProduct, setEditedProduct] = useState<CatalogProduct>();
-  const columnCount = Math.max(1, Math.floor((width - spacing.lg) / (MIN_TILE_WIDTH * Math.sqrt(fontScale))));
+  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, MIN_TEXT_WIDTH * Math.sqrt(fontScale));
+  const columnCount = Math.max(1, Math.floor(width / minColumnWidth));
 
   const openProduct = useCallback(
     ({ id }: CatalogProduct) => navigation.navigate('CatalogProduct', { productId: id }),

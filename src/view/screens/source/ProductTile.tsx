@@ -2,6 +2,7 @@ import { addDays, getBusinessDate } from '@tiemloc/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { createThemedStyles, elevation, radius, spacing, Text, Touchable } from '../../../design-system';
 import type { CatalogProduct } from '../../../shared/api/generated';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
@@ -18,6 +19,14 @@ interface ProductTileProps {
   product: CatalogProduct;
   onOpen: (product: CatalogProduct) => void;
   onEditQuantity: (product: CatalogProduct) => void;
+}
+
+/** Every search response has new objects for the products that are already on the screen. */
+function arePropsEqual(
+  { product: previousProduct, ...previousProps }: ProductTileProps,
+  { product, ...props }: ProductTileProps,
+): boolean {
+  return shallowEqual(previousProduct, product) && shallowEqual(previousProps, props);
 }
 
 export const ProductTile = memo(function ProductTile({
@@ -61,32 +70,36 @@ export const ProductTile = memo(function ProductTile({
           </View>
         )}
       </Touchable>
-      <ProductStepper product={product} onEdit={onEditQuantity} />
+      <View style={styles.action}>
+        <ProductStepper product={product} onEdit={onEditQuantity} />
+      </View>
     </View>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     ...elevation.card,
     backgroundColor: colors.card,
     borderColor: colors.border,
-    borderRadius: 18,
+    borderRadius: radius.button,
     borderWidth: 1,
     flex: 1,
-    margin: spacing.xs,
-    padding: spacing.xs,
+    marginHorizontal: 3,
+    marginVertical: spacing.xs,
   },
-  summary: { flexGrow: 1 },
-  details: { flexGrow: 1, gap: 1, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: 6 },
+  summary: { flexGrow: 1, padding: spacing.xs },
+  // Covers the border, because a stepper needs the tile's whole width.
+  action: { margin: -1 },
+  details: { flexGrow: 1, gap: 1, paddingBottom: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: 6 },
   name: { flexGrow: 1 },
   badge: {
     backgroundColor: colors.gold,
     borderRadius: radius.badge,
-    left: spacing.xs,
+    left: spacing.sm,
     paddingHorizontal: 6,
     paddingVertical: 2,
     position: 'absolute',
-    top: spacing.xs,
+    top: spacing.sm,
   },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, Header, Icon, radius, sizes, spacing, Text, Touchable } from '../../../design-system';
@@ -13,11 +13,11 @@ interface SourceHeaderProps {
   isNarrow: boolean;
 }
 
-export function SourceHeader({ supplierCount, isNarrow }: SourceHeaderProps): ReactElement {
+export const SourceHeader = memo(function SourceHeader({ supplierCount, isNarrow }: SourceHeaderProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = supplierCount ? t('source.supplierCount', { count: supplierCount }) : t('source.subtitle');
   return <Header title={t('source.title')} subtitle={isNarrow ? undefined : subtitle} actions={<OrdersButton />} />;
-}
+});
 
 function OrdersButton(): ReactElement {
   const { t } = useTranslation();

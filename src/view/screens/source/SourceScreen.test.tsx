@@ -111,6 +111,16 @@ test('a typed quantity replaces the quantity in the cart', async () => {
   expect(await screen.findByText('900.000 ₫')).toBeOnTheScreen();
 });
 
+test('a suggested number of packs replaces the quantity in the cart', async () => {
+  await openLoadedSource();
+  await press('Add Cola');
+  await press(/^Edit the quantity of Cola/);
+
+  await press('5 thùng');
+
+  expect(await screen.findByText('450.000 ₫')).toBeOnTheScreen();
+});
+
 test('browsed products stay searchable offline', async () => {
   const phone = await openLoadedSource();
   await setOnline(phone, false);

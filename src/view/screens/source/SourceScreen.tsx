@@ -5,7 +5,8 @@ import { SearchBar, sizes, spacing } from '../../../design-system';
 import { Screen } from '../../elements/Screen';
 import { ScreenToolbar } from '../../elements/ScreenContent';
 import { CachedCatalogNotice } from './CachedCatalogNotice';
-import { CategoryChipRow, CategoryRail, RAIL_WIDTH } from './CategoryRail';
+import { CategoryChipRow } from './CategoryChipRow';
+import { CategoryRail, RAIL_WIDTH } from './CategoryRail';
 import { EmptyCatalogState } from './EmptyCatalogState';
 import { ProductGrid } from './ProductGrid';
 import { ScanButton } from './ScanButton';
@@ -14,7 +15,8 @@ import { SourcingCartBar } from './SourcingCartBar';
 import { useCatalogOverview } from './useCatalogOverview';
 import { useCatalogSearch } from './useCatalogSearch';
 
-const RAIL_MIN_WINDOW_WIDTH = 380;
+const RAIL_MIN_WINDOW_WIDTH = 390;
+const RESULTS_PADDING = 10;
 
 export function SourceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +63,9 @@ export function SourceScreen(): ReactElement {
             <ProductGrid
               search={search}
               filterKey={`${category}/${query}`}
-              width={Math.min(width, sizes.maxContentWidth) - (hasRail ? RAIL_WIDTH : 0)}
+              width={
+                Math.min(width, sizes.maxContentWidth) - RESULTS_PADDING - (hasRail ? RAIL_WIDTH : RESULTS_PADDING)
+              }
               onRefresh={reload}
             />
           ) : (
@@ -83,6 +87,6 @@ export function SourceScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', paddingTop: spacing.sm },
-  results: { flex: 1, paddingHorizontal: spacing.md },
-  resultsBesideRail: { paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  results: { flex: 1, paddingHorizontal: RESULTS_PADDING },
+  resultsBesideRail: { paddingLeft: 3, paddingRight: RESULTS_PADDING - 3 },
 });

@@ -8,7 +8,17 @@ import {
 } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Column, createThemedStyles, radius, Row, spacing, Stepper, Text } from '../../../design-system';
+import {
+  Amount,
+  Column,
+  createThemedStyles,
+  radius,
+  Row,
+  spacing,
+  Stepper,
+  Text,
+  useIsLargeText,
+} from '../../../design-system';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { sourcingQuantitySet, type SourcingCartLine } from '../../../shared/redux/sourcingCart/sourcingCartSlice';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
@@ -23,6 +33,7 @@ export function CartLine({
   onEditQuantity: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { product, qty } = line;
@@ -33,11 +44,9 @@ export function CartLine({
   return (
     <Column gap="sm" style={[styles.line, error && styles.invalid]}>
       <Row align="flex-start">
-        <ProductThumbnail product={product} size={56} />
+        {!isLargeText && <ProductThumbnail product={product} size={56} />}
         <Column fill>
-          <Text variant="label" numberOfLines={2}>
-            {product.name}
-          </Text>
+          <Text variant="label">{product.name}</Text>
           <Text color="textSecondary">{describeQuantity(qty, product)}</Text>
           {previousPriceVnd !== undefined && (
             <Text weight="bold" color="warning">
@@ -47,8 +56,8 @@ export function CartLine({
               })}
             </Text>
           )}
-          <Row gap="xs" justify="space-between" wrap>
-            <Column>
+          <Row gap="xs" justify="flex-end" wrap>
+            <Column style={styles.prices}>
               <Text color="textSecondary">{`${formatVnd(product.priceVnd)}/${product.unit}`}</Text>
               <Amount color="link" valueVnd={calculateCheckoutLineAmount(line)} />
             </Column>
@@ -72,5 +81,6 @@ export function CartLine({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   line: { borderRadius: radius.button, padding: spacing.sm },
+  prices: { flexGrow: 1, flexShrink: 1 },
   invalid: { backgroundColor: colors.dangerFill },
 }));

@@ -23,7 +23,9 @@ export function CartVoucher(): ReactElement {
           <ListRow
             leading={<IconBadge icon={TicketPercent} tone="warning" />}
             title={t('orders.cart.chooseVoucher')}
-            subtitle={ownedCount > 0 ? t('rewards.ownedCount', { count: ownedCount }) : t('rewards.enterCode')}
+            subtitle={
+              ownedCount > 0 ? t('rewards.ownedCount', { count: ownedCount }) : t('orders.cart.claimOrEnterCode')
+            }
             onPress={() => setIsPicking(true)}
           />
         </RowGroup>

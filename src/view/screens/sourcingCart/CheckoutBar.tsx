@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionBar, Amount, Button, Column, Row, Text } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { PurchaseOrder } from '../../../shared/api/generated';
@@ -18,8 +19,8 @@ export function CheckoutBar({ onPlaced }: { onPlaced: (orders: PurchaseOrder[]) 
   return (
     <ActionBar>
       <ErrorNotice message={checkout.errorMessage} />
-      <Row gap="sm" justify="space-between" wrap>
-        <Column accessible>
+      <Row gap="sm" wrap>
+        <Column accessible style={styles.total}>
           {invalidLineCount > 0 ? (
             <Text weight="bold" color="danger">
               {t('orders.cart.linesToFix', { count: invalidLineCount })}
@@ -29,13 +30,17 @@ export function CheckoutBar({ onPlaced }: { onPlaced: (orders: PurchaseOrder[]) 
           )}
           <Amount variant="amount" valueVnd={totalVnd} />
         </Column>
-        <Button
-          label={t('orders.cart.placeOrder')}
-          isDisabled={invalidLineCount > 0}
-          isLoading={checkout.isRunning}
-          onPress={checkout.run}
-        />
+        <Column style={styles.action}>
+          <Button
+            label={t('orders.cart.placeOrder')}
+            isDisabled={invalidLineCount > 0}
+            isLoading={checkout.isRunning}
+            onPress={checkout.run}
+          />
+        </Column>
       </Row>
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 }, action: { flexGrow: 2 } });

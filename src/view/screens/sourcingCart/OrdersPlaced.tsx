@@ -42,6 +42,7 @@ export function OrdersPlaced({ orders }: { orders: PurchaseOrder[] }): ReactElem
               title={order.supplierName}
               subtitle={`${formatOrderNumber(order.number)} · ${t('orders.lineCount', { count: order.lines.length })}`}
               trailing={<Amount valueVnd={order.totalVnd} />}
+              onPress={() => navigation.navigate('PurchaseOrder', { orderId: order.id })}
             />
           ))}
         </RowGroup>

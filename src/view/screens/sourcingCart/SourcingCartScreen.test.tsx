@@ -108,3 +108,27 @@ test('an offline checkout says so and keeps the cart', async () => {
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByText('1 product · 1 supplier')).toBeOnTheScreen();
 });
+
+test('a voucher that is claimed in the cart applies at once', async () => {
+  const phone = await createSignedInPhone();
+  publishVoucher(phone);
+  addToSourcingCart(phone, 12);
+  await openCart(phone);
+  await press(/Use a voucher/);
+
+  await press('Claim Loyalty gift');
+
+  expect(await screen.findByText('70.000 ₫')).toBeOnTheScreen();
+});
+
+test('a placed order opens from its row', async () => {
+  const phone = await createSignedInPhone();
+  addToSourcingCart(phone, 12, { supplierName: 'River Depot' });
+  addToSourcingCart(phone, 24, { supplierName: 'Hill Depot' });
+  await openCart(phone);
+  await press('Place order');
+
+  await press(/NH-0002/);
+
+  expect(await screen.findByRole('heading', { name: 'Order NH-0002' })).toBeOnTheScreen();
+});

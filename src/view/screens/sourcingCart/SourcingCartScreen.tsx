@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import cartPicture from '../../../../assets/pictures/cart.webp';
 import type { CatalogProduct, PurchaseOrder } from '../../../shared/api/generated';
 import { selectCartGroups } from '../../../shared/redux/checkout/checkoutSelectors';
@@ -18,12 +19,16 @@ import { ClearCartButton } from './ClearCartButton';
 import { OrdersPlaced } from './OrdersPlaced';
 import { SupplierCard } from './SupplierCard';
 
+const MIN_WIDTH_FOR_SUPPLIER_COUNT = 360;
+
 export function SourcingCartScreen(): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const lineCount = useAppSelector(selectSourcingLines).length;
   const groups = useAppSelector(selectCartGroups);
   const [editedProduct, setEditedProduct] = useState<CatalogProduct | null>(null);
   const [placedOrders, setPlacedOrders] = useState<PurchaseOrder[] | null>(null);
+  const lineCountText = t('orders.lineCount', { count: lineCount });
 
   if (placedOrders) {
     return <OrdersPlaced orders={placedOrders} />;
@@ -44,7 +49,11 @@ export function SourcingCartScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('orders.cart.title')}
-        subtitle={`${t('orders.lineCount', { count: lineCount })} · ${t('orders.cart.supplierCount', { count: groups.length })}`}
+        subtitle={
+          width / fontScale < MIN_WIDTH_FOR_SUPPLIER_COUNT
+            ? lineCountText
+            : `${lineCountText} · ${t('orders.cart.supplierCount', { count: groups.length })}`
+        }
         actions={<ClearCartButton />}
       />
       <ScreenContent>

@@ -15,9 +15,9 @@ export function SupplierCard({ group, onEditQuantity }: SupplierCardProps): Reac
   const { supplierName, supplierVerified } = group.lines[0].product;
   return (
     <Card style={styles.card}>
-      <Row justify="space-between" style={styles.header}>
+      <Row gap="xs" justify="space-between" wrap style={styles.header}>
         <SupplierName name={supplierName} isVerified={supplierVerified} variant="label" weight="bold" />
-        <Amount valueVnd={group.subtotalVnd} style={styles.subtotal} />
+        <Amount valueVnd={group.subtotalVnd} />
       </Row>
       <Divider />
       <Column gap="xs" style={styles.lines}>
@@ -32,6 +32,6 @@ export function SupplierCard({ group, onEditQuantity }: SupplierCardProps): Reac
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   header: { padding: spacing.md },
-  subtotal: { flexShrink: 0 },
+
   lines: { padding: spacing.xs },
 });

@@ -1,10 +1,8 @@
-import { findVoucherViolation } from '@tiemloc/domain';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, Column, Sheet, Text } from '../../../design-system';
 import type { ShopVoucher } from '../../../shared/api/generated';
-import { translateApiError } from '../../../shared/i18n/translateError';
 import {
   findVoucherGroup,
   selectCartGroups,
@@ -12,10 +10,11 @@ import {
 } from '../../../shared/redux/checkout/checkoutSelectors';
 import { voucherChosen } from '../../../shared/redux/checkout/checkoutSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectOwnedVouchers, selectVoucherContext } from '../../../shared/redux/rewards/rewardSelectors';
+import { selectOwnedVouchers } from '../../../shared/redux/rewards/rewardSelectors';
+import { SectionHeader } from '../../elements/SectionHeader';
+import { ClaimableVouchers } from '../../elements/vouchers/ClaimableVouchers';
 import { VoucherCodeSheet } from '../../elements/vouchers/VoucherCodeSheet';
-import { VoucherConditions } from '../../elements/vouchers/VoucherConditions';
-import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
+import { VoucherOption } from './VoucherOption';
 
 export function VoucherPickerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function VoucherPickerSheet({ onClose }: { onClose: () => void }): ReactE
   }
 
   if (isTypingCode) {
-    return <VoucherCodeSheet onClaimed={chooseVoucher} onClose={onClose} />;
+    return <VoucherCodeSheet onClaimed={chooseVoucher} onClose={() => setIsTypingCode(false)} />;
   }
   const footer = (
     <>
@@ -73,40 +72,8 @@ export function VoucherPickerSheet({ onClose }: { onClose: () => void }): ReactE
           onChoose={chooseVoucher}
         />
       ))}
-      {vouchers.length === 0 && (
-        <Text variant="label" weight="medium" color="textSecondary" align="center">
-          {t('orders.cart.noVouchersOwned')}
-        </Text>
-      )}
+      <SectionHeader title={t('rewards.claimableTitle')} />
+      <ClaimableVouchers onClaimed={chooseVoucher} />
     </Sheet>
-  );
-}
-
-interface VoucherOptionProps {
-  voucher: ShopVoucher;
-  subtotalVnd: number;
-  onChoose: (voucher: ShopVoucher) => void;
-}
-
-function VoucherOption({ voucher, subtotalVnd, onChoose }: VoucherOptionProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const violation = findVoucherViolation(voucher, subtotalVnd, useAppSelector(selectVoucherContext));
-  const action = !violation && (
-    <Button
-      label={t('rewards.use')}
-      aria-label={t('rewards.useVoucher', { title: voucher.title })}
-      size="medium"
-      onPress={() => onChoose(voucher)}
-    />
-  );
-  return (
-    <VoucherTicket voucher={voucher} isInactive={violation !== null} action={action}>
-      <VoucherConditions voucher={voucher} />
-      {violation && (
-        <Text variant="small" weight="semibold" color="warning">
-          {translateApiError(i18n, violation)}
-        </Text>
-      )}
-    </VoucherTicket>
   );
 }

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { shareExport, type ExportKind } from '../../../shared/redux/spreadsheets/shareExport';
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { OptionSheet } from '../../elements/OptionSheet';
-import { formatPeriodName } from '../revenue/describePeriod';
+import { formatPeriodName } from '../../elements/revenue/periodTexts';
 
 const exportRows = [
   { kind: 'items', icon: Package, tone: 'warning' },

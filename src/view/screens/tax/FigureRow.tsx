@@ -13,8 +13,15 @@ interface FigureRowProps {
 export function FigureRow({ label, valueVnd, detail, color }: FigureRowProps): ReactElement {
   return (
     <Column>
-      <Row accessible role="group" aria-label={`${label}: ${formatVnd(valueVnd)}`} align="flex-start">
-        <Text variant="label" weight="medium" color="textSecondary" fill>
+      <Row
+        accessible
+        role="group"
+        aria-label={`${label}: ${formatVnd(valueVnd)}`}
+        gap="xs"
+        justify="space-between"
+        wrap
+      >
+        <Text variant="label" weight="medium" color="textSecondary">
           {label}
         </Text>
         <Amount valueVnd={valueVnd} color={color} />

@@ -23,7 +23,7 @@ export function OutsideRevenueSheet({ context, onClose }: { context: TaxContext;
   const {
     control,
     handleSubmit,
-    formState: { dirtyFields },
+    formState: { dirtyFields, isDirty },
   } = useForm<Record<TaxPeriod, string>>({
     resolver: yupResolver(
       object(Object.fromEntries(quarters.map(quarter => [quarter, createPriceSchema(t, { isOptional: true })]))),
@@ -43,7 +43,13 @@ export function OutsideRevenueSheet({ context, onClose }: { context: TaxContext;
     }),
   );
   return (
-    <FormSheet title={t('tax.outsideRevenue')} submitLabel={t('common.save')} submit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('tax.outsideRevenue')}
+      submitLabel={t('common.save')}
+      submit={submit}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <Text color="textSecondary">{t('tax.outsideHint')}</Text>
       {quarters.map(quarter => (
         <FormPriceField

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import abacus from '../../../../assets/pictures/abacus.webp';
 import ledger from '../../../../assets/pictures/ledger.webp';
-import { Column, Icon, Row, Text, Thumbnail } from '../../../design-system';
+import { Column, Icon, Row, Text, Thumbnail, useIsLargeText } from '../../../design-system';
 
 const pictures = {
   declaration: { source: ledger, tint: 'orange' },
@@ -13,10 +13,11 @@ const pictures = {
 
 export function PackageRow({ type, priceVnd, hasChevron }: TaxServicePackage & { hasChevron?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = t(`tax.packages.${type}.name`);
   return (
     <Row>
-      <Thumbnail name={name} size={48} {...pictures[type]} />
+      {!isLargeText && <Thumbnail name={name} size={48} {...pictures[type]} />}
       <Column fill>
         <Text variant="label" weight="bold">
           {name}

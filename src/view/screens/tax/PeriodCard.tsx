@@ -38,7 +38,7 @@ export function PeriodCard({ context }: { context: TaxContext }): ReactElement {
       </Row>
       <PeriodFigures summary={summary} taxRegime={context.shop.taxRegime} />
       {estimate && (
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" stackOnLargeText>
           <Button
             label={t('tax.calculation')}
             icon={Calculator}

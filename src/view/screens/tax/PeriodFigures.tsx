@@ -7,13 +7,13 @@ import { FigureRow } from './FigureRow';
 /** A household sees collected VAT only in a sentence that says it is not owed. */
 export function PeriodFigures({ summary, taxRegime }: { summary: TaxSummary; taxRegime: TaxRegime }): ReactElement {
   const { t } = useTranslation();
-  const { salesVnd, outsideVnd, revenueVnd, collectedVatVnd, estimate } = summary;
+  const { outsideVnd, revenueVnd, collectedVatVnd, estimate } = summary;
   return (
     <Column gap="xs">
       <FigureRow label={t('tax.revenue')} valueVnd={revenueVnd} />
       {outsideVnd > 0 && (
         <Text variant="small" color="textTertiary">
-          {t('tax.revenueSplit', { sales: formatVnd(salesVnd), outside: formatVnd(outsideVnd) })}
+          {t('tax.revenueSplit', { outside: formatVnd(outsideVnd) })}
         </Text>
       )}
       {estimate && (

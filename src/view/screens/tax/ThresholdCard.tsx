@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   calculateTaxSummary,
   formatBasisPoints,
@@ -32,6 +33,7 @@ const BILLION_VND = 1_000_000_000;
 export function ThresholdCard({ context, thresholdVnd }: { context: TaxContext; thresholdVnd: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { revenueVnd, estimate } = calculateTaxSummary(context, String(getYear(context.today)));
   const projectedVnd = projectAnnualRevenue(revenueVnd, context.today);
   const status = getThresholdStatus(revenueVnd, thresholdVnd);
@@ -39,6 +41,8 @@ export function ThresholdCard({ context, thresholdVnd }: { context: TaxContext; 
   // Rounded down to a tenth of a percent, so that the figure never runs ahead of the status.
   const progress = formatBasisPoints(Math.floor((Math.max(0, revenueVnd) * 1000) / thresholdVnd) * 10);
   const isTaxed = estimate?.isExempt === false;
+
+  const openInvoices = (): void => navigation.navigate('Tabs', { screen: 'Invoices' });
 
   const badge = (
     <Row gap="xs" style={styles.badge}>
@@ -62,16 +66,16 @@ export function ThresholdCard({ context, thresholdVnd }: { context: TaxContext; 
           </Text>
         </Row>
         <View style={styles.divider} />
-        <Row gap="sm">
-          <View style={styles.projectionDot} />
-          <Text color="onPrimaryMuted" fill>
-            {t('tax.projection')}
-          </Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <Row gap="sm">
+            <View style={styles.projectionDot} />
+            <Text color="onPrimaryMuted">{t('tax.projection')}</Text>
+          </Row>
           <Amount color="onPrimary" valueVnd={projectedVnd} />
         </Row>
         {isTaxed && (
-          <Row gap="sm">
-            <Text weight="bold" color="gold" fill>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text weight="bold" color="gold">
               {t(estimate.pit ? 'tax.yearTax' : 'tax.yearVat')}
             </Text>
             <Amount variant="title" color="gold" valueVnd={estimate.totalVnd} />
@@ -85,7 +89,13 @@ export function ThresholdCard({ context, thresholdVnd }: { context: TaxContext; 
           message={t('tax.nearNotice', { amount: formatVnd(thresholdVnd - revenueVnd) })}
         />
       )}
-      {isTaxed && <Notice tone="info" message={t(status === 'above' ? 'tax.aboveNotice' : 'tax.previousYearNotice')} />}
+      {isTaxed && (
+        <Notice
+          tone="info"
+          message={t(status === 'above' ? 'tax.aboveNotice' : 'tax.previousYearNotice')}
+          onPress={status === 'above' ? openInvoices : undefined}
+        />
+      )}
     </>
   );
 }

@@ -4,22 +4,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, StatusPill, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { Voucher } from '../../../shared/api/generated';
+import type { ShopVoucher, Voucher } from '../../../shared/api/generated';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { claimVoucher } from '../../../shared/redux/rewards/claimVoucher';
 import { selectVoucherContext } from '../../../shared/redux/rewards/rewardSelectors';
-import { VoucherConditions } from '../../elements/vouchers/VoucherConditions';
-import { VoucherTicket } from '../../elements/vouchers/VoucherTicket';
+import { VoucherConditions } from './VoucherConditions';
+import { VoucherTicket } from './VoucherTicket';
 
-export function ClaimableVoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
+interface ClaimableVoucherTicketProps {
+  voucher: Voucher;
+  onClaimed?: (voucher: ShopVoucher) => void;
+}
+
+export function ClaimableVoucherTicket({ voucher, onClaimed }: ClaimableVoucherTicketProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const context = useAppSelector(selectVoucherContext);
   const isLocked = findClaimViolation(voucher, context)?.code === 'voucher_tier_too_low';
   const claim = useAsyncAction(async () => {
-    await dispatch(claimVoucher(voucher.code));
+    const shopVoucher = await dispatch(claimVoucher(voucher.code));
     showToast(t('rewards.claimed', { title: voucher.title }));
+    onClaimed?.(shopVoucher);
   }, showToast);
 
   const action = isLocked ? (

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Row } from '../../../design-system';
@@ -11,33 +9,6 @@ import { sendInvoiceRequest } from '../../../shared/redux/invoices/invoiceOperat
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { BuyerSheet } from './BuyerSheet';
 import { useIssueGuard } from './useIssueGuard';
-import { useShareInvoiceFile } from './useShareInvoiceFile';
-
-export function PdfActions({ invoice }: { invoice: Invoice }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const sharing = useShareInvoiceFile(invoice, 'pdf');
-  const { id, series, number } = invoice;
-  return (
-    <ActionBar>
-      <Row gap="sm" align="stretch">
-        <Button
-          label={t('invoices.detail.viewPdf')}
-          variant="tonal"
-          fill
-          onPress={() => navigation.navigate('InvoicePdf', { id, series, number })}
-        />
-        <Button
-          label={t('invoices.detail.sharePdf')}
-          icon={Share}
-          fill
-          isLoading={sharing.isRunning}
-          onPress={sharing.run}
-        />
-      </Row>
-    </ActionBar>
-  );
-}
 
 export function RetryActions({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +19,7 @@ export function RetryActions({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <ActionBar>
       <ErrorNotice message={retry.errorMessage} />
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" stackOnLargeText>
         <Button
           label={t('invoices.detail.editBuyer')}
           variant="tonal"

@@ -2,14 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SkeletonList, Text } from '../../../design-system';
-import { useListClaimableVouchersQuery } from '../../../shared/api/generated';
+import { useListClaimableVouchersQuery, type ShopVoucher } from '../../../shared/api/generated';
 import { translateError } from '../../../shared/i18n/translateError';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectShopVouchers } from '../../../shared/redux/rewards/rewardSelectors';
 import { ClaimableVoucherTicket } from './ClaimableVoucherTicket';
 
+interface ClaimableVouchersProps {
+  limit?: number;
+  onClaimed?: (voucher: ShopVoucher) => void;
+}
+
 /** Loads again each time its screen gains focus. */
-export function ClaimableVouchers({ limit }: { limit?: number }): ReactElement {
+export function ClaimableVouchers({ limit, onClaimed }: ClaimableVouchersProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { data, error, refetch } = useListClaimableVouchersQuery(undefined, { skip: !useIsFocused() });
   const shopVouchers = useAppSelector(selectShopVouchers);
@@ -32,7 +37,7 @@ export function ClaimableVouchers({ limit }: { limit?: number }): ReactElement {
   return (
     <>
       {vouchers.slice(0, limit).map(voucher => (
-        <ClaimableVoucherTicket key={voucher.id} voucher={voucher} />
+        <ClaimableVoucherTicket key={voucher.id} voucher={voucher} onClaimed={onClaimed} />
       ))}
     </>
   );
