@@ -97,6 +97,15 @@ test('omitted sales take no room in a page, and the cursor passes them', async (
   expect(await pullChanges(client)).toMatchObject({ hasMore: false, saleCursor: 501 });
 });
 
+test('a new device starts at the first recent sale', async () => {
+  const { client } = await createTestShop(server);
+  const oldSale = await createTestSale(client, { createdAt: '2026-01-10T02:00:00.000Z' });
+  await client.post(`/sales/${oldSale.id}/void`, { reason: 'Tính nhầm' });
+  const recentSale = await createTestSale(client);
+
+  expect((await pullChanges(client)).records.sales).toEqual([recentSale]);
+});
+
 test('a sale older than 90 days is returned once it is voided', async () => {
   const { client } = await createTestShop(server);
   const sale = await createTestSale(client, { createdAt: '2026-01-10T02:00:00.000Z' });
