@@ -52,7 +52,7 @@ function mergeEntries(state: SyncState, entries: OutboxEntry[]): SyncState {
   });
 }
 
-/** Not a `createSlice`: Immer would visit and freeze every record, which takes most of a large shop's start-up. */
+/** Not a `createSlice`: Immer would visit and freeze every record, which slows a large shop's start-up. */
 export function syncReducer(state = initialState, action: UnknownAction): SyncState {
   if (shopOpened.match(action)) {
     const { records, outbox, lastSequence, feedPosition } = action.payload.snapshot;
