@@ -13,10 +13,12 @@ interface ScannerSheetProps {
   /** Called once each time a barcode comes into view. The sheet keeps scanning until its parent unmounts it. */
   onScan: (barcode: string) => void;
   onClose: () => void;
+  /** Replaces the hint below the camera. */
+  lastResult?: ReactNode;
   footer?: ReactNode;
 }
 
-export function ScannerSheet({ onScan, onClose, footer }: ScannerSheetProps): ReactElement {
+export function ScannerSheet({ onScan, onClose, lastResult, footer }: ScannerSheetProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const { barcodeScanner, clock, haptics } = useDependencies();
@@ -58,9 +60,11 @@ export function ScannerSheet({ onScan, onClose, footer }: ScannerSheetProps): Re
               <barcodeScanner.CameraView onBarcode={handleBarcode} onUnavailable={showUnavailable} />
             )}
           </Viewfinder>
-          <Text variant="label" weight="medium" color="textSecondary" align="center">
-            {permission === 'granted' ? t('scanner.hint') : t('scanner.requesting')}
-          </Text>
+          {lastResult ?? (
+            <Text variant="label" weight="medium" color="textSecondary" align="center">
+              {permission === 'granted' ? t('scanner.hint') : t('scanner.requesting')}
+            </Text>
+          )}
         </>
       )}
     </Sheet>

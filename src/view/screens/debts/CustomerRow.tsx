@@ -1,6 +1,7 @@
 import { formatDate, getBusinessDate } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Amount, Column, ListRow, StatusPill, Text, Thumbnail } from '../../../design-system';
 import { selectCustomerEntries, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -29,7 +30,7 @@ function DebtAmount({ debtVnd }: { debtVnd: number }): ReactElement {
     );
   }
   return (
-    <Column align="flex-end">
+    <Column align="flex-end" style={styles.amount}>
       <Amount variant="subtitle" color={debtVnd > 0 ? 'link' : 'success'} valueVnd={Math.abs(debtVnd)} />
       {debtVnd < 0 && (
         <Text variant="small" color="success">
@@ -39,3 +40,5 @@ function DebtAmount({ debtVnd }: { debtVnd: number }): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ amount: { maxWidth: '100%' } });

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { formatVnd, parseTypedPrice, type PayMethod } from '@tiemloc/domain';
+import { formatInteger, formatVnd, parseTypedPrice, type PayMethod } from '@tiemloc/domain';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ export interface CreditPaymentForm {
   payMethod: PayMethod;
   setPayMethod: (payMethod: PayMethod) => void;
   paidVnd: number;
+  setPaidVnd: (paidVnd: number) => void;
   /** Null until a customer is chosen and the paid amount is valid. */
   payment: (Payment & { creditVnd: number }) | null;
 }
@@ -32,7 +33,7 @@ export function useCreditPayment(totalVnd: number): CreditPaymentForm {
     return amountVnd < totalVnd ? undefined : t('debts.paidTooLarge', { total: formatVnd(totalVnd) });
   }
 
-  const { control } = useForm({
+  const { control, setValue } = useForm({
     mode: 'onChange',
     resolver: yupResolver(object({ paidAmount: createCheckedSchema(findAmountError) })),
     defaultValues: { paidAmount: '' },
@@ -41,5 +42,6 @@ export function useCreditPayment(totalVnd: number): CreditPaymentForm {
   const paidVnd = readPrice(paidAmount);
   const isComplete = customerId !== null && findAmountError(paidAmount) === undefined;
   const payment = isComplete ? { payMethod, customerId, creditVnd: totalVnd - paidVnd } : null;
-  return { control, customerId, setCustomerId, payMethod, setPayMethod, paidVnd, payment };
+  const setPaidVnd = (amountVnd: number): void => setValue('paidAmount', formatInteger(amountVnd));
+  return { control, customerId, setCustomerId, payMethod, setPayMethod, paidVnd, setPaidVnd, payment };
 }

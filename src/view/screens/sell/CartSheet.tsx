@@ -3,7 +3,18 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconBadge, IconButton, ListRow, Row, Sheet, sizes, useToast } from '../../../design-system';
+import {
+  Button,
+  Column,
+  Divider,
+  IconBadge,
+  IconButton,
+  ListRow,
+  Row,
+  Sheet,
+  sizes,
+  useToast,
+} from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { MAX_SAVED_CART_COUNT, type Cart, type CartLine } from '../../../shared/redux/counter/Cart';
 import { selectCartTotals, selectSavedCarts } from '../../../shared/redux/counter/counterSelectors';
@@ -71,7 +82,10 @@ export function CartSheet({ cart, onPay, onClose }: CartSheetProps): ReactElemen
     <>
       <Sheet title={t('sell.cartTitle')} onClose={onClose} footer={footer}>
         {cart.lines.map(line => (
-          <CartLineRow key={line.key} line={line} onEdit={() => setEditedLine(line)} />
+          <Column key={line.key} gap="sm">
+            <CartLineRow line={line} onEdit={() => setEditedLine(line)} />
+            <Divider />
+          </Column>
         ))}
         <ListRow
           leading={<IconBadge icon={BadgePercent} tone="success" size={52} />}

@@ -92,3 +92,14 @@ test('a sale on credit shows the transfer code for the part that is paid now', a
 
   expect(await screen.findByLabelText('Transfer code for 62.000 ₫')).toBeOnTheScreen();
 });
+
+test('cash that falls short becomes the paid part of a sale on credit', async () => {
+  await openPayment();
+  await press(/^200\.000/);
+
+  await press('On credit', 'radio');
+  await fill("Customer's name", 'Lan');
+  await press(/“Lan”/);
+
+  expect(await screen.findByLabelText('Paid now')).toHaveDisplayValue('200.000');
+});

@@ -47,6 +47,14 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
     onCompleted({ ...result, changeVnd });
   });
 
+  function selectOption(nextOption: PaymentOption): void {
+    // Cash that falls short becomes the paid part of the sale on credit.
+    if (nextOption === 'credit' && givenVnd && changeVnd < 0) {
+      creditForm.setPaidVnd(givenVnd);
+    }
+    setOption(nextOption);
+  }
+
   if (option === 'credit' && creditForm.customerId === null) {
     return <CustomerPickerSheet onSelect={creditForm.setCustomerId} onClose={() => setOption('cash')} />;
   }
@@ -77,7 +85,7 @@ export function PaymentSheet({ cart, onCompleted, onClose }: PaymentSheetProps):
       <OptionCards
         label={t('sales.payMethod')}
         value={option}
-        onChange={setOption}
+        onChange={selectOption}
         options={[
           { value: 'cash', label: t('sales.payMethods.cash'), icon: Banknote },
           { value: 'transfer', label: t('sales.payMethods.transfer'), icon: QrCode },

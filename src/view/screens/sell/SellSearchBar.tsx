@@ -8,8 +8,7 @@ import { IconButton, SearchBar } from '../../../design-system';
 import { createLineKey } from '../../../shared/redux/counter/Cart';
 import { isRetailBarcode, selectBarcodeMatch } from '../../../shared/redux/items/itemBarcodes';
 import type { RootState } from '../../../shared/redux/rootReducer';
-import { ScannerSheet } from '../../elements/scanner/ScannerSheet';
-import { ScanSummary } from './ScanSummary';
+import { CartScannerSheet } from './CartScannerSheet';
 import { UnknownBarcodeSheet } from './UnknownBarcodeSheet';
 import { useAddItem } from './useAddItem';
 
@@ -67,11 +66,7 @@ export function SellSearchBar(props: SellSearchBarProps): ReactElement {
         }
       />
       {scanSession && (
-        <ScannerSheet
-          onScan={sellBarcode}
-          onClose={closeScanner}
-          footer={<ScanSummary lineKey={scanSession.lastLineKey} onDone={closeScanner} />}
-        />
+        <CartScannerSheet lastLineKey={scanSession.lastLineKey} onScan={sellBarcode} onClose={closeScanner} />
       )}
       {unknownBarcode !== undefined && (
         <UnknownBarcodeSheet barcode={unknownBarcode} onSaved={addItem} onClose={() => setUnknownBarcode(undefined)} />

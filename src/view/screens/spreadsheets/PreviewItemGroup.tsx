@@ -1,6 +1,7 @@
 import { formatQuantity, formatVnd } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Amount, Column, ListRow, Notice, StatusPill } from '../../../design-system';
 import type { ImportItem, ImportPreview } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -22,7 +23,7 @@ function PreviewItemRow({ item }: { item: ImportItem }): ReactElement {
       title={item.name}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <Column align="flex-end" gap="xs" style={styles.price}>
           <Amount valueVnd={item.sellPriceVnd} />
           {!isNew && <StatusPill tone="info" label={t('spreadsheets.statuses.updated')} />}
         </Column>
@@ -60,3 +61,5 @@ export function PreviewItemGroup({
     </>
   );
 }
+
+const styles = StyleSheet.create({ price: { maxWidth: '100%' } });
