@@ -56,7 +56,7 @@ export function usePaperOutput(): PaperOutput {
       await fileSharing.shareFile({ name: `${baseName}.png`, mimeType: 'image/png', base64 });
     },
     async sharePdf(baseName) {
-      const base64 = await createReceiptPdf(await capturePaper(SHARED_IMAGE_WIDTH_PX), paperWidthMm);
+      const base64 = createReceiptPdf(await capturePaper(SHARED_IMAGE_WIDTH_PX), paperWidthMm);
       await fileSharing.shareFile({ name: `${baseName}.pdf`, mimeType: 'application/pdf', base64 });
     },
   };

@@ -2,11 +2,11 @@ import { formatVnd } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Column, createThemedStyles, paperColors, radius, spacing, Text } from '../../../design-system';
 import type { Shop } from '../../../shared/api/generated';
 import { buildVietQrPayload, formatTransferNote } from '../../../shared/bankTransfer/buildVietQrPayload';
 import { formatBankAccount } from '../../../shared/bankTransfer/formatBankAccount';
+import { QrCode } from '../QrCode';
 
 const QR_SIZE = 200;
 
@@ -29,12 +29,7 @@ export function TransferQrCard({ bankAccount, amountVnd, note }: TransferQrCardP
         aria-label={t('bankAccount.qrLabel', { amount: formatVnd(amountVnd) })}
         style={styles.quietZone}
       >
-        <QRCode
-          value={buildVietQrPayload({ ...bankAccount, amountVnd, note })}
-          size={QR_SIZE}
-          color={paperColors.ink}
-          backgroundColor={paperColors.paper}
-        />
+        <QrCode value={buildVietQrPayload({ ...bankAccount, amountVnd, note })} size={QR_SIZE} />
       </View>
       <Column>
         <Text variant="subtitle" align="center" selectable>

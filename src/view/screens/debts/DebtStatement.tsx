@@ -1,8 +1,8 @@
 import { calculateDebt, formatDate, formatDayAndMonth, formatVnd, getBusinessDate } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
-import { Column, paperColors, spacing } from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Column, spacing } from '../../../design-system';
 import { useShop } from '../../../hooks/useShop';
 import { buildVietQrPayload } from '../../../shared/bankTransfer/buildVietQrPayload';
 import { formatBankAccount } from '../../../shared/bankTransfer/formatBankAccount';
@@ -10,6 +10,7 @@ import { selectCustomerEntries, type CustomerAccount } from '../../../shared/red
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { PaperRow, PaperRule, PaperText } from '../../elements/paper/Paper';
+import { QrCode } from '../../elements/QrCode';
 import { formatEntryAmount, formatEntryTitle } from './formatDebtEntry';
 
 const LISTED_ENTRY_COUNT = 5;
@@ -45,13 +46,9 @@ export function DebtStatement({ account }: { account: CustomerAccount }): ReactE
       <PaperRow variant="title" label={t('debts.owes')} value={formatVnd(account.debtVnd)} />
       {bankAccount && account.debtVnd > 0 && (
         <Column align="center">
-          <QRCode
-            value={buildVietQrPayload({ ...bankAccount, amountVnd: account.debtVnd, note })}
-            size={QR_SIZE}
-            quietZone={spacing.lg}
-            color={paperColors.ink}
-            backgroundColor={paperColors.paper}
-          />
+          <View style={styles.quietZone}>
+            <QrCode value={buildVietQrPayload({ ...bankAccount, amountVnd: account.debtVnd, note })} size={QR_SIZE} />
+          </View>
           <PaperText weight="bold" align="center">
             {formatBankAccount(bankAccount)}
           </PaperText>
@@ -65,3 +62,5 @@ export function DebtStatement({ account }: { account: CustomerAccount }): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({ quietZone: { padding: spacing.lg } });

@@ -1,5 +1,4 @@
 import { calculateLineAmount, calculateSum } from '@tiemloc/domain';
-import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,11 +72,11 @@ function DraftFooter({ lines, onSpeak }: Pick<DraftSheetProps, 'lines' | 'onSpea
       ) : (
         <SaleTotalRow lines={lines} totalVnd={calculateSum(lines.map(calculateLineAmount))} />
       )}
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button label={t('voice.speakAgain')} icon={Mic} variant="tonal" onPress={onSpeak} />
         <Button
           label={t('sell.addToSale')}
-          icon={Check}
+
           fill
           isDisabled={unpricedLine !== undefined}
           onPress={() => confirmation.run()}

@@ -19,7 +19,7 @@ interface FailureSheetProps {
 export function FailureSheet({ transcript, message, onSpeak, onType, onClose }: FailureSheetProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button label={t('voice.type')} icon={KeyboardIcon} variant="tonal" onPress={onType} />
       <Button label={t('voice.speakAgain')} icon={Mic} fill onPress={onSpeak} />
     </Row>

@@ -22,7 +22,7 @@ export function ListeningSheet({ onTranscript, onType, onClose }: ListeningSheet
     return <FailureSheet transcript="" message={errorMessage} onSpeak={restart} onType={onType} onClose={onClose} />;
   }
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button label={t('voice.type')} icon={KeyboardIcon} variant="tonal" onPress={onType} />
       <Button label={t('voice.stop')} icon={Check} fill onPress={stop} />
     </Row>

@@ -53,7 +53,7 @@ export function ParsingSheet({ transcript, onSpeak, onType, onClose }: ParsingSh
     );
   }
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button label={t('voice.discard')} icon={Trash2} variant="danger" onPress={() => dispatch(draftDiscarded())} />
       <Button label={t('common.retry')} icon={RefreshCw} fill onPress={() => parsing.run()} />
     </Row>

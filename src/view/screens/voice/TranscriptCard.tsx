@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { createThemedStyles, Icon, radius, spacing, Text, Touchable } from '../../../design-system';
 import { needsReview, type DraftLine } from '../../../shared/redux/voice/VoiceDraft';
 
+/** Keeps the lines below the transcript in view. */
+const MAX_FONT_SCALE = 1.4;
+
 interface TranscriptCardProps {
   transcript: string;
   lines?: DraftLine[];
@@ -33,11 +36,17 @@ export function TranscriptCard({ transcript, lines = [], onEdit }: TranscriptCar
       <View style={styles.icon}>
         <Icon icon={AudioLines} size={22} color="onPrimary" />
       </View>
-      <Text variant="label" weight="medium" fill>
+      <Text variant="label" weight="medium" maxFontSizeMultiplier={MAX_FONT_SCALE} fill>
         “
         {splitTranscript(transcript, lines).map(({ text, line }, index) =>
           line ? (
-            <Text key={index} variant="label" weight="bold" color={needsReview(line) ? 'warning' : 'text'}>
+            <Text
+              key={index}
+              variant="label"
+              weight="bold"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color={needsReview(line) ? 'warning' : 'text'}
+            >
               {text}
             </Text>
           ) : (
