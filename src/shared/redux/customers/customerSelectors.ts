@@ -1,33 +1,25 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { calculateDebt, calculateTotalOwed, compareStrings } from '@tiemloc/domain';
+import { calculateTotalOwed, compareStrings } from '@tiemloc/domain';
 import type { Customer } from '../../api/generated';
-import { groupByKey } from '../../groupByKey';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
+import { emptyDebtBalance, selectDebtBalances, type DebtBalance } from './selectDebtBalances';
 
-export interface CustomerAccount extends Customer {
-  /** Negative when the shop owes the customer. */
-  debtVnd: number;
-}
-
-/** Unsorted, because every sale on credit recomputes it. */
-const selectEntriesByCustomerId = createSelector([createCollectionSelector('debtEntries')], entries =>
-  groupByKey(entries, entry => entry.customerId),
-);
+export type CustomerAccount = Customer & DebtBalance;
 
 /** Newest first. */
 export const selectCustomerEntries = createSelector(
-  [selectEntriesByCustomerId, (_state: RootState, customerId: string) => customerId],
-  (entriesByCustomerId, customerId) =>
-    [...(entriesByCustomerId.get(customerId) ?? [])].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+  [createCollectionSelector('debtEntries'), (_state: RootState, customerId: string) => customerId],
+  (entries, customerId) =>
+    entries.filter(entry => entry.customerId === customerId).sort((a, b) => compareStrings(b.createdAt, a.createdAt)),
 );
 
 /** The highest debt comes first. */
 export const selectCustomerAccounts = createSelector(
-  [createCollectionSelector('customers'), selectEntriesByCustomerId],
-  (customers, entriesByCustomerId): CustomerAccount[] =>
+  [createCollectionSelector('customers'), selectDebtBalances],
+  (customers, balances): CustomerAccount[] =>
     customers
-      .map(customer => ({ ...customer, debtVnd: calculateDebt(entriesByCustomerId.get(customer.id) ?? []) }))
+      .map(customer => ({ ...customer, ...(balances.get(customer.id) ?? emptyDebtBalance) }))
       .sort((a, b) => b.debtVnd - a.debtVnd || compareStrings(a.name, b.name)),
 );
 

@@ -69,3 +69,15 @@ test("one customer's overpayment does not lower the total owed", async () => {
 
   expect(selectTotalOwed(phone.state)).toBe(100_000);
 });
+
+test('an unsynced void of a synced entry replaces that entry in the debt', async () => {
+  const phone = await createSignedInPhone();
+  const { sale } = await createCreditSale(phone);
+  await createCreditSale(phone);
+  await phone.sync();
+  await phone.dispatch(loadSale(sale.id));
+
+  await phone.dispatch(voidSale(sale.id, 'Mistake'));
+
+  expect(selectTotalOwed(phone.state)).toBe(100_000);
+});

@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount, Column, ListRow, StatusPill, Text, Thumbnail } from '../../../design-system';
-import { selectCustomerEntries, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
-import { useAppSelector } from '../../../shared/redux/hooks';
+import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
 
 export function CustomerRow({ account, onPress }: { account: CustomerAccount; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const latestEntry = useAppSelector(state => selectCustomerEntries(state, account.id)[0]);
+  const { latestEntryAt } = account;
   return (
     <ListRow
       leading={<Thumbnail name={account.name} size={44} />}
       title={account.name}
-      subtitle={latestEntry && t('debts.latestEntry', { date: formatDate(getBusinessDate(latestEntry.createdAt)) })}
+      subtitle={
+        latestEntryAt ? t('debts.latestEntry', { date: formatDate(getBusinessDate(latestEntryAt)) }) : undefined
+      }
       trailing={<DebtAmount debtVnd={account.debtVnd} />}
       onPress={onPress}
     />
