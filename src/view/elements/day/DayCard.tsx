@@ -1,4 +1,4 @@
-import { addDays, formatDate, formatDayAndMonth, type BusinessDate } from '@tiemloc/domain';
+import { addDays, formatDate, formatDayAndMonth, getYear, type BusinessDate } from '@tiemloc/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -25,7 +25,7 @@ export function DayCard({ date, today, caption, onChange }: DayCardProps): React
   const totals = useAppSelector(state => selectDailyTotals(state, date));
   const [isChoosing, setIsChoosing] = useState(false);
   const dayName = date === today ? t('common.today') : formatWeekday(t, date);
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(date) === getYear(today);
 
   function selectDate(nextDate: BusinessDate): void {
     setIsChoosing(false);

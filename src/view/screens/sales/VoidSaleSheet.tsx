@@ -18,7 +18,11 @@ export function VoidSaleSheet({ sale, onClose }: { sale: Sale; onClose: () => vo
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const schema = object({ reason: createRequiredTextSchema(t, limits.reasonLength, t('sales.reasonRequired')) });
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(schema), defaultValues: { reason: '' } });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ resolver: yupResolver(schema), defaultValues: { reason: '' } });
   const submit = useAsyncAction<[]>(
     handleSubmit(async ({ reason }) => {
       await dispatch(voidSale(sale.id, reason));
@@ -32,6 +36,7 @@ export function VoidSaleSheet({ sale, onClose }: { sale: Sale; onClose: () => vo
       submitLabel={t('sales.confirmVoid')}
       submitVariant="danger"
       submit={submit}
+      isDirty={isDirty}
       onClose={onClose}
     >
       <Text variant="label" weight="medium" color="textSecondary">

@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressBackButton } from '../../../../test/pressBackButton';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -93,11 +93,9 @@ test('a saved cart is discarded without resuming it', async () => {
 });
 
 test("Android's back button closes the sheet and keeps the cart", async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await openCart();
-  const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
 
-  act(() => void handleBackPress());
+  await pressBackButton();
 
   expect(screen.queryByRole('button', { name: 'Hold' })).not.toBeOnTheScreen();
   expect(screen.getByLabelText('View the sale: 1 item, 110.000 ₫')).toBeOnTheScreen();
