@@ -47,4 +47,5 @@ export * from './theme/ThemeContext';
 export * from './theme/createThemedStyles';
 export * from './theme/themes';
 export * from './theme/useIsLargeText';
+export * from './theme/useIsNarrow';
 export * from './tokens';

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import {
@@ -16,6 +16,7 @@ import {
   sizes,
   spacing,
   Text,
+  useIsNarrow,
   useTheme,
   type IconComponent,
 } from '../design-system';
@@ -27,9 +28,6 @@ export interface TabButton {
   icon: IconComponent;
 }
 
-/** Below this width the standard margin would make a tab narrower than a touch target. */
-const NARROW_WINDOW_WIDTH = 340;
-
 export function FloatingTabBar({
   state,
   navigation,
@@ -40,7 +38,7 @@ export function FloatingTabBar({
   const styles = useStyles();
   const { isDark } = useTheme();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const [trackWidth, setTrackWidth] = useState(0);
   const buttonIndex = buttons.findIndex(button => button.name === state.routes[state.index]?.name);
   const activeIndex = buttonIndex === -1 ? buttons.length - 1 : buttonIndex;
@@ -89,6 +87,7 @@ export function FloatingTabBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignSelf: 'center', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.md, width: '100%' },
+  // The standard margin would make a tab narrower than a touch target.
   narrow: { paddingHorizontal: spacing.sm },
   bar: {
     ...elevation.floating,

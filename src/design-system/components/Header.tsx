@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { elevation, radius, spacing } from '../tokens';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -15,12 +15,12 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, leading, actions }: HeaderProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" style={styles.header}>
       {leading}
       <Column fill style={leading ? styles.titlesAfterLeading : styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={isLargeText ? 2 : 1} maxFontSizeMultiplier={1.3}>
+        <Text variant="title" role="heading" numberOfLines={isNarrow ? 2 : 1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-
-const MIN_LABELED_WINDOW_WIDTH = 350;
 
 interface HeaderButtonProps {
   label: string;
@@ -14,10 +12,5 @@ interface HeaderButtonProps {
 
 /** A labeled header action. It shows only its icon where the label would crowd the title. */
 export function HeaderButton(props: HeaderButtonProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_LABELED_WINDOW_WIDTH ? (
-    <IconButton {...props} />
-  ) : (
-    <Button {...props} variant="neutral" size="medium" />
-  );
+  return useIsNarrow() ? <IconButton {...props} /> : <Button {...props} variant="neutral" size="medium" />;
 }

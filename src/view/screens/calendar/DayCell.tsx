@@ -91,6 +91,7 @@ export function DayCell(props: DayCellProps): ReactElement {
         color={textColors[appearance].lunar}
         maxFontSizeMultiplier={1.1}
         numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {formatLunarLabel(t, solarDay, lunarDate)}
       </Text>

@@ -1,6 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, Column, IconBadge, Row, spacing, Text, type IconComponent, type Tone } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  IconBadge,
+  Row,
+  spacing,
+  Text,
+  useIsNarrow,
+  type IconComponent,
+  type Tone,
+} from '../../../design-system';
 
 interface HalfCardProps {
   icon: IconComponent;
@@ -9,8 +19,6 @@ interface HalfCardProps {
   subtitle: string;
   onPress?: () => void;
 }
-
-const MIN_ICON_WINDOW_WIDTH = 350;
 
 /** One of the two cards that share a row on Home. */
 export function HalfCard({
@@ -21,11 +29,11 @@ export function HalfCard({
   onPress,
   children,
 }: PropsWithChildren<HalfCardProps>): ReactElement {
-  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="sm">
-        {hasIcon && <IconBadge icon={icon} tone={tone} size={40} />}
+        {!isNarrow && <IconBadge icon={icon} tone={tone} size={40} />}
         <Column fill>
           <Text weight="bold">{title}</Text>
           <Text color="textSecondary">{subtitle}</Text>
