@@ -44,9 +44,7 @@ export function LowStockItemCard({ lowStockItem, onRecordPurchase }: LowStockIte
       <Row accessible>
         <ItemThumbnail itemId={item.id} name={item.name} size={56} />
         <Column fill gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {item.name}
-          </Text>
+          <Text variant="label">{item.name}</Text>
           <Row gap="sm" wrap>
             <StatusPill {...describeUrgency(t, lowStockItem)} />
             {stockThousandths > 0 && (

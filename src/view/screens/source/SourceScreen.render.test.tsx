@@ -31,6 +31,7 @@ test('a keystroke and its response render no text while the matches stay the sam
   const texts = await listRenderedTexts(async () => {
     await fill(SEARCH_LABEL, 'c');
     await waitFor(() => expect(countSearchRequests(phone)).toBe(2));
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   });
 
   expect(texts).toEqual([]);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addToSourcingCart, chooseNewVoucher, publishVoucher } from '../../../../test/orders';
+import { pressBackButton } from '../../../../test/pressBackButton';
 import { fill, press, renderApp, setOnline } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -131,4 +132,17 @@ test('a placed order opens from its row', async () => {
   await press(/NH-0002/);
 
   expect(await screen.findByRole('heading', { name: 'Order NH-0002' })).toBeOnTheScreen();
+});
+
+test("Android's back button closes the voucher sheet, then the cart, and keeps its lines", async () => {
+  const phone = await createSignedInPhone();
+  addToSourcingCart(phone, 12);
+  await openCart(phone);
+  await press(/Use a voucher/);
+
+  await pressBackButton();
+  expect(await screen.findByRole('button', { name: 'Place order' })).toBeOnTheScreen();
+  await pressBackButton();
+
+  expect(await screen.findByRole('button', { name: 'View cart' })).toBeOnTheScreen();
 });

@@ -25,8 +25,8 @@ export function PeriodCard({ context }: { context: TaxContext }): ReactElement {
 
   return (
     <Card>
-      <Row>
-        <Text variant="subtitle" role="heading" fill>
+      <Row justify="space-between" wrap>
+        <Text variant="subtitle" role="heading">
           {formatTaxPeriod(t, period)}
         </Text>
         <Touchable onPress={() => setOpenSheet('period')} style={styles.periodButton}>

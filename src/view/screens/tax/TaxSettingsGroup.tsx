@@ -4,7 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListRow, RowGroup, useToast } from '../../../design-system';
+import { IconBadge, ListRow, RowGroup, useIsLargeText, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ShopUpdate } from '../../../shared/api/generated';
 import { useAppDispatch } from '../../../shared/redux/hooks';
@@ -16,6 +16,7 @@ export function TaxSettingsGroup({ context }: { context: TaxContext }): ReactEle
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [openSheet, setOpenSheet] = useState<'regime' | 'activityGroup' | 'outsideRevenue'>();
+  const isLargeText = useIsLargeText();
   const { taxRegime, activityGroup } = context.shop;
   const { outsideVnd } = sumPeriodRevenue(context.totalsByQuarter, String(getYear(context.today)));
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -28,21 +29,21 @@ export function TaxSettingsGroup({ context }: { context: TaxContext }): ReactEle
     <>
       <RowGroup title={t('tax.settingsTitle')}>
         <ListRow
-          leading={<IconBadge icon={Store} />}
+          leading={!isLargeText && <IconBadge icon={Store} />}
           title={t('tax.regime')}
           subtitle={t(`tax.regimes.${taxRegime}`)}
           onPress={() => setOpenSheet('regime')}
         />
         {taxRegime === 'household' && (
           <ListRow
-            leading={<IconBadge icon={Tags} tone="success" />}
+            leading={!isLargeText && <IconBadge icon={Tags} tone="success" />}
             title={t('tax.activityGroup')}
             subtitle={t(`tax.activityGroups.${activityGroup}`)}
             onPress={() => setOpenSheet('activityGroup')}
           />
         )}
         <ListRow
-          leading={<IconBadge icon={Coins} tone="warning" />}
+          leading={!isLargeText && <IconBadge icon={Coins} tone="warning" />}
           title={t('tax.outsideRevenue')}
           subtitle={
             outsideVnd > 0 ? t('tax.outsideThisYear', { amount: formatVnd(outsideVnd) }) : t('tax.outsidePrompt')
