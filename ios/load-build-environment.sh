@@ -2,6 +2,8 @@
 
 # Loads .xcode.env and .xcode.env.local.
 . "$REACT_NATIVE_PATH/scripts/xcode/with-environment.sh"
+# Sentry's script would load them again with tracing on, and so print the token in the build log.
+export WITH_ENVIRONMENT=/dev/null
 
 if [ -z "$SENTRY_AUTH_TOKEN" ]; then
   export SENTRY_DISABLE_AUTO_UPLOAD=true
