@@ -6,6 +6,7 @@ import { assets, libraries } from '../../../shared/licenses/notices.json';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { formatNoticeTitle } from './formatNoticeTitle';
 import { LicenseSheet } from './LicenseSheet';
 
 export function LicensesScreen(): ReactElement {
@@ -35,7 +36,12 @@ function NoticeGroup({ title, notices, onOpen }: NoticeGroupProps): ReactElement
   return (
     <RowGroup title={title}>
       {notices.map(notice => (
-        <ListRow key={notice.name} title={notice.name} subtitle={notice.license} onPress={() => onOpen(notice)} />
+        <ListRow
+          key={notice.name}
+          title={formatNoticeTitle(notice)}
+          subtitle={notice.license}
+          onPress={() => onOpen(notice)}
+        />
       ))}
     </RowGroup>
   );
