@@ -11,6 +11,7 @@ import { loadSalesOnDate } from '../../redux/sales/loadSales';
 import { voidSale } from '../../redux/sales/saleOperations';
 import { selectDailyTotals } from '../../redux/sales/saleSelectors';
 import { selectFortuneDraws } from '../../redux/fortune/fortuneSelectors';
+import { updateShop } from '../../redux/shop/shopOperations';
 import { saveOutsideRevenue } from '../../redux/tax/taxOperations';
 
 const DATE = '2027-01-10';
@@ -101,6 +102,28 @@ test('a lost sale that had an invoice is excluded from automatic issuing', async
   await phone.sync();
 
   expect(phone.serverShop.get('sales', sale.id).invoiceStatus).toBe('draft');
+});
+
+test('a sale that was lost before any pull is excluded from automatic issuing', async () => {
+  await phone.dispatch(updateShop({ autoIssuesInvoices: true }));
+  await phone.sync();
+  backup = phone.serverShop.listChanges();
+  const sale = await phone.sell(item);
+  phone.server.failOnce('getChanges', 'dropRequest');
+  await syncAndRestore();
+
+  await phone.sync();
+
+  expect(phone.serverShop.get('sales', sale.id).invoiceStatus).toBe('draft');
+});
+
+test('a lost record that is not uploaded again gets no deletion either', async () => {
+  phone.serverShop.put('items', { ...item, id: randomUUID(), needsPrice: true, deleted: true });
+  await syncAndRestore();
+
+  await phone.sync();
+
+  expect(phone.state.sync.outbox).toEqual([]);
 });
 
 test('lost items, customers, debt entries, outside revenue and events return with their deletions', async () => {

@@ -1,5 +1,5 @@
 import type { Shop } from '../../api/generated';
-import type { Operation, OutboxRequest } from '../OutboxEntry';
+import type { Operation, OutboxEntry, OutboxRequest } from '../OutboxEntry';
 import type { Collection, RecordPatch, ServerRecord, SyncedRecord } from '../records';
 import { recoveryRules, type RecoveryRule } from './recoveryRules';
 
@@ -30,8 +30,20 @@ export function listLostRemovalOperations(deviceCopy: ServerRecord, serverCopy: 
 export function listLostRecordOperations(lostRecords: readonly ServerRecord[], shop: Shop): Operation[] {
   return Object.entries(rulesByCollection).flatMap(([collection, rule]) => {
     // A refund depends on the earlier returns of its sale.
-    const records = lostRecords.filter(record => record.collection === collection).sort(compareCreationTimes);
+    const records = lostRecords
+      .filter(record => record.collection === collection && rule.createInsertRequest(record.value, shop) !== null)
+      .sort(compareCreationTimes);
     const inserts = records.flatMap(record => createOperations(record, rule.createInsertRequest(record.value, shop)));
     return [...inserts, ...records.flatMap(createRemovalOperations)];
   });
+}
+
+/** Returns an acknowledged entry as pending. Its sale skips automatic issuing, because it may already have an invoice. */
+export function createReplayEntry(entry: OutboxEntry, shop: Shop): OutboxEntry {
+  const { request } = entry;
+  if (request.endpoint !== 'syncSales' || !shop.autoIssuesInvoices) {
+    return { ...entry, status: 'pending' };
+  }
+  const sales = request.args.saleBatch.sales.map(sale => ({ ...sale, hasInvoiceDraft: true }));
+  return { ...entry, status: 'pending', request: { ...request, args: { saleBatch: { sales } } } };
 }

@@ -6,7 +6,7 @@ import { createRecordKey, type ServerRecord } from '../records';
 import type { ShopStorage } from '../ShopStorage';
 import { pagePulled, recordsRemoved } from '../syncActions';
 import type { FeedPosition } from '../FeedPosition';
-import { listLostRecordOperations, listLostRemovalOperations } from './recoveryOperations';
+import { createReplayEntry, listLostRecordOperations, listLostRemovalOperations } from './recoveryOperations';
 
 function storeFeedPosition(storage: ShopStorage, feedPosition: FeedPosition): AppThunk<Promise<void>> {
   return async dispatch => {
@@ -19,13 +19,11 @@ function storeFeedPosition(storage: ShopStorage, feedPosition: FeedPosition): Ap
 export function startRecovery(storage: ShopStorage, restoreId: string | undefined): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { outbox, feedPosition } = getState().sync;
-    const acknowledgedEntries = outbox.filter(entry => entry.status === 'acknowledged');
-    await dispatch(
-      storeEntries(
-        storage,
-        acknowledgedEntries.map(entry => ({ ...entry, status: 'pending' })),
-      ),
-    );
+    const shop = getOpenShop(getState());
+    const replayEntries = outbox
+      .filter(entry => entry.status === 'acknowledged')
+      .map(entry => createReplayEntry(entry, shop));
+    await dispatch(storeEntries(storage, replayEntries));
     await dispatch(
       storeFeedPosition(storage, { ...feedPosition, cursor: 0, saleCursor: 0, restoreId, isRecovering: true }),
     );
