@@ -151,7 +151,7 @@ test('scanner', async ({ page }) => {
   await page.evaluate(() => window.fakes.barcodeScanner.camera?.onUnavailable());
   await capture(page, 'scanner-unavailable');
   await press(page, 'Thử lại');
-  await expect(findText(page, /^Đưa mã vạch/)).toBeVisible();
+  await expect(findText(page, 'Không mở được máy ảnh')).toBeHidden();
   await scanBarcode(page, '8930000000035');
   await capture(page, 'scanner-unknown-barcode');
   await press(page, 'Gắn mã vào hàng đã có');

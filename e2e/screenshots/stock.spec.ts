@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createItem, createOwner, createSaleInput } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
 import { capture, captureVariants, openDemoShop, openFromMore, switchToEnglish } from './capture';
-import { withPendingRequests } from './requestStates';
+import { withoutNetwork, withPendingRequests } from './requestStates';
 
 async function showLowStockCard(page: Page, title: RegExp): Promise<void> {
   await page.getByRole('button', { name: title }).scrollIntoViewIfNeeded();
@@ -55,7 +55,7 @@ test('purchase and history', async ({ page, context }) => {
   await capture(page, 'stock-void');
 });
 
-test('a new shop', async ({ page, context }) => {
+test('a new shop', async ({ page }) => {
   const owner = await createOwner();
   const item = await createItem(owner, { name: 'Bánh tráng Tây Ninh', unit: 'xấp', stock: 6 });
   await signIn(page, owner.phone);
@@ -63,11 +63,11 @@ test('a new shop', async ({ page, context }) => {
   await capture(page, 'reorder-empty');
   await press(page, 'Hàng của tiệm');
   await press(page, /Bánh tráng/);
-  await context.setOffline(true);
-  await press(page, 'Lịch sử');
-  await capture(page, 'stock-history-error');
+  await withoutNetwork(page, async () => {
+    await press(page, 'Lịch sử');
+    await capture(page, 'stock-history-error');
+  });
 
-  await context.setOffline(false);
   await owner.http.post('/sales/sync', { sales: [createSaleInput(item, 6)] });
   await page.reload();
   await openFromMore(page, 'Hàng sắp hết');

@@ -23,7 +23,7 @@ export function DebtsScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('debts.title')}
-        subtitle={t('debts.customerCount', { count: customerCount })}
+        subtitle={customerCount > 0 ? t('debts.customerCount', { count: customerCount }) : undefined}
         actions={<HeaderButton label={t('debts.addCustomer')} icon={Plus} onPress={() => setIsAdding(true)} />}
       />
       {customerCount > 0 && <CustomerList />}

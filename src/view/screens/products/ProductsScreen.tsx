@@ -31,7 +31,7 @@ export function ProductsScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('products.title')}
-        subtitle={t('products.count', { count: items.length })}
+        subtitle={items.length > 0 ? t('products.count', { count: items.length }) : undefined}
         actions={
           <HeaderButton label={t('common.add')} icon={Plus} onPress={() => navigation.navigate('ProductForm', {})} />
         }

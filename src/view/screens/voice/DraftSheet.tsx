@@ -66,7 +66,7 @@ function DraftFooter({ lines, onSpeak }: Pick<DraftSheetProps, 'lines' | 'onSpea
   return (
     <>
       {unpricedLine ? (
-        <Text weight="semibold" color="warning" numberOfLines={2}>
+        <Text weight="semibold" color="warning" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {t('voice.priceMissing', { name: unpricedLine.name })}
         </Text>
       ) : (

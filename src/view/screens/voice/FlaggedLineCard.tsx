@@ -38,8 +38,8 @@ export function FlaggedLineCard({ line, onEdit, onPickItem }: DraftLineProps): R
       <Row>
         <Icon icon={TriangleAlert} color="warning" />
         <Column fill>
-          <Text variant="label" weight="bold" numberOfLines={2}>
-            {line.name} × {formatQuantity(line.qty)}
+          <Text variant="label" weight="bold">
+            {`${line.name} ×\u00a0${formatQuantity(line.qty)}`}
           </Text>
           <Row gap="sm" wrap>
             {!line.needsPrice && <Amount color="link" valueVnd={calculateLineAmount(line)} />}
