@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { buffer } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { expect, test, vi } from 'vitest';
 import { createZip } from './createZip';
 
 test('an entry holds its chunks in order', async () => {
@@ -18,4 +19,26 @@ test('an error in an entry fails the archive', async () => {
   await expect(buffer(createZip([{ name: 'a.txt', chunks: generateChunks() }]))).rejects.toThrow(
     'Connection terminated',
   );
+});
+
+test('a caller that stops early continues only after the current entry is closed', async () => {
+  const onOpen = vi.fn();
+  const onClose = vi.fn();
+  async function* generateChunks(): AsyncGenerator<string> {
+    onOpen();
+    try {
+      for (;;) {
+        yield await setImmediate('row');
+      }
+    } finally {
+      onClose();
+    }
+  }
+  const archive = createZip([{ name: 'a.txt', chunks: generateChunks() }]);
+  await archive.next();
+  await vi.waitFor(() => expect(onOpen).toHaveBeenCalled());
+
+  await archive.return(undefined);
+
+  expect(onClose).toHaveBeenCalled();
 });
