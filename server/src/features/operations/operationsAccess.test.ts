@@ -1,4 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createTestAgent, type TestAgent } from '../../../test/agents';
 import { ApiClient } from '../../../test/ApiClient';
@@ -63,6 +64,15 @@ test('a write is recorded with its agent, input and status', async () => {
       createdAt: '2027-01-10T03:00:00.000Z',
     },
   ]);
+});
+
+test('a write whose key exceeds the size of an index row is recorded', async () => {
+  const agent = await createTestAgent(server);
+  const path = `/operations/example/${Array.from({ length: 200 }, () => randomUUID()).join()}`;
+
+  await agent.client.post(path, { note: '' });
+
+  expect((await getAuditLog(agent)).entries).toMatchObject([{ path, status: 200 }]);
 });
 
 test('a rejected write is recorded with its status', async () => {

@@ -11,9 +11,12 @@ export const agents = pgTable('agents', {
   revokedAt: instant('revoked_at'),
 });
 
-/** The key in a path /operations/<resource>/<key>/... */
+/**
+ * The key in a path /operations/<resource>/<key>/... It is truncated, because a path is recorded before it is
+ * validated and an index row holds at most 2,704 bytes.
+ */
 export function selectRecordKey(path: PgColumn): SQL {
-  return sql`lower(split_part(${path}, '/', 4))`;
+  return sql`left(lower(split_part(${path}, '/', 4)), 100)`;
 }
 
 export const auditEntries = pgTable(
