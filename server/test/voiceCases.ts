@@ -33,8 +33,8 @@ export function readCaseSet(name: string): CaseSet {
   return { cases, items: items.map(item => ({ ...item, id: item.name, sellingUnits: [] })) };
 }
 
-export function evaluateCaseSet({ items, cases }: CaseSet): CaseResult[] {
-  const catalog = createCatalog(items);
+export async function evaluateCaseSet({ items, cases }: CaseSet): Promise<CaseResult[]> {
+  const catalog = await createCatalog(items);
   return cases.map(voiceCase => {
     const actualLines = parseTranscript(voiceCase.transcript, catalog).map(({ itemId, name, qty, unitPriceVnd }) => ({
       itemName: itemId === null ? null : name,

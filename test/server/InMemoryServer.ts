@@ -55,7 +55,7 @@ export class InMemoryServer {
       ...encodeBody(request, body),
     });
     try {
-      return createResponse(200, this.handleRequest(request));
+      return createResponse(200, await this.handleRequest(request));
     } catch (error) {
       if (error instanceof HttpError) {
         const body = {

@@ -27,7 +27,7 @@ export type Handlers = {
   [Name in EndpointName]?: (
     args: EndpointArgs<Name>,
     context: RequestContext,
-  ) => EndpointResult<Name> extends Blob ? Buffer : EndpointResult<Name>;
+  ) => EndpointResult<Name> extends Blob ? Buffer : EndpointResult<Name> | Promise<EndpointResult<Name>>;
 };
 
 export class HttpError extends Error {

@@ -9,9 +9,9 @@ const aliasesByShop = new WeakMap<ShopData, VoiceAlias[]>();
 
 /** The server's parser depends only on `domain/`, so it runs here unchanged. */
 export const voiceHandlers = {
-  parseVoiceOrder({ voiceTranscript: { transcript } }, { shop }) {
+  async parseVoiceOrder({ voiceTranscript: { transcript } }, { shop }) {
     const items = shop.list('items').filter(item => !item.deleted);
-    return { lines: parseTranscript(transcript, createCatalog(items, aliasesByShop.get(shop))) };
+    return { lines: parseTranscript(transcript, await createCatalog(items, aliasesByShop.get(shop))) };
   },
 
   saveVoiceAlias({ voiceAlias }, { shop }) {

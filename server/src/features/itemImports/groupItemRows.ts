@@ -1,4 +1,4 @@
-import { forEachBetweenTicks } from '../../spreadsheets/forEachBetweenTicks';
+import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import type { ParsedRow } from '../../spreadsheets/parseRows';
 import type { SellingUnit } from '../items/schemas';
 import type { ItemRow } from './itemColumns';

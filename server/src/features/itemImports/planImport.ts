@@ -1,6 +1,6 @@
 import { createBarcodeKey } from '@tiemloc/domain';
 import { createValidationError } from '../../http/createValidationError';
-import { forEachBetweenTicks } from '../../spreadsheets/forEachBetweenTicks';
+import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import type { ParsedRow } from '../../spreadsheets/parseRows';
 import type { StoredItem } from './findStoredItems';
 import type { FileItem, RowRejection } from './groupItemRows';

@@ -1,4 +1,4 @@
-import { forEachBetweenTicks } from '../../spreadsheets/forEachBetweenTicks';
+import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import { createRowParser, getCellsByField, type ParsedRow } from '../../spreadsheets/parseRows';
 import { isBlank, type Cell } from '../../spreadsheets/Sheet';
 import type { ItemTable } from './findItemTable';

@@ -12,7 +12,9 @@ const CASE_SET_NAMES = [
   'holdout',
 ];
 
-const resultsBySet = CASE_SET_NAMES.map(name => ({ name, results: evaluateCaseSet(readCaseSet(name)) }));
+const resultsBySet = await Promise.all(
+  CASE_SET_NAMES.map(async name => ({ name, results: await evaluateCaseSet(readCaseSet(name)) })),
+);
 
 test.each(resultsBySet)('at least 90% of the $name transcripts are exactly right', ({ results }) => {
   expect(results.filter(result => result.isExact).length / results.length).toBeGreaterThanOrEqual(0.9);

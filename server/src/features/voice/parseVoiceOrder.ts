@@ -1,16 +1,17 @@
 import { and, eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import type { Database } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { items } from '../items/tables';
-import { createCatalog } from './parser/catalog';
+import { createCatalog, type Catalog } from './parser/catalog';
 import { parseTranscript } from './parser/parseTranscript';
 import type { VoiceOrder } from './schemas';
 import { voiceAliases } from './tables';
 
-export async function parseVoiceOrder(
-  { database }: Dependencies,
-  shopId: string,
-  transcript: string,
-): Promise<VoiceOrder> {
+/** The catalog of 20,000 items takes about 40 MB. A second slot keeps one large shop from delaying the others. */
+const runInQueue = pLimit(2);
+
+async function loadCatalog(database: Database, shopId: string): Promise<Catalog> {
   const { id, name, unit, sellPriceVnd, sellingUnits } = items;
   const [shopItems, aliases] = await Promise.all([
     database
@@ -25,5 +26,9 @@ export async function parseVoiceOrder(
       .where(eq(voiceAliases.shopId, shopId))
       .orderBy(voiceAliases.phrase),
   ]);
-  return { lines: parseTranscript(transcript, createCatalog(shopItems, aliases)) };
+  return createCatalog(shopItems, aliases);
+}
+
+export function parseVoiceOrder({ database }: Dependencies, shopId: string, transcript: string): Promise<VoiceOrder> {
+  return runInQueue(async () => ({ lines: parseTranscript(transcript, await loadCatalog(database, shopId)) }));
 }

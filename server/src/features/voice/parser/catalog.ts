@@ -1,3 +1,4 @@
+import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import { appendToGroup, Lexicon } from './Lexicon';
 import { createNumberKey, extractTerms, type Term } from './nameTerms';
 import { getSoundClass, prepareWrittenSound, type WrittenSound } from './soundDistance';
@@ -93,8 +94,8 @@ function indexName(catalog: Catalog, name: CatalogName, indexedPairs: Set<string
   });
 }
 
-/** Indexes a shop's items and aliases, in time proportional to their number. */
-export function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Catalog {
+/** Indexes a shop's items and aliases, in time proportional to their number. Other requests are served meanwhile. */
+export async function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Promise<Catalog> {
   const unitsByName = new Map<string, Unit>();
   const spellings = new Map<string, Spelling>();
   const createVariants = (item: CatalogItem): Variant[] =>
@@ -110,7 +111,8 @@ export function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Cata
   };
 
   const itemsById = new Map(items.map(item => [item.id, item]));
-  const itemNames = items.map(item => createName(item.name, item, false));
+  const itemNames: CatalogName[] = [];
+  await forEachBetweenTicks(items, item => itemNames.push(createName(item.name, item, false)));
   const aliasNames = aliases.flatMap(({ phrase, itemId }) => {
     const item = itemsById.get(itemId);
     return item ? [createName(phrase, item, true)] : [];
@@ -126,8 +128,6 @@ export function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Cata
     isToneless: itemNames.filter(name => name.terms[0]?.token.isToneless).length >= items.length * TONELESS_NAME_SHARE,
   };
   const indexedPairs = new Set<string>();
-  for (const name of [...itemNames, ...aliasNames]) {
-    indexName(catalog, name, indexedPairs);
-  }
+  await forEachBetweenTicks([...itemNames, ...aliasNames], name => indexName(catalog, name, indexedPairs));
   return catalog;
 }

@@ -16,7 +16,7 @@ const items = [
   createItem('Rau muống', 'bó'),
   createItem('Đường Biên Hòa 1kg', 'gói'),
 ];
-const catalog = createCatalog(items);
+const catalog = await createCatalog(items);
 
 test('a spoken selling unit selects its price', () => {
   expect(parseTranscript('hai thùng Larue', catalog)).toMatchObject([
@@ -52,14 +52,14 @@ test('the second word of an unknown name is not read as a pronoun', () => {
   expect(parseTranscript('một bó rau má', catalog)).toMatchObject([{ itemId: null, name: 'Rau má' }]);
 });
 
-test('an alias resolves an ambiguous name', () => {
-  const learnedCatalog = createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
+test('an alias resolves an ambiguous name', async () => {
+  const learnedCatalog = await createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
 
   expect(parseTranscript('hai chai Sting', learnedCatalog)).toMatchObject([{ itemId: 'Sting vàng', qty: 2 }]);
 });
 
-test('an alias does not override a fuller name', () => {
-  const learnedCatalog = createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
+test('an alias does not override a fuller name', async () => {
+  const learnedCatalog = await createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
 
   expect(parseTranscript('hai chai Sting dâu', learnedCatalog)).toMatchObject([{ itemId: 'Sting dâu' }]);
 });
@@ -68,15 +68,15 @@ test('decomposed diacritics match composed ones', () => {
   expect(parseTranscript('một bó rau muống'.normalize('NFD'), catalog)).toMatchObject([{ itemId: 'Rau muống' }]);
 });
 
-test('names typed without diacritics match a transcript with them', () => {
-  const tonelessCatalog = createCatalog([createItem('nuoc mam nam ngu', 'chai')]);
+test('names typed without diacritics match a transcript with them', async () => {
+  const tonelessCatalog = await createCatalog([createItem('nuoc mam nam ngu', 'chai')]);
 
   expect(parseTranscript('hai chai nước mắm', tonelessCatalog)).toMatchObject([{ itemId: 'nuoc mam nam ngu', qty: 2 }]);
 });
 
-describe('any transcript', () => {
+describe('any transcript', async () => {
   const { items: shopItems, cases } = readCaseSet('development');
-  const shopCatalog = createCatalog(shopItems);
+  const shopCatalog = await createCatalog(shopItems);
   const words = cases.flatMap(({ transcript }) => transcript.split(' '));
   const wordArbitrary = fc.oneof(
     { weight: 8, arbitrary: fc.constantFrom(...words) },
