@@ -57,7 +57,7 @@ export function FloatingTabBar({
         <View role="tablist" style={styles.track} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
           <Animated.View style={[styles.indicator, { width: buttonWidth }, indicatorStyle]}>
             <View style={styles.indicatorMark} />
-            <View style={styles.indicatorFill}>
+            <View style={[styles.indicatorFill, isNarrow && styles.narrowIndicatorFill]}>
               <Gradient stops={isDark ? gradients.gold : gradients.primary} />
             </View>
           </Animated.View>
@@ -101,6 +101,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { flex: 1, flexDirection: 'row' },
   indicator: { bottom: 0, position: 'absolute', top: 0 },
   indicatorFill: { borderRadius: radius.card, flex: 1, overflow: 'hidden' },
+  // The longest label would cross the standard corners.
+  narrowIndicatorFill: { borderRadius: radius.button },
   indicatorMark: {
     alignSelf: 'center',
     backgroundColor: colors.gold,

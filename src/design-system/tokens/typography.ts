@@ -9,7 +9,7 @@ export const fonts = {
 
 /** Line heights leave room for stacked Vietnamese diacritics. */
 export const textVariants = {
-  tab: { fontSize: 11, lineHeight: 16, fontFamily: fonts.semibold },
+  tab: { fontSize: 11, lineHeight: 16, letterSpacing: -0.3, fontFamily: fonts.semibold },
   caption: { fontSize: 12, lineHeight: 18, fontFamily: fonts.medium },
   small: { fontSize: 13, lineHeight: 18, fontFamily: fonts.medium },
   body: { fontSize: 14, lineHeight: 20, fontFamily: fonts.medium },

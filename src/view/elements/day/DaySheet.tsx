@@ -1,4 +1,4 @@
-import { addDays, addMonths, formatDate, formatDayAndMonth, listDates, type BusinessDate } from '@tiemloc/domain';
+import { addDays, addMonths, formatDayAndMonth, getYear, listDates, type BusinessDate } from '@tiemloc/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -32,7 +32,7 @@ export function DaySheet({ date, today, onSelect, onClose }: DaySheetProps): Rea
         onPress={() => setMonthStart(addMonths(monthStart, -1))}
       />
       <Text variant="subtitle" align="center" fill>
-        {t('common.month', { month: formatDate(monthStart).slice(3) })}
+        {t('revenue.monthName', { month: Number(monthStart.slice(5, 7)), year: getYear(monthStart) })}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -19,6 +19,14 @@ test('the 000 key turns 25 into 25.000 ₫', async () => {
   expect(screen.getByText('25.000 ₫')).toBeOnTheScreen();
 });
 
+test('an amount that is typed with its grouping is not repeated', async () => {
+  renderElement(<PriceForm />);
+
+  await fill('Price', '25.000');
+
+  expect(screen.queryByText('25.000 ₫')).toBeNull();
+});
+
 test('uses the numeric keypad', () => {
   renderElement(<PriceForm />);
 

@@ -1,4 +1,4 @@
-import { formatVnd, parseTypedPrice } from '@tiemloc/domain';
+import { formatInteger, formatVnd, parseTypedPrice } from '@tiemloc/domain';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,14 @@ import { FormTextField, type FormFieldProps } from './FormTextField';
 /** Owners state prices in thousands, so one to three digits offer the 000 key. */
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}$/;
 
-/** Shows the amount that the typed text means, so that a missing or extra zero is easy to see. */
+/** Beside text without digit grouping, shows the amount that it means, so that a missing or extra zero is easy to see. */
 export function FormPriceField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ): ReactElement {
   const { field } = useController({ control: props.control, name: props.name });
   const text: string = field.value;
   const priceVnd = parseTypedPrice(text);
+  const showsAmount = priceVnd !== null && text !== formatInteger(priceVnd);
   return (
     <FormTextField
       inputMode="numeric"
@@ -25,13 +26,8 @@ export function FormPriceField<Values extends FieldValues, Output>(
         THOUSANDS_PATTERN.test(text) ? (
           <ThousandsKey onPress={() => field.onChange(`${text}000`)} />
         ) : (
-          <Text
-            variant="label"
-            weight="bold"
-            color={priceVnd === null ? 'textTertiary' : 'link'}
-            maxFontSizeMultiplier={1.2}
-          >
-            {priceVnd === null ? '₫' : formatVnd(priceVnd)}
+          <Text variant="label" weight="bold" color={showsAmount ? 'link' : 'textTertiary'} maxFontSizeMultiplier={1.2}>
+            {showsAmount ? formatVnd(priceVnd) : '₫'}
           </Text>
         )
       }
