@@ -41,10 +41,13 @@ test('products', async ({ page, context }) => {
   await openDemoShop(page);
   await openFromMore(page, 'Hàng của tiệm');
   await captureVariants(page, 'products');
-  // The demo shop is shared, so its changes stay on this page's device.
-  await context.setOffline(true);
   await tapTiles(page, [1]);
   await capture(page, 'product-edit');
+  await press(page, /^Hình mặt hàng/);
+  await capture(page, 'product-picture');
+  await press(page, 'Đóng');
+  // The demo shop is shared, so its changes stay on this page's device.
+  await context.setOffline(true);
   await press(page, 'Xóa mặt hàng');
   await capture(page, 'product-delete');
   await press(page, 'Giữ lại');
@@ -52,9 +55,6 @@ test('products', async ({ page, context }) => {
   await fill(page, 'Số đếm được', '21');
   await capture(page, 'product-stock-count');
   await press(page, 'Lưu số đã đếm');
-  await press(page, /^Hình mặt hàng/);
-  await capture(page, 'product-picture');
-  await press(page, 'Đóng');
   await press(page, 'Quay lại');
   await press(page, 'Thêm');
   await press(page, 'Lưu mặt hàng');
