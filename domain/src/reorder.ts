@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, type BusinessDate } from './businessDate';
 import { roundUpOrderQuantity, type OrderQuantityRules } from './orderQuantity';
 import { isOrderOpen, type OrderStatus } from './orderStatus';
 import { convertToThousandths } from './quantity';
-import { findStockTarget, type StockTarget } from './stockTarget';
+import { findStockTarget, listBarcodes, type StockTarget } from './stockTarget';
 
 export const SALES_WINDOW_DAYS = 28;
 /** A new shop's sales are spread over at least this many days, so that one busy morning is not a daily rate. */
@@ -40,12 +40,16 @@ export function getSalesWindowStart(today: BusinessDate): BusinessDate {
 }
 
 /** `firstSaleDate` is the date of the shop's first sale in the window. */
+export function countSalesDays(firstSaleDate: BusinessDate, today: BusinessDate): number {
+  return Math.max(MIN_SALES_DAYS, countDaysBetween(firstSaleDate, today) + 1);
+}
+
 export function calculateDailyThousandths(
   soldThousandths: number,
   firstSaleDate: BusinessDate,
   today: BusinessDate,
 ): number {
-  return Math.ceil(soldThousandths / Math.max(MIN_SALES_DAYS, countDaysBetween(firstSaleDate, today) + 1));
+  return Math.ceil(soldThousandths / countSalesDays(firstSaleDate, today));
 }
 
 /** Negative stock is a counting error, not goods that the shop owes, so it counts as 0. */
@@ -85,7 +89,7 @@ export function createStockTargetFinder(
   const linksByProductId = new Map(links.map(link => [link.id, link]));
   const targetsByBarcode = new Map<string | null, StockTarget | null>();
   for (const item of items) {
-    for (const barcode of [item, ...item.sellingUnits].flatMap(unit => unit.barcodes)) {
+    for (const barcode of listBarcodes(item)) {
       targetsByBarcode.set(barcode, targetsByBarcode.get(barcode) ?? findStockTarget(undefined, barcode, [item]));
     }
   }

@@ -10,6 +10,11 @@ interface BarcodedItem {
   sellingUnits: readonly { factor: number; barcodes: readonly string[] }[];
 }
 
+/** Lists the barcodes of the base unit and of every selling unit. */
+export function listBarcodes(item: Omit<BarcodedItem, 'id'>): string[] {
+  return [item, ...item.sellingUnits].flatMap(unit => unit.barcodes);
+}
+
 function findBarcodeTarget(barcode: string, items: readonly BarcodedItem[]): StockTarget | null {
   for (const { id, barcodes, sellingUnits } of items) {
     const unit = [{ factor: 1, barcodes }, ...sellingUnits].find(candidate => candidate.barcodes.includes(barcode));
