@@ -1,29 +1,8 @@
-import { createBarcodeKey } from '@tiemloc/domain';
-import { createHash } from 'node:crypto';
+import { createBarcodeKey, listBarcodes } from '@tiemloc/domain';
 import type { StoredItem } from './findStoredItems';
-import type { FileItem } from './groupItemRows';
-import type { ItemFields } from './schemas';
+import { createNameKey, deriveUuid, type IdentifiedItem } from './identifyItems';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 32);
-}
-
-function deriveUuid(text: string): string {
-  return hashText(text).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
-}
-
-/** Accents count: "cà" and "cá" are different goods. */
-function createNameKey(name: string, unit = ''): string {
-  return JSON.stringify([name, unit]).toLowerCase();
-}
-
-export function listBarcodes(item: Pick<ItemFields, 'barcodes' | 'sellingUnits'>): string[] {
-  return [item, ...item.sellingUnits].flatMap(unit => unit.barcodes);
-}
-
-/** Finds the shop's item that a file's row describes. */
+/** Finds the shop's item that a file's row describes. Of several items with one key, the last added has it. */
 export class ShopItemIndex {
   private readonly deletedIds = new Set<string>();
   private readonly itemsById = new Map<string, StoredItem>();
@@ -48,8 +27,8 @@ export class ShopItemIndex {
   }
 
   /** Other software's codes are never matched, because two files can use "SP001" for different goods. */
-  match(fileItem: FileItem, fingerprint: string): { id: string; stored: StoredItem | undefined } {
-    const derivedId = this.deriveId(fileItem);
+  match({ fileItem, fingerprint, firstDerivedId }: IdentifiedItem): { id: string; stored: StoredItem | undefined } {
+    const derivedId = this.skipDeletedIds(firstDerivedId);
     const stored =
       this.itemsById.get(fileItem.code ?? '') ??
       this.itemsByFingerprint.get(fingerprint) ??
@@ -66,9 +45,8 @@ export class ShopItemIndex {
       .find(stored => stored?.item.barcodes.some(barcode => keys.includes(createBarcodeKey(barcode))));
   }
 
-  /** Two previews of one file give a new item the same id, so applying both creates it once. */
-  private deriveId({ code = '', name, unit }: FileItem): string {
-    let id = deriveUuid(UUID.test(code) ? code : createNameKey(name, unit));
+  private skipDeletedIds(firstId: string): string {
+    let id = firstId;
     while (this.deletedIds.has(id)) {
       id = deriveUuid(id);
     }

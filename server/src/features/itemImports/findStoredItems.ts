@@ -13,8 +13,8 @@ export interface StoredItem {
   hasStockMovements: boolean;
 }
 
-/** Includes deleted items. Without `ids`, returns all of the shop's items. */
-export function findStoredItems(database: Queryable, shopId: string, ids?: string[]): Promise<StoredItem[]> {
+/** Includes deleted items. */
+export function findStoredItems(database: Queryable, shopId: string, ids: string[]): Promise<StoredItem[]> {
   const movements = database
     .select({ itemId: stockMovements.itemId })
     .from(stockMovements)
@@ -25,16 +25,22 @@ export function findStoredItems(database: Queryable, shopId: string, ids?: strin
         ne(stockMovements.stockThousandths, 0),
       ),
     );
+  // Subqueries read one row for each item, where a join may read all of the shop's rows.
+  const fingerprint = database
+    .select({ value: importedItems.fingerprint })
+    .from(importedItems)
+    .where(and(eq(importedItems.shopId, shopId), eq(importedItems.itemId, items.id)));
+  const costVnd = database
+    .select({ value: stockLevels.costVnd })
+    .from(stockLevels)
+    .where(and(eq(stockLevels.shopId, shopId), eq(stockLevels.itemId, items.id)));
   return database
     .select({
       item: items,
-      fingerprint: importedItems.fingerprint,
-      costVnd: stockLevels.costVnd,
+      fingerprint: sql<string | null>`${fingerprint}`,
+      costVnd: sql`${costVnd}`.mapWith(stockLevels.costVnd),
       hasStockMovements: sql<boolean>`${exists(movements)}`,
     })
     .from(items)
-    .leftJoin(importedItems, and(eq(importedItems.shopId, items.shopId), eq(importedItems.itemId, items.id)))
-    .leftJoin(stockLevels, and(eq(stockLevels.shopId, items.shopId), eq(stockLevels.itemId, items.id)))
-    .where(and(eq(items.shopId, shopId), ids && equalsAny(items.id, ids)))
-    .orderBy(items.id);
+    .where(and(eq(items.shopId, shopId), equalsAny(items.id, ids)));
 }

@@ -83,6 +83,28 @@ test('a deleted item is imported as a new one', async () => {
   expect((await pullChanges(client)).records.items).toMatchObject([{ deleted: true }, { deleted: false }]);
 });
 
+test('an item that replaced two deleted ones is found after a rename and a change of its row', async () => {
+  const { client } = await createTestShop(server);
+  const importItem = async (): Promise<string | undefined> => (await importFile(client, fileText)).items[0]?.id;
+  await client.delete(`/items/${await importItem()}`);
+  await client.delete(`/items/${await importItem()}`);
+  const id = await importItem();
+  await client.put(`/items/${id}`, { ...itemInput, name: 'Coca', barcodes: [] });
+
+  const { items } = await previewFile(client, fileText.replace('11000', '12000'));
+
+  expect(items).toMatchObject([{ id, status: 'updated' }]);
+});
+
+test('an item that the owner created is found by its imported row after a rename', async () => {
+  const { client } = await createTestShop(server);
+  const { id } = await createTestItem(client);
+  await importFile(client, fileText);
+  await client.put(`/items/${id}`, { ...itemInput, name: 'Coca', barcodes: [] });
+
+  expect((await previewFile(client, fileText)).items).toMatchObject([{ id, status: 'unchanged' }]);
+});
+
 test("another shop's import of the same file has no effect", async () => {
   await importFile((await createTestShop(server)).client, fileText);
 

@@ -1,12 +1,12 @@
-import { createBarcodeKey } from '@tiemloc/domain';
+import { createBarcodeKey, listBarcodes } from '@tiemloc/domain';
 import { createValidationError } from '../../http/createValidationError';
 import { forEachBetweenTicks } from '../../forEachBetweenTicks';
-import type { ParsedRow } from '../../spreadsheets/parseRows';
 import type { StoredItem } from './findStoredItems';
-import type { FileItem, RowRejection } from './groupItemRows';
+import type { RowRejection } from './groupItemRows';
+import type { IdentifiedItem } from './identifyItems';
 import { getImportStatus, mergeItem } from './mergeItem';
 import { itemFieldsSchema, type ImportItem, type ImportPreview } from './schemas';
-import { hashText, listBarcodes, ShopItemIndex } from './ShopItemIndex';
+import { ShopItemIndex } from './ShopItemIndex';
 
 type ImportPlan = Pick<ImportPreview, 'items' | 'rowErrors'>;
 
@@ -57,17 +57,18 @@ function findExceededLimit(item: ImportItem): RowRejection | undefined {
 
 /** Decides for each of the file's items whether it is new, changes a stored item, or is rejected. */
 export async function planImport(
-  fileItems: readonly ParsedRow<FileItem>[],
+  identifiedItems: readonly IdentifiedItem[],
   storedItems: readonly StoredItem[],
 ): Promise<ImportPlan> {
   const index = new ShopItemIndex();
-  await forEachBetweenTicks(storedItems, stored => index.add(stored));
+  const sortedItems = [...storedItems].sort((a, b) => (a.item.id < b.item.id ? -1 : 1));
+  await forEachBetweenTicks(sortedItems, stored => index.add(stored));
   const accepted: AcceptedRows = { rowNumbersById: new Map(), rowNumbersByBarcode: new Map() };
   const plan: ImportPlan = { items: [], rowErrors: [] };
 
-  await forEachBetweenTicks(fileItems, ({ rowNumber, value: fileItem }) => {
-    const fingerprint = hashText(JSON.stringify(fileItem));
-    const { id, stored } = index.match(fileItem, fingerprint);
+  await forEachBetweenTicks(identifiedItems, identifiedItem => {
+    const { rowNumber, fileItem, fingerprint } = identifiedItem;
+    const { id, stored } = index.match(identifiedItem);
     const { stock = 0, costVnd = null } = fileItem;
     const fields = { id, fingerprint, ...mergeItem(fileItem, stored?.item), stock, costVnd };
     const item = { ...fields, status: getImportStatus(fields, stored), barcode: fields.barcodes[0] ?? null };

@@ -3,18 +3,25 @@ import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
 import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
 import { findItemTable, type ItemTable } from './findItemTable';
-import { findStoredItems } from './findStoredItems';
+import { findRelatedItems } from './findRelatedItems';
 import { groupItemRows } from './groupItemRows';
+import { identifyItems, type IdentifiedItem } from './identifyItems';
 import { planImport } from './planImport';
 import { quoteCell, readItemRows } from './readItemRows';
-import type { ImportPreview, MappingOverrides } from './schemas';
+import type { ImportPreview, ImportRowError, MappingOverrides } from './schemas';
 
 const SAMPLE_ROW_COUNT = 20;
 
-/** A file of 20,000 rows needs about 100 MB, so an instance reads one file at a time. */
+/** A file of 20,000 rows needs about 90 MB, so an instance reads one file at a time. */
 const runInQueue = pLimit(1);
 
-function describeTable(table: ItemTable): Omit<ImportPreview, 'items' | 'rowErrors'> {
+interface ItemFile {
+  description: Omit<ImportPreview, 'items' | 'rowErrors'>;
+  items: IdentifiedItem[];
+  rowErrors: ImportRowError[];
+}
+
+function describeTable(table: ItemTable): ItemFile['description'] {
   const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
   const mapping = Object.fromEntries(importFields.map(field => [field, table.columnIndexByField[field] ?? NO_COLUMN]));
   return {
@@ -27,24 +34,31 @@ function describeTable(table: ItemTable): Omit<ImportPreview, 'items' | 'rowErro
   };
 }
 
+/** The file's cells can be freed once this returns, before the stored items are loaded. */
+async function readItemFile(content: Buffer, overrides: MappingOverrides): Promise<ItemFile> {
+  const table = findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
+  const description = describeTable(table);
+  if (description.missingFields.length > 0) {
+    const message = `No column was found for ${description.missingFields.join(' and ')}; pass the index in the query`;
+    const rowNumber = table.rows[0]?.rowNumber ?? 1;
+    return { description, items: [], rowErrors: [{ rowNumber, column: null, code: 'column_missing', message }] };
+  }
+  const parsed = await readItemRows(table);
+  const grouped = await groupItemRows(parsed.rows);
+  const rowErrors = [...parsed.rowErrors, ...grouped.rowErrors];
+  return { description, items: await identifyItems(grouped.fileItems), rowErrors };
+}
+
 async function createPreview(
   { database }: Dependencies,
   shopId: string,
   content: Buffer,
   overrides: MappingOverrides,
 ): Promise<ImportPreview> {
-  const table = findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
-  const description = describeTable(table);
-  if (description.missingFields.length > 0) {
-    const message = `No column was found for ${description.missingFields.join(' and ')}; pass the index in the query`;
-    const rowNumber = table.rows[0]?.rowNumber ?? 1;
-    return { ...description, items: [], rowErrors: [{ rowNumber, column: null, code: 'column_missing', message }] };
-  }
-  const parsed = await readItemRows(table);
-  const grouped = await groupItemRows(parsed.rows);
-  const plan = await planImport(grouped.fileItems, await findStoredItems(database, shopId));
-  const rowErrors = [...parsed.rowErrors, ...grouped.rowErrors, ...plan.rowErrors];
-  return { ...description, items: plan.items, rowErrors: rowErrors.sort((a, b) => a.rowNumber - b.rowNumber) };
+  const file = await readItemFile(content, overrides);
+  const plan = await planImport(file.items, await findRelatedItems(database, shopId, file.items));
+  const rowErrors = [...file.rowErrors, ...plan.rowErrors].sort((a, b) => a.rowNumber - b.rowNumber);
+  return { ...file.description, items: plan.items, rowErrors };
 }
 
 /** Writes nothing. The client sends the returned items to `importItems` once the owner has confirmed them. */

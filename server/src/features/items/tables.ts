@@ -5,9 +5,9 @@ import { safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
 import type { SellingUnit } from './schemas';
 
-/** A JSON array of the barcodes of the base unit and of every selling unit. */
-export function selectAllBarcodes({ barcodes, sellingUnits }: { barcodes: PgColumn; sellingUnits: PgColumn }): SQL {
-  return sql`(${barcodes} || jsonb_path_query_array(${sellingUnits}, '$[*].barcodes[*]'))`;
+/** Equals JavaScript's `toLowerCase`, whatever the database's locale. The result is compared byte by byte. */
+export function selectLowercase(column: PgColumn): SQL {
+  return sql`(lower(${column} collate "und-x-icu") collate "C")`;
 }
 
 export const items = pgTable(
@@ -31,6 +31,21 @@ export const items = pgTable(
   },
   table => [
     primaryKey({ columns: [table.shopId, table.id] }),
-    index('items_barcodes_index').using('gin', selectAllBarcodes(table)).with({ fastupdate: 'off' }),
+    // With shop_id first, PostgreSQL could choose this index to find an id in a shop that it estimates as small.
+    index('items_name_index').on(selectLowercase(table.name), table.shopId),
   ],
+);
+
+/**
+ * Every barcode that an item's base unit or selling units have or once had. The trigger function
+ * `record_item_barcodes` (see `drizzle/`) adds the rows whenever an item is written.
+ */
+export const itemBarcodes = pgTable(
+  'item_barcodes',
+  {
+    shopId: shopIdColumn(),
+    barcode: text('barcode').notNull(),
+    itemId: uuid('item_id').notNull(),
+  },
+  table => [primaryKey({ columns: [table.shopId, table.barcode, table.itemId] })],
 );

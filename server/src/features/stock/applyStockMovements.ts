@@ -2,6 +2,7 @@ import { defineQuery } from '../../database/defineQuery';
 import { bindRows, selectBoundRows, type JsonRow } from '../../database/selectRows';
 import { addExcluded } from '../../database/sqlFragments';
 import type { ShopTransaction } from '../changes/runShopTransaction';
+import { createEmptyLevel } from './createEmptyLevel';
 import { stockLevels, stockMovements } from './tables';
 
 export type StockMovement = Omit<JsonRow<typeof stockMovements>, 'shopId'> & { saleCount?: number };
@@ -19,6 +20,7 @@ const getAddLevelsQuery = defineQuery('add_stock_levels', database =>
       set: {
         stockThousandths: addExcluded(stockLevels.stockThousandths),
         saleCount: addExcluded(stockLevels.saleCount),
+        movementCount: addExcluded(stockLevels.movementCount),
       },
     }),
 );
@@ -33,9 +35,10 @@ export async function applyStockMovements(
   }
   const deltasByItem = new Map<string, typeof stockLevels.$inferSelect>();
   for (const { itemId, stockThousandths, saleCount = 0 } of movements) {
-    const delta = deltasByItem.get(itemId) ?? { shopId, itemId, stockThousandths: 0, saleCount: 0, costVnd: null };
+    const delta = deltasByItem.get(itemId) ?? createEmptyLevel(shopId, itemId);
     delta.stockThousandths += stockThousandths;
     delta.saleCount += saleCount;
+    delta.movementCount++;
     deltasByItem.set(itemId, delta);
   }
   await getInsertMovementsQuery(transaction).execute(

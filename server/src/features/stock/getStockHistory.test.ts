@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { getSuccessBody, type ApiClient } from '../../../test/ApiClient';
 import { createTestServer } from '../../../test/createTestServer';
@@ -7,11 +8,21 @@ import { createTestShop } from '../../../test/owners';
 import { createTestPurchase } from '../../../test/purchases';
 import { buildSale, createTestSale, uploadSales } from '../../../test/sales';
 import type { StockHistoryPage } from './schemas';
+import { stockLevels } from './tables';
 
 const server = await createTestServer();
 
 async function getHistory(client: ApiClient, itemId: string, query = ''): Promise<StockHistoryPage> {
   return getSuccessBody(await client.get<StockHistoryPage>(`/items/${itemId}/stock-movements${query}`));
+}
+
+async function createItemWithSales(client: ApiClient, saleCount: number): Promise<string> {
+  const { id: itemId } = await createTestItem(client);
+  await uploadSales(
+    client,
+    Array.from({ length: saleCount }, () => buildSale({ lines: [{ itemId }] })),
+  );
+  return itemId;
 }
 
 test('movements are listed by their time, newest first, each with the stock that it left', async () => {
@@ -31,17 +42,40 @@ test('movements are listed by their time, newest first, each with the stock that
 
 test('the second page continues the first, also among movements of one instant', async () => {
   const { client } = await createTestShop(server);
-  const { id: itemId } = await createTestItem(client);
-  await uploadSales(
-    client,
-    Array.from({ length: 32 }, () => buildSale({ lines: [{ itemId }] })),
-  );
+  const itemId = await createItemWithSales(client, 32);
   const { nextCursor } = await getHistory(client, itemId);
 
   expect(await getHistory(client, itemId, `?cursor=${nextCursor}`)).toMatchObject({
     movements: [{ balanceThousandths: -2_000 }, { balanceThousandths: -1_000 }],
     nextCursor: null,
   });
+});
+
+test('a sale between two pages does not shift the second one', async () => {
+  const { client } = await createTestShop(server);
+  const itemId = await createItemWithSales(client, 31);
+  const { nextCursor } = await getHistory(client, itemId);
+
+  await createTestSale(client, { lines: [{ itemId }], createdAt: '2027-01-10T11:00:00+07:00' });
+
+  expect((await getHistory(client, itemId, `?cursor=${nextCursor}`)).movements).toMatchObject([
+    { balanceThousandths: -1_000 },
+  ]);
+});
+
+test('a full last page has no cursor', async () => {
+  const { client } = await createTestShop(server);
+
+  expect((await getHistory(client, await createItemWithSales(client, 30))).nextCursor).toBeNull();
+});
+
+test('movements that an older release did not count are listed', async () => {
+  const { client } = await createTestShop(server);
+  const itemId = await createItemWithSales(client, 31);
+  await server.database.update(stockLevels).set({ movementCount: 0 }).where(eq(stockLevels.itemId, itemId));
+  const { nextCursor } = await getHistory(client, itemId);
+
+  expect((await getHistory(client, itemId, `?cursor=${nextCursor}`)).movements).toHaveLength(1);
 });
 
 test("a shop cannot read another shop's movements", async () => {

@@ -39,7 +39,8 @@ const stockMovementSchema = z
   .openapi('StockMovement');
 
 export const stockHistoryQuerySchema = z.object({
-  cursor: z.coerce.number().int().min(1).optional().openapi({ type: 'integer' }),
+  // A row number can be below 1, because an older release that runs during an upgrade does not count its movements.
+  cursor: z.coerce.number().int().optional().openapi({ type: 'integer' }),
 });
 
 export const stockHistoryPageSchema = z

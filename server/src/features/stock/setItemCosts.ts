@@ -1,13 +1,14 @@
 import { selectRows } from '../../database/selectRows';
 import { getExcluded } from '../../database/sqlFragments';
 import type { ShopTransaction } from '../changes/runShopTransaction';
+import { createEmptyLevel } from './createEmptyLevel';
 import { stockLevels } from './tables';
 
 export async function setItemCosts(
   { transaction, shopId, markChanged }: ShopTransaction,
   costs: { itemId: string; costVnd: number | null }[],
 ): Promise<void> {
-  const rows = costs.map(cost => ({ ...cost, shopId, stockThousandths: 0, saleCount: 0 }));
+  const rows = costs.map(({ itemId, costVnd }) => ({ ...createEmptyLevel(shopId, itemId), costVnd }));
   await transaction
     .insert(stockLevels)
     .select(selectRows(stockLevels, rows))

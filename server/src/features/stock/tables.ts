@@ -24,6 +24,10 @@ export const stockMovements = pgTable(
     index('stock_movements_non_sale_index')
       .on(table.shopId, table.itemId)
       .where(sql`kind <> 'sale'`),
+    // The reorder list sums the recent sales of all items.
+    index('stock_movements_sale_index')
+      .on(table.shopId, table.createdAt)
+      .where(sql`kind = 'sale'`),
   ],
 );
 
@@ -36,6 +40,8 @@ export const stockLevels = pgTable(
     stockThousandths: safeInteger('stock_thousandths').notNull(),
     /** Completed sales that contain the item. The counter lists frequent items first. */
     saleCount: integer('sale_count').notNull(),
+    /** The item's rows in stock_movements. The history numbers its rows down from it. */
+    movementCount: integer('movement_count').notNull().default(0),
     /** The moving average cost of one base unit, or null while unknown. */
     costVnd: safeInteger('cost_vnd'),
   },
