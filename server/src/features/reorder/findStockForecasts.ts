@@ -1,55 +1,48 @@
-import {
-  addDays,
-  calculateDailyThousandths,
-  getBusinessDate,
-  getSalesWindowStart,
-  getStartOfDay,
-  type BusinessDate,
-  type StockForecast,
-} from '@tiemloc/domain';
-import { and, eq, gte, lt, min, sql } from 'drizzle-orm';
+import { TARGET_STOCK_DAYS, type StockForecast } from '@tiemloc/domain';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
-import { sales } from '../sales/tables';
-import { stockLevels } from '../stock/tables';
+import type { Item } from '../items/schemas';
+import type { SalesWindow } from './findSalesWindow';
 
-type ItemForecast = StockForecast & { id: string };
+export type ItemForecast = Pick<Item, 'id' | 'barcodes' | 'sellingUnits'> & StockForecast;
 
-/** Returns the stock and the daily sales of each item that sold in the sales window, as if nothing were on order. */
+/**
+ * Returns the first `limit` items that `listRunningOut` would list for TARGET_STOCK_DAYS if nothing were on order.
+ * An item that was never counted or received is omitted: it has only sales against it, so its stock says nothing.
+ */
 export async function findStockForecasts(
   database: Queryable,
   shopId: string,
-  today: BusinessDate,
+  { startTime, endTime, dayCount, voidedSaleIds }: SalesWindow,
+  limit: number,
 ): Promise<ItemForecast[]> {
-  const isInWindow = and(
-    eq(sales.shopId, shopId),
-    eq(sales.status, 'completed'),
-    gte(sales.createdAt, getStartOfDay(getSalesWindowStart(today))),
-    lt(sales.createdAt, getStartOfDay(addDays(today, 1))),
-  );
-  const [firstSale] = await database
-    .select({ createdAt: min(sales.createdAt) })
-    .from(sales)
-    .where(isInWindow);
-  if (!firstSale?.createdAt) {
-    return [];
-  }
-  const { rows } = await database.execute<{ id: string; stockThousandths: number; soldThousandths: number }>(sql`
-    select item_id as id, stock_thousandths::float8 as "stockThousandths", "soldThousandths"
-    from (
-      select line."itemId" as item_id, sum(line.qty * line.factor * 1000)::float8 as "soldThousandths"
-      from ${sales}, jsonb_to_recordset(${sales.lines}) as line("itemId" uuid, qty numeric, factor numeric)
-      where ${isInWindow}
-      group by line."itemId"
-    ) as sold
-    join ${stockLevels} using (item_id)
-    where ${eq(stockLevels.shopId, shopId)}
-    order by item_id
+  // A full join is never a nested loop, which takes quadratic time for a shop that PostgreSQL estimates as empty.
+  // The lateral subquery runs only until the limit is reached.
+  const { rows } = await database.execute<Omit<ItemForecast, 'orderedThousandths'>>(sql`
+    with daily_sales as (
+      select item_id, ceil(-sum(stock_thousandths::float8) / ${dayCount}) as daily
+      from stock_movements
+      where shop_id = ${shopId} and kind = 'sale' and created_at >= ${startTime} and created_at < ${endTime}
+        and source_id <> all(${sql.param(voidedSaleIds)})
+      group by item_id
+    ), levels as (
+      select item_id, stock_thousandths from stock_levels where shop_id = ${shopId}
+    ), forecasts as (
+      select item_id, daily, stock_thousandths, greatest(stock_thousandths, 0) / daily as stock_days
+      from daily_sales full join levels using (item_id)
+      where greatest(stock_thousandths, 0) < coalesce(daily, 0) * ${TARGET_STOCK_DAYS}
+      order by stock_days, daily desc, item_id
+    )
+    select tracked_item.*, daily as "dailyThousandths", stock_thousandths::float8 as "stockThousandths"
+    from forecasts, lateral (
+      select id, barcodes, selling_units as "sellingUnits"
+      from items join stock_movements using (shop_id)
+      where shop_id = ${shopId} and id = forecasts.item_id and not deleted
+        and stock_movements.item_id = id and kind in ('count', 'receipt', 'relink')
+      limit 1
+    ) as tracked_item
+    order by stock_days, daily desc, item_id
+    limit ${limit}
   `);
-  const firstSaleDate = getBusinessDate(firstSale.createdAt);
-  return rows.map(({ id, stockThousandths, soldThousandths }) => ({
-    id,
-    stockThousandths,
-    orderedThousandths: 0,
-    dailyThousandths: calculateDailyThousandths(soldThousandths, firstSaleDate, today),
-  }));
+  return rows.map(row => ({ ...row, orderedThousandths: 0 }));
 }

@@ -1,11 +1,15 @@
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { getSuccessBody, type ApiClient } from '../../../test/ApiClient';
 import { createTestProduct } from '../../../test/catalog';
 import { createTestServer } from '../../../test/createTestServer';
-import { createTestItem } from '../../../test/items';
+import { importFile } from '../../../test/itemImports';
+import { createTestItem, itemInput } from '../../../test/items';
+import { placeTestOrder } from '../../../test/orders';
 import { createTestShop } from '../../../test/owners';
 import { createTestSale } from '../../../test/sales';
+import { purchaseOrders } from '../orders/tables';
 import type { ReorderCandidate, ReorderCandidateList } from './schemas';
 
 const server = await createTestServer();
@@ -85,6 +89,55 @@ test('an item that an open order restocks is not listed', async () => {
   const product = await createTestProduct(server, { barcode });
 
   await client.post('/orders', { lines: [{ productId: product.id, qty: 36 }] });
+
+  expect(await listCandidates(client)).toEqual([]);
+});
+
+test('an open order of a linked product restocks the linked item, not the one with its barcode', async () => {
+  const { client } = await createTestShop(server);
+  const barcode = randomUUID();
+  const barcodedId = await createSoldItem(client, 8, [barcode]);
+  const linkedId = await createSoldItem(client, 7);
+  const product = await createTestProduct(server, { barcode });
+  const order = await placeTestOrder(client, [[product, 12]]);
+
+  await client.put(`/orders/${order.id}/lines/${product.id}/item`, { itemId: linkedId, factor: 1 });
+
+  expect(await listCandidates(client)).toMatchObject([
+    { itemId: barcodedId, offer: null },
+    { itemId: linkedId, offer: { product: { id: product.id } } },
+  ]);
+});
+
+test('a product is not offered when its receipt would go to another item with the same barcode', async () => {
+  const { client } = await createTestShop(server);
+  const barcode = randomUUID();
+  await client.put('/items/00000000-0000-4000-8000-000000000000', { ...itemInput, barcodes: [barcode] });
+  await createSoldItem(client, 8, [barcode]);
+  await createTestProduct(server, { barcode });
+
+  expect(await listCandidates(client)).toMatchObject([{ offer: null }]);
+});
+
+test('an item is listed behind 200 more urgent ones that an open order restocks', async () => {
+  const { client } = await createTestShop(server);
+  const fileRows = Array.from({ length: 200 }, (_, index) => `Hàng ${index},10000,1,barcode-${index}`);
+  const { items } = await importFile(client, ['Tên hàng,Giá bán,Tồn kho,Mã vạch', ...fileRows].join('\n'));
+  await createTestSale(client, { lines: items.map(item => ({ itemId: item.id })) });
+  const order = await placeTestOrder(client, [[await createTestProduct(server), 12]]);
+  const lines = items.flatMap(({ barcode }) =>
+    order.lines.map(line => ({ ...line, product: { ...line.product, barcode } })),
+  );
+  await server.database.update(purchaseOrders).set({ lines }).where(eq(purchaseOrders.id, order.id));
+  const itemId = await createSoldItem(client, 8);
+
+  expect(await listCandidates(client)).toMatchObject([{ itemId }]);
+});
+
+test('a sale that rounds to no stock is not demand', async () => {
+  const { client } = await createTestShop(server);
+  const { id: itemId } = await createTestItem(client, { stock: 0 });
+  await createTestSale(client, { lines: [{ itemId, qty: 0.001, factor: 0.001 }] });
 
   expect(await listCandidates(client)).toEqual([]);
 });
