@@ -29,7 +29,7 @@ export function registerDeletionCommands(program: Command, { client, printResult
     .argument('<phone>', "the owner's phone number")
     .action(async (phone: string) => {
       // The write names the user by id, which keeps the phone number out of the audit log.
-      const { requests } = await client.request<DeletionRequestList>('GET', BASE_PATH);
+      const { requests } = await client.request<DeletionRequestList>('GET', BASE_PATH, { query: { phone } });
       const request = requests.find(candidate => candidate.phone === normalizePhone(phone));
       if (!request) {
         throw new Error(`No deletion request exists for phone ${phone}`);

@@ -81,6 +81,15 @@ test('the window follows its setting', async () => {
   expect((await signInUser(server, user.phone)).shop).toBeUndefined();
 });
 
+test("the list for a phone number holds only that account's request", async () => {
+  await createLockedShop();
+  const { user } = await createLockedShop();
+
+  const response = await agent.client.get(`/operations/account-deletions?phone=${user.phone.replace('+84', '0')}`);
+
+  expect(response.body).toMatchObject({ requests: [{ userId: user.id }] });
+});
+
 test('deletions list prints the date of removal', async () => {
   const { user } = await createLockedShop();
 

@@ -23,12 +23,16 @@ export function requestDeletion({ database, clock }: Dependencies, userId: strin
   });
 }
 
-export async function listDeletionRequests({ database, settings }: Dependencies): Promise<DeletionRequest[]> {
+/** With `phone`, lists only that account's request. */
+export async function listDeletionRequests(
+  { database, settings }: Dependencies,
+  phone?: string,
+): Promise<DeletionRequest[]> {
   const rows = await database
     .select({ userId: users.id, phone: users.phone, shopName: shops.name, requestedAt: users.deletionRequestedAt })
     .from(users)
     .leftJoin(shops, eq(shops.ownerId, users.id))
-    .where(isNotNull(users.deletionRequestedAt))
+    .where(and(isNotNull(users.deletionRequestedAt), phone === undefined ? undefined : eq(users.phone, phone)))
     .orderBy(users.deletionRequestedAt);
   return rows.flatMap(({ requestedAt, ...account }) =>
     requestedAt

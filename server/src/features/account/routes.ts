@@ -8,7 +8,7 @@ import { operationsAccess } from '../operations/operationsAccess';
 import { consumeExportQuota } from './consumeExportQuota';
 import { cancelDeletion, listDeletionRequests, requestDeletion } from './deletionRequests';
 import { exportAccount } from './exportAccount';
-import { deletionPolicySchema, deletionRequestListSchema } from './schemas';
+import { deletionPolicySchema, deletionRequestListSchema, deletionRequestQuerySchema } from './schemas';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
@@ -45,6 +45,7 @@ const listDeletionRequestsRoute = createRoute({
   summary: 'Lists the locked accounts, earliest deletion first',
   method: 'get',
   path: '/operations/account-deletions',
+  request: { query: deletionRequestQuerySchema },
   responses: describeJsonResponses(deletionRequestListSchema),
 });
 
@@ -74,9 +75,10 @@ export function registerAccountRoutes(app: App): void {
     return context.json({}, 200);
   });
 
-  app.openapi(listDeletionRequestsRoute, async context =>
-    context.json({ requests: await listDeletionRequests(context.var.dependencies) }, 200),
-  );
+  app.openapi(listDeletionRequestsRoute, async context => {
+    const { phone } = context.req.valid('query');
+    return context.json({ requests: await listDeletionRequests(context.var.dependencies, phone) }, 200);
+  });
 
   app.openapi(cancelDeletionRoute, async context => {
     await cancelDeletion(context.var.dependencies, context.req.valid('param').id);

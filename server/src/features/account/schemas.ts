@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { codeRequestSchema } from '../auth/schemas';
 
 export const deletionPolicySchema = z.object({ windowDays: z.int() }).openapi('DeletionPolicy');
 
@@ -11,6 +12,8 @@ const deletionRequestSchema = z
     dueAt: z.iso.datetime(),
   })
   .openapi('DeletionRequest');
+
+export const deletionRequestQuerySchema = z.object({ phone: codeRequestSchema.shape.phone.optional() });
 
 export const deletionRequestListSchema = z
   .object({ requests: z.array(deletionRequestSchema) })
