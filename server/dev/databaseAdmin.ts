@@ -68,10 +68,16 @@ export async function createTemporaryDatabase(namePrefix: string, templateUrl?: 
   return databaseUrl;
 }
 
+/** DROP DATABASE WITH (FORCE) fails for a role that is not a superuser while autovacuum runs in that database. */
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runAsAdmin(databaseUrl, client =>
-    client.query(`drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`),
-  );
+  const name = getDatabaseName(databaseUrl);
+  return runAsAdmin(databaseUrl, async client => {
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+  });
 }
 
 /** Drops `databaseUrl` and every database that was created with its name as the prefix. */
