@@ -24,6 +24,16 @@ test('an access token expires after an hour', async () => {
   expectError(await getShopWithToken(accessToken), 401, 'unauthorized');
 });
 
+test('an access token that was just accepted still expires on time', async () => {
+  const { accessToken } = await createTestShop(server);
+  server.clock.advanceTime({ minutes: 59 });
+  expect((await getShopWithToken(accessToken)).status).toBe(200);
+
+  server.clock.advanceTime({ minutes: 1 });
+
+  expectError(await getShopWithToken(accessToken), 401, 'unauthorized');
+});
+
 test('an access token signed with another secret is rejected', async () => {
   const { accessToken } = await createTestShop(server);
   const otherApp = createApp({ ...server, settings: { ...server.settings, secret: 'another-secret' } });
