@@ -7,12 +7,14 @@ import { saleInputSchema, type Sale } from './schemas';
 /** `id` is spelled as the client sent it, or empty when it sent none. */
 export type ParsedSale = { id: string; sale: Required<Sale> } | { id: string; error: ErrorBody };
 
-const submittedIdSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
+// These run once for each sale of a batch, so they are compiled.
+const submittedIdSchema = z.compile(z.object({ id: z.string().max(100) }).catch({ id: '' }), { strict: true });
+const compiledSaleSchema = z.compile(saleInputSchema, { strict: true });
 
 /** Totals come from the submitted lines. The items' current prices are never consulted. */
 export function parseSale(shopId: string, input: unknown): ParsedSale {
   const { id } = submittedIdSchema.parse(input);
-  const { data, error } = saleInputSchema.safeParse(input);
+  const { data, error } = compiledSaleSchema.safeParse(input);
   if (error) {
     return { id, error: createValidationError(error).toBody() };
   }
