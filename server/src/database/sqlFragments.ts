@@ -15,3 +15,14 @@ export function addExcluded(column: PgColumn): SQL {
 export function equalsAny(column: PgColumn, values: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
+
+/** The text of `Date.prototype.toISOString`. */
+export function formatInstant(column: PgColumn): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Selects a wide row as one JSON value, which Node decodes several times faster than the separate columns. */
+export function buildJsonObject<Row>(fields: Record<keyof Row, PgColumn | SQL>): SQL<Row> {
+  const pairs = Object.entries(fields).map(([key, field]) => sql`${sql.raw(`'${key}'`)}, ${field}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}

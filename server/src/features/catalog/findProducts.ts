@@ -1,14 +1,14 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { defineQuery } from '../../database/defineQuery';
-import { equalsAny } from '../../database/sqlFragments';
+import { buildJsonObject, equalsAny, formatInstant } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
 import type { CatalogProduct } from './schemas';
 import { catalogProducts, suppliers } from './tables';
 
 const MAX_OFFERS = 20;
 
-const productColumns = {
+const productJson = buildJsonObject<CatalogProduct>({
   id: catalogProducts.id,
   supplierId: catalogProducts.supplierId,
   supplierName: suppliers.name,
@@ -24,18 +24,14 @@ const productColumns = {
   imageUrl: catalogProducts.imageUrl,
   active: catalogProducts.active,
   popularity: catalogProducts.popularity,
-  createdAt: catalogProducts.createdAt,
-};
+  createdAt: formatInstant(catalogProducts.createdAt),
+});
 
 function createProductQuery(database: Queryable) {
   return database
-    .select(productColumns)
+    .select({ product: productJson })
     .from(catalogProducts)
     .innerJoin(suppliers, eq(suppliers.id, catalogProducts.supplierId));
-}
-
-function convertRowToProduct(row: Omit<CatalogProduct, 'createdAt'> & { createdAt: Date }): CatalogProduct {
-  return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
 export async function selectProducts(
@@ -46,7 +42,7 @@ export async function selectProducts(
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(convertRowToProduct);
+  return rows.map(row => row.product);
 }
 
 const getProductsByIdQuery = defineQuery('find_catalog_products', database =>
@@ -55,7 +51,7 @@ const getProductsByIdQuery = defineQuery('find_catalog_products', database =>
 
 /** Returns the products that exist, inactive ones included, in no particular order. */
 export async function findCatalogProducts(database: Queryable, ids: readonly string[]): Promise<CatalogProduct[]> {
-  return (await getProductsByIdQuery(database).execute({ ids })).map(convertRowToProduct);
+  return (await getProductsByIdQuery(database).execute({ ids })).map(row => row.product);
 }
 
 /** Returns the active products with this barcode, cheapest first. */
