@@ -1,4 +1,4 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { equalsAny } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
@@ -15,13 +15,17 @@ export function convertRowToOrder({
   return { ...row, createdAt: createdAt.toISOString() };
 }
 
-export async function findOrders(database: Queryable, shopId: string, ids: string[]): Promise<PurchaseOrder[]> {
+export async function selectShopOrders(database: Queryable, shopId: string, where: SQL): Promise<PurchaseOrder[]> {
   const rows = await database
     .select()
     .from(purchaseOrders)
-    .where(and(eq(purchaseOrders.shopId, shopId), equalsAny(purchaseOrders.id, ids)))
+    .where(and(eq(purchaseOrders.shopId, shopId), where))
     .orderBy(asc(purchaseOrders.number));
   return rows.map(convertRowToOrder);
+}
+
+export function findOrders(database: Queryable, shopId: string, ids: string[]): Promise<PurchaseOrder[]> {
+  return selectShopOrders(database, shopId, equalsAny(purchaseOrders.id, ids));
 }
 
 export async function getOrder(database: Queryable, shopId: string, id: string): Promise<PurchaseOrder> {
