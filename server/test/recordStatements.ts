@@ -1,5 +1,5 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { createApp } from '../src/app';
+import { createDatabase } from '../src/database/database';
 import type { Dependencies } from '../src/dependencies';
 import { ApiClient } from './ApiClient';
 
@@ -8,15 +8,15 @@ export interface Statement {
   parameters: unknown[];
 }
 
-/** Returns the SQL statements that the requests of `sendRequests` execute, including BEGIN and COMMIT. */
+/** Returns the SQL of each round trip that the requests of `sendRequests` make, including BEGIN and COMMIT. */
 export async function recordStatements(
   dependencies: Dependencies,
   token: string,
   sendRequests: (client: ApiClient) => Promise<unknown>,
 ): Promise<Statement[]> {
   const statements: Statement[] = [];
-  const database = drizzle(dependencies.database.$client, {
-    logger: { logQuery: (text, parameters) => statements.push({ text, parameters }) },
+  const database = createDatabase(dependencies.database.$client, {
+    logQuery: (text, parameters) => statements.push({ text, parameters }),
   });
   await sendRequests(new ApiClient(createApp({ ...dependencies, database }), { getToken: () => token }));
   return statements;

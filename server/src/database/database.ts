@@ -1,10 +1,16 @@
+import type { Logger as QueryLogger } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { createMemoizedFunction } from '../createMemoizedFunction';
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type Connection = NodePgDatabase & { $client: pg.PoolClient };
+export type Database = NodePgDatabase & {
+  $client: pg.Pool;
+  runWithConnection: <Result>(run: (connection: Connection) => Promise<Result>) => Promise<Result>;
+};
+/** Drizzle's transaction, or a connection that has executed BEGIN. */
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0] | Connection;
 /** Accepted by queries that are correct both inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
@@ -12,6 +18,22 @@ const MAX_CONNECTIONS = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** An instance that freezes or loses its network inside a transaction holds its shop's lock for this long. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+export function createDatabase(pool: pg.Pool, queryLogger?: QueryLogger): Database {
+  const wrapClient = createMemoizedFunction((client: pg.PoolClient) => drizzle(client, { logger: queryLogger }));
+  const runWithConnection: Database['runWithConnection'] = async run => {
+    const client = await pool.connect();
+    try {
+      return await run(wrapClient(client));
+    } finally {
+      client.release();
+    }
+  };
+  // Drizzle 0.45 never releases a pooled connection whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
+  const transaction: Database['transaction'] = (run, config) =>
+    runWithConnection(connection => connection.transaction(run, config));
+  return Object.assign(drizzle(pool, { logger: queryLogger }), { runWithConnection, transaction });
+}
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -26,17 +48,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ reason: error.message }, 'Database connection closed');
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
-
-  const database = drizzle(pool);
-  const wrapConnection = createMemoizedFunction((client: pg.PoolClient) => drizzle(client));
-  // Drizzle 0.45 never releases a pooled connection whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
-  database.transaction = async (run, config) => {
-    const client = await pool.connect();
-    try {
-      return await wrapConnection(client).transaction(run, config);
-    } finally {
-      client.release();
-    }
-  };
-  return database;
+  return createDatabase(pool);
 }

@@ -2,11 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import { createMemoizedFunction } from '../../createMemoizedFunction';
 import type { Database, Transaction } from '../../database/database';
 import { defineQuery } from '../../database/defineQuery';
-import { getOnlyRow } from '../../database/getOnlyRow';
 import { bindRows, selectBoundRows } from '../../database/selectRows';
 import { getExcluded } from '../../database/sqlFragments';
 import { ShopChangePublisher } from '../push/ShopChangePublisher';
 import { shops } from '../shops/tables';
+import { runWithShopLock } from './runWithShopLock';
 import type { Collection } from './schemas';
 import { changes } from './tables';
 
@@ -23,14 +23,6 @@ interface ChangedRecord {
 }
 
 const getPublisher = createMemoizedFunction((database: Database) => new ShopChangePublisher(database.$client));
-
-const getLockShopQuery = defineQuery('lock_shop', database =>
-  database
-    .select({ lastCursor: shops.changeCursor })
-    .from(shops)
-    .where(eq(shops.id, sql.placeholder('shopId')))
-    .for('no key update'),
-);
 
 const getWriteChangesQuery = defineQuery('write_changes', database => {
   const upsertChanges = database
@@ -83,8 +75,7 @@ export async function runShopTransaction<Result>(
       changedRecords.set(`${collection}/${recordId}`, { collection, recordId });
     }
   };
-  const result = await database.transaction(async transaction => {
-    const { lastCursor } = getOnlyRow(await getLockShopQuery(transaction).execute({ shopId }));
+  const result = await runWithShopLock(database, shopId, async (transaction, lastCursor) => {
     const writeResult = await write({ transaction, shopId, markChanged });
     if (changedRecords.size > 0) {
       await writeChanges(transaction, shopId, lastCursor, [...changedRecords.values()]);
