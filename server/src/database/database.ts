@@ -41,7 +41,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    options: '-c timezone=UTC',
+    // JIT compilation takes longer than the queries here, and starts on a cost estimate alone.
+    options: '-c timezone=UTC -c jit=off',
   });
   // Without these listeners, a PostgreSQL restart terminates the process. The pool reconnects by itself.
   const logConnectionError = (error: Error): void =>

@@ -1,12 +1,13 @@
-import { and, like, notLike, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
+import { getOnlyRow } from '../../database/getOnlyRow';
 import type { CatalogCursor } from './catalogCursor';
 import { createWordQuery } from './searchColumns';
-import { catalogProducts } from './tables';
+import { catalogProducts, isInCatalogSample } from './tables';
 
-/** With this many matches, scanning in popularity order fills a page sooner than sorting all matches. */
-const MAX_SORTED_MATCHES = 600;
+/** About 1,300 matches in the whole catalog. Scanning in popularity order then fills a page sooner than sorting them. */
+const FREQUENT_SAMPLE_COUNT = 40;
 
 export interface Search {
   searchKey: string;
@@ -29,41 +30,42 @@ const filter = sql`active
 
 const popularityOrder = sql`popularity desc, id desc`;
 
-const getNameMatchesQuery = defineQuery(UNNAMED_STATEMENT, database =>
-  database
+const isNameMatch = sql`${filter} and name_key like ${namePattern}`;
+const isWordMatch = sql`${filter} and word_prefixes @@ ${wordQuery}::tsquery and name_key not like ${namePattern}`;
+
+function selectMostPopular(database: Queryable, isMatch: SQL) {
+  return database
     .select({ id: catalogProducts.id })
     .from(catalogProducts)
-    .where(and(filter, like(catalogProducts.nameKey, namePattern)))
-    .orderBy(popularityOrder)
-    .limit(limit),
-);
-
-/**
- * The planner assumes that words are independent, so for two common words that never occur together it would scan
- * the whole table in popularity order. The GIN index therefore goes first, and that scan runs only when the
- * index has shown that matches are frequent.
- */
-const getWordMatchesQuery = defineQuery(UNNAMED_STATEMENT, database => {
-  const where = and(
-    filter,
-    sql`${catalogProducts.wordPrefixes} @@ ${wordQuery}::tsquery`,
-    notLike(catalogProducts.nameKey, namePattern),
-  );
-  const candidates = sql`(
-    with matches as materialized (select id, popularity from ${catalogProducts} where ${where}),
-      sample as (select * from matches limit ${MAX_SORTED_MATCHES})
-    select * from sample where (select count(*) from sample) < ${MAX_SORTED_MATCHES}
-    union all
-    (select id, popularity from ${catalogProducts}
-      where (select count(*) from sample) = ${MAX_SORTED_MATCHES} and ${where}
-      order by ${popularityOrder} limit ${limit})
-  ) as candidates`;
-  return database
-    .select({ id: sql<string>`id` })
-    .from(candidates)
+    .where(isMatch)
     .orderBy(popularityOrder)
     .limit(limit);
-});
+}
+
+/**
+ * Sorts all matches of the GIN index, or selects null when the catalog's sample shows that they are frequent.
+ * The planner cannot decide this: it assumes that words are independent, so for two common words that never occur
+ * together it would scan the whole table in popularity order.
+ */
+function selectRareWordMatches(database: Queryable) {
+  const sampleMatches = sql`(
+    with matches as materialized (select from ${catalogProducts} where ${isInCatalogSample} and ${isWordMatch})
+    select from matches limit ${FREQUENT_SAMPLE_COUNT}
+  ) as sample_matches`;
+  const sortedIds = sql`array(
+    with matches as materialized (select id, popularity from ${catalogProducts} where ${isWordMatch})
+    select id from matches order by ${popularityOrder} limit ${limit}
+  )`;
+  return database
+    .select({ ids: sql<string[] | null>`case when count(*) < ${FREQUENT_SAMPLE_COUNT} then ${sortedIds} end` })
+    .from(sampleMatches);
+}
+
+const getNameMatchesQuery = defineQuery(UNNAMED_STATEMENT, database => selectMostPopular(database, isNameMatch));
+const getFrequentMatchesQuery = defineQuery(UNNAMED_STATEMENT, database => selectMostPopular(database, isWordMatch));
+const getRareMatchesQuery = defineQuery('find_rare_word_matches', selectRareWordMatches);
+/** A plan that is reused for all parameters cannot use the category index. */
+const getRareCategoryMatchesQuery = defineQuery(UNNAMED_STATEMENT, selectRareWordMatches);
 
 function bindSearch(search: Search): Record<string, unknown> {
   return {
@@ -84,5 +86,8 @@ export async function findNameMatchIds(database: Queryable, search: Search): Pro
 
 /** Finds the other active products that have a word for each word of the search key, most popular first. */
 export async function findWordMatchIds(database: Queryable, search: Search): Promise<string[]> {
-  return (await getWordMatchesQuery(database).execute(bindSearch(search))).map(row => row.id);
+  const parameters = bindSearch(search);
+  const getQuery = search.category ? getRareCategoryMatchesQuery : getRareMatchesQuery;
+  const { ids } = getOnlyRow(await getQuery(database).execute(parameters));
+  return ids ?? (await getFrequentMatchesQuery(database).execute(parameters)).map(row => row.id);
 }

@@ -14,6 +14,9 @@ export const suppliers = pgTable('suppliers', {
   categories: text('categories').array().notNull().default([]),
 });
 
+/** Ids are random, so this condition selects one product in 32. As text, it cannot use the primary key. */
+export const isInCatalogSample = sql`id::text collate "C" < '08'`;
+
 /** Rows are never deleted, because orders refer to them. A withdrawn product has `active` false. */
 export const catalogProducts = pgTable(
   'catalog_products',
@@ -59,5 +62,9 @@ export const catalogProducts = pgTable(
       .using('gin', table.wordPrefixes)
       .with({ fastupdate: 'off' })
       .where(sql`active`),
+    index('catalog_products_sample_words_index')
+      .using('gin', table.wordPrefixes)
+      .with({ fastupdate: 'off' })
+      .where(sql`active and ${isInCatalogSample}`),
   ],
 );
