@@ -21,8 +21,9 @@ export const stockMovements = pgTable(
     primaryKey({ columns: [table.shopId, table.itemId, table.sourceId, table.kind] }),
     index('stock_movements_history_index').on(table.shopId, table.itemId, table.createdAt),
     // Nearly all movements are sales, which the searches for an item's receipts and counts skip.
+    // Without the kind among its columns, PostgreSQL prefers the primary key and reads the sales after all.
     index('stock_movements_non_sale_index')
-      .on(table.shopId, table.itemId)
+      .on(table.shopId, table.itemId, table.kind)
       .where(sql`kind <> 'sale'`),
     // The reorder list sums the recent sales of all items.
     index('stock_movements_sale_index')
