@@ -26,7 +26,8 @@ export class TestPhone {
   readonly storage = new FakeStorage();
   readonly reportedErrors: unknown[] = [];
   readonly dependencies: FakeDependencies;
-  private store: AppStore;
+  /** Replaced by `restart`. */
+  store: AppStore;
 
   constructor(
     readonly server = new InMemoryServer(),

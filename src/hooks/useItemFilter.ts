@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Item } from '../shared/api/generated';
 import { useAppSelector } from '../shared/redux/hooks';
-import { createItemSearchIndex } from '../shared/redux/items/itemSearch';
 import { selectItemCategories } from '../shared/redux/items/itemSelectors';
+import { runInFrames } from '../shared/runInFrames';
+import type { SearchIndex } from '../shared/search/createSearchIndex';
 
 interface ItemFilter {
   query: string;
@@ -15,16 +16,15 @@ interface ItemFilter {
 }
 
 /** A search covers all categories, and choosing a category ends the search. */
-export function useItemFilter(items: readonly Item[]): ItemFilter {
+export function useItemFilter(index: SearchIndex<Item>): ItemFilter {
   const categories = useAppSelector(selectItemCategories);
   const [query, setQuery] = useState('');
   const [chosenCategory, setChosenCategory] = useState<string | null>(null);
-  const index = useMemo(() => createItemSearchIndex(items), [items]);
   const category =
     query === '' && chosenCategory !== null && categories.includes(chosenCategory) ? chosenCategory : null;
   const matches = useMemo(
-    () => (category === null ? index.search(query) : items.filter(item => item.category === category)),
-    [index, items, query, category],
+    () => (category === null ? index.search(query) : index.values.filter(item => item.category === category)),
+    [index, query, category],
   );
 
   const setCategory = useCallback((nextCategory: string | null) => {
@@ -32,5 +32,5 @@ export function useItemFilter(items: readonly Item[]): ItemFilter {
     setQuery('');
   }, []);
 
-  return { query, setQuery, category, setCategory, matches, prepareSearch: () => index.prepare() };
+  return { query, setQuery, category, setCategory, matches, prepareSearch: () => runInFrames(() => index.advance()) };
 }

@@ -6,6 +6,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
+import { useIndexing } from '../hooks/useIndexing';
 import { useTaxRulesRefresh } from '../hooks/useTaxRulesRefresh';
 import { CalendarScreen } from '../view/screens/calendar/CalendarScreen';
 import { HomeScreen } from '../view/screens/home/HomeScreen';
@@ -34,6 +35,7 @@ const tabButtons: TabButton[] = [
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <FloatingTabBar {...props} buttons={tabButtons} />;
 
 export function TabNavigator(): ReactElement {
+  useIndexing();
   useTaxRulesRefresh();
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>

@@ -1,4 +1,5 @@
 import { createSearchKey } from '@tiemloc/domain';
+import { insertElements, removeElements } from './listEdits';
 
 interface SearchEntry<Value> {
   value: Value;
@@ -9,13 +10,18 @@ interface SearchEntry<Value> {
 }
 
 export interface SearchIndex<Value> {
-  /** Computes the search keys between frames, so that the first keystroke does not have to. */
-  prepare(): void;
+  readonly values: readonly Value[];
+  /** Computes a few search keys, so that the first keystroke does not have to. Returns false when none was left. */
+  advance(): boolean;
   /** Returns the values in which every query word starts a word. Within a rank, values keep their order. */
   search(query: string): readonly Value[];
+  /** Returns the index of `removeElements(values, indexes)`, which keeps the computed keys. */
+  remove(indexes: number[]): SearchIndex<Value>;
+  /** Returns the index of `insertElements(values, indexes, newValues)`, which keeps the computed keys. */
+  insert(indexes: number[], newValues: Value[]): SearchIndex<Value>;
 }
 
-const ENTRIES_PER_FRAME = 400;
+const ENTRIES_PER_STEP = 100;
 
 /** Records are immutable, so their entries outlive an index that is rebuilt after one record changed. */
 const entryCache = new WeakMap<object, SearchEntry<object>>();
@@ -48,22 +54,22 @@ function rankMatches<Value>(matches: SearchEntry<Value>[], query: string, queryK
   return accentMatches.concat(prefixMatches, otherMatches);
 }
 
-/** Ignores accents and case. `getText` must be the same for all indexes over one type of value. */
-export function createSearchIndex<Value extends object>(
+/** `entries` belongs to the first values, and grows on demand. */
+function buildIndex<Value extends object>(
   values: readonly Value[],
   getText: (value: Value) => string,
+  entries: SearchEntry<Value>[],
 ): SearchIndex<Value> {
-  const entries: SearchEntry<Value>[] = [];
+  const isPrepared = (): boolean => entries.length > 0 && entries.length === values.length;
 
   function addEntries(count: number): void {
     values.slice(entries.length, entries.length + count).forEach(value => entries.push(getEntry(value, getText)));
   }
 
-  function prepare(): void {
-    addEntries(ENTRIES_PER_FRAME);
-    if (entries.length < values.length) {
-      setTimeout(prepare, 0);
-    }
+  function advance(): boolean {
+    const previousCount = entries.length;
+    addEntries(ENTRIES_PER_STEP);
+    return entries.length > previousCount;
   }
 
   function search(query: string): readonly Value[] {
@@ -81,5 +87,23 @@ export function createSearchIndex<Value extends object>(
     return rankMatches(matches, query, queryKey);
   }
 
-  return { prepare, search };
+  function remove(indexes: number[]): SearchIndex<Value> {
+    return buildIndex(removeElements(values, indexes), getText, isPrepared() ? removeElements(entries, indexes) : []);
+  }
+
+  function insert(indexes: number[], newValues: Value[]): SearchIndex<Value> {
+    const listNewEntries = (): SearchEntry<Value>[] => newValues.map(value => getEntry(value, getText));
+    const nextEntries = isPrepared() ? insertElements(entries, indexes, listNewEntries()) : [];
+    return buildIndex(insertElements(values, indexes, newValues), getText, nextEntries);
+  }
+
+  return { values, advance, search, remove, insert };
+}
+
+/** Ignores accents and case. `getText` must be the same for all indexes over one type of value. */
+export function createSearchIndex<Value extends object>(
+  values: readonly Value[],
+  getText: (value: Value) => string,
+): SearchIndex<Value> {
+  return buildIndex(values, getText, []);
 }

@@ -16,20 +16,14 @@ export class JsonStorage {
   /** Returns the values of the keys that exist. */
   async readMany<Value>(keys: readonly string[]): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
-    for (const chunk of splitIntoChunks(keys)) {
-      const jsonByKey = await this.storage.getMany(chunk);
-      for (const key of chunk) {
-        const json = jsonByKey[key];
-        if (typeof json === 'string') {
-          values.set(key, JSON.parse(json) as Value);
-        }
-      }
-    }
+    await this.visitValues<Value>(keys, (value, key) => values.set(key, value));
     return values;
   }
 
   async readValues<Value>(keys: readonly string[]): Promise<Value[]> {
-    return Array.from((await this.readMany<Value>(keys)).values());
+    const values: Value[] = [];
+    await this.visitValues<Value>(keys, value => values.push(value));
+    return values;
   }
 
   async read<Value>(key: string): Promise<Value | undefined> {
@@ -67,5 +61,20 @@ export class JsonStorage {
 
   clear(): Promise<void> {
     return this.storage.clear();
+  }
+
+  private async visitValues<Value>(
+    keys: readonly string[],
+    visitValue: (value: Value, key: string) => void,
+  ): Promise<void> {
+    for (const chunk of splitIntoChunks(keys)) {
+      const jsonByKey = await this.storage.getMany(chunk);
+      for (const key of chunk) {
+        const json = jsonByKey[key];
+        if (typeof json === 'string') {
+          visitValue(JSON.parse(json) as Value, key);
+        }
+      }
+    }
   }
 }

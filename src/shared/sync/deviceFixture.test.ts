@@ -49,7 +49,7 @@ test('every stored record opens with all of its fields', async () => {
   const { state } = await openFixtureOffline();
   const records = listStoredPairs(/^(record|sale)\//).map(([, record]) => record as ServerRecord);
 
-  expect(records.map(({ collection, value }) => state.sync.serverRecords[collection]?.[value.id])).toMatchObject(
+  expect(records.map(({ collection, value }) => state.sync.serverRecords[collection]?.get(value.id))).toMatchObject(
     records,
   );
 });

@@ -1,5 +1,9 @@
 import type { OutboxEntry } from './OutboxEntry';
-import type { RecordPatch, RecordTable, ServerRecord, SyncedRecord } from './records';
+import type { Collection, RecordPatch, SyncedRecord } from './records';
+import type { RecordTable } from './recordTables';
+
+/** Patched records by collection, then by id. */
+export type Overlay = Partial<Record<Collection, Record<string, SyncedRecord>>>;
 
 function applyPatch(record: SyncedRecord, patch: RecordPatch): SyncedRecord {
   const patchedRecord: Record<string, unknown> = { ...record, ...patch.set };
@@ -10,16 +14,12 @@ function applyPatch(record: SyncedRecord, patch: RecordPatch): SyncedRecord {
 }
 
 /** Returns `overlay` with the patched version of each record that `entries` affect. */
-export function applyEntries(
-  overlay: RecordTable<SyncedRecord>,
-  serverRecords: RecordTable<ServerRecord>,
-  entries: readonly OutboxEntry[],
-): RecordTable<SyncedRecord> {
-  const changedCollections: RecordTable<SyncedRecord> = {};
+export function applyEntries(overlay: Overlay, serverRecords: RecordTable, entries: readonly OutboxEntry[]): Overlay {
+  const changedCollections: Overlay = {};
   for (const { patches, sequence, status } of entries) {
     for (const patch of patches) {
       const { collection, id } = patch;
-      const serverRecord = serverRecords[collection]?.[id];
+      const serverRecord = serverRecords[collection]?.get(id);
       const currentRecord = (changedCollections[collection] ?? overlay[collection])?.[id] ?? serverRecord?.value;
       const isIncluded = sequence <= (serverRecord?.includedSequence ?? 0);
       // A rejected entry changes no record and no figure, but the record that it would create stays visible.

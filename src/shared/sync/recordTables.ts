@@ -1,24 +1,24 @@
-// These functions copy only the collections that change, so that selectors over the others keep their results.
-import type { RecordTable, ServerRecord } from './records';
+import { RecordMap } from './RecordMap';
+import type { Collection, ServerRecord } from './records';
 
-export function mergeRecords(
-  table: RecordTable<ServerRecord>,
-  records: readonly ServerRecord[],
-): RecordTable<ServerRecord> {
-  const changedCollections: RecordTable<ServerRecord> = {};
-  for (const record of records) {
-    (changedCollections[record.collection] ??= { ...table[record.collection] })[record.value.id] = record;
+/** The server's copies by collection. */
+export type RecordTable = Partial<Record<Collection, RecordMap>>;
+
+/** Replaces only the collections that change, so that selectors over the others keep their results. */
+function updateTable(table: RecordTable, records: readonly ServerRecord[], method: 'merge' | 'omit'): RecordTable {
+  const recordsByCollection: Partial<Record<Collection, ServerRecord[]>> = {};
+  records.forEach(record => (recordsByCollection[record.collection] ??= []).push(record));
+  const nextTable = { ...table };
+  for (const collection of Object.keys(recordsByCollection) as Collection[]) {
+    nextTable[collection] = (table[collection] ?? new RecordMap())[method](recordsByCollection[collection] ?? []);
   }
-  return { ...table, ...changedCollections };
+  return nextTable;
 }
 
-export function omitRecords(
-  table: RecordTable<ServerRecord>,
-  records: readonly ServerRecord[],
-): RecordTable<ServerRecord> {
-  const changedCollections: RecordTable<ServerRecord> = {};
-  for (const { collection, value } of records) {
-    delete (changedCollections[collection] ??= { ...table[collection] })[value.id];
-  }
-  return { ...table, ...changedCollections };
+export function mergeRecords(table: RecordTable, records: readonly ServerRecord[]): RecordTable {
+  return updateTable(table, records, 'merge');
+}
+
+export function omitRecords(table: RecordTable, records: readonly ServerRecord[]): RecordTable {
+  return updateTable(table, records, 'omit');
 }

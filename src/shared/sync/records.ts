@@ -29,9 +29,6 @@ export type RecordPatch = {
   };
 }[Collection];
 
-/** Values by collection, then by record id. */
-export type RecordTable<Value> = Partial<Record<Collection, Record<string, Value>>>;
-
 export function isSaleRecord(record: ServerRecord): record is ServerRecord<'sales'> {
   return record.collection === 'sales';
 }

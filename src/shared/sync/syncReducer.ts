@@ -4,15 +4,14 @@ import type { BusinessDate } from '@tiemloc/domain';
 import { shopOpened } from '../redux/session/sessionActions';
 import { initialFeedPosition, type FeedPosition } from './FeedPosition';
 import type { OutboxEntry } from './OutboxEntry';
-import { applyEntries } from './overlay';
-import type { RecordTable, ServerRecord, SyncedRecord } from './records';
-import { mergeRecords, omitRecords } from './recordTables';
+import { applyEntries, type Overlay } from './overlay';
+import { mergeRecords, omitRecords, type RecordTable } from './recordTables';
 import { entriesRemoved, entriesStored, entryAdded, pagePulled, recordsRemoved, salesLoaded } from './syncActions';
 
 interface SyncState {
-  serverRecords: RecordTable<ServerRecord>;
+  serverRecords: RecordTable;
   /** Only the records that outbox entries affect, with the patches applied. */
-  overlay: RecordTable<SyncedRecord>;
+  overlay: Overlay;
   /** In sequence order. */
   outbox: OutboxEntry[];
   lastSequence: number;

@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../redux/rootReducer';
 import type { OutboxEntry } from './OutboxEntry';
-import { createRecordKey, type Collection, type RecordOf, type ServerRecord, type SyncedRecord } from './records';
+import { RecordMap } from './RecordMap';
+import { createRecordKey, type Collection, type RecordOf, type SyncedRecord } from './records';
 
 export type SyncStatus = 'synced' | 'pending' | 'rejected';
 
@@ -12,7 +13,17 @@ export function selectRecord<Name extends Collection>(
   id: string,
 ): RecordOf<Name> | undefined {
   const { overlay, serverRecords } = state.sync;
-  return overlay[collection]?.[id] ?? serverRecords[collection]?.[id]?.value;
+  return overlay[collection]?.[id] ?? serverRecords[collection]?.get(id)?.value;
+}
+
+const mergeOverlay = weakMapMemoize(
+  (collection: Collection, serverRecords: RecordMap = new RecordMap(), overlay: Record<string, SyncedRecord> = {}) =>
+    serverRecords.merge(Object.values(overlay).map(value => ({ collection, value, includedSequence: 0 }))),
+);
+
+/** A whole collection with the values that `selectRecord` returns. */
+export function selectVisibleRecords({ sync }: RootState, collection: Collection): RecordMap {
+  return mergeOverlay(collection, sync.serverRecords[collection], sync.overlay[collection]);
 }
 
 /** Creates a memoized selector of all records in a collection, in no particular order. */
@@ -20,13 +31,8 @@ export function createCollectionSelector<Name extends Collection>(
   collection: Name,
 ): (state: RootState) => RecordOf<Name>[] {
   return createSelector(
-    [(state: RootState) => state.sync.serverRecords[collection], (state: RootState) => state.sync.overlay[collection]],
-    (serverRecords, overlay) => {
-      const unpatchedRecords = Object.values<ServerRecord>(serverRecords ?? {})
-        .map(record => record.value)
-        .filter(value => overlay?.[value.id] === undefined);
-      return [...unpatchedRecords, ...Object.values<SyncedRecord>(overlay ?? {})] as RecordOf<Name>[];
-    },
+    [(state: RootState) => selectVisibleRecords(state, collection)],
+    records => records.listValues() as RecordOf<Name>[],
   );
 }
 

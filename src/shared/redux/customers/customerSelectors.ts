@@ -1,25 +1,45 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateTotalOwed, compareStrings } from '@tiemloc/domain';
-import type { Customer } from '../../api/generated';
+import type { Customer, DebtEntry } from '../../api/generated';
+import { createGroupsSelector } from '../../sync/createGroupsSelector';
+import { createSumsSelector } from '../../sync/createSumsSelector';
 import { createCollectionSelector } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
-import { emptyDebtBalance, selectDebtBalances, type DebtBalance } from './selectDebtBalances';
 
-export type CustomerAccount = Customer & DebtBalance;
+export interface CustomerAccount extends Customer {
+  /** Negative when the shop owes the customer. */
+  debtVnd: number;
+}
+
+export const selectEntriesByCustomer = createGroupsSelector('debtEntries', entry => [entry.customerId]);
+
+export const selectDebtsByCustomer = createSumsSelector(
+  'debtEntries',
+  entry => entry.customerId,
+  entry => (entry.voided ? 0 : entry.amountVnd),
+);
+
+function selectUnsortedEntries(state: RootState, customerId: string): readonly DebtEntry[] | undefined {
+  return selectEntriesByCustomer(state).byKey.get(customerId);
+}
 
 /** Newest first. */
-export const selectCustomerEntries = createSelector(
-  [createCollectionSelector('debtEntries'), (_state: RootState, customerId: string) => customerId],
-  (entries, customerId) =>
-    entries.filter(entry => entry.customerId === customerId).sort((a, b) => compareStrings(b.createdAt, a.createdAt)),
+export const selectCustomerEntries = createSelector([selectUnsortedEntries], (entries = []) =>
+  [...entries].sort((a, b) => compareStrings(b.createdAt, a.createdAt)),
+);
+
+/** Undefined for a customer without entries. UTC timestamps in ISO form compare as text. */
+export const selectLatestEntryAt = createSelector(
+  [selectUnsortedEntries],
+  entries => entries?.reduce((latest, entry) => (entry.createdAt > latest.createdAt ? entry : latest)).createdAt,
 );
 
 /** The highest debt comes first. */
 export const selectCustomerAccounts = createSelector(
-  [createCollectionSelector('customers'), selectDebtBalances],
-  (customers, balances): CustomerAccount[] =>
+  [createCollectionSelector('customers'), selectDebtsByCustomer],
+  (customers, debtsByCustomer): CustomerAccount[] =>
     customers
-      .map(customer => ({ ...customer, ...(balances.get(customer.id) ?? emptyDebtBalance) }))
+      .map(customer => ({ ...customer, debtVnd: debtsByCustomer.get(customer.id) ?? 0 }))
       .sort((a, b) => b.debtVnd - a.debtVnd || compareStrings(a.name, b.name)),
 );
 

@@ -1,8 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { createBarcodeKey } from '@tiemloc/domain';
 import type { Item, SellingUnit } from '../../api/generated';
+import { createGroupsSelector } from '../../sync/createGroupsSelector';
 import type { RootState } from '../rootReducer';
-import { selectItems } from './itemSelectors';
 
 export interface BarcodeMatch {
   item: Item;
@@ -15,17 +14,21 @@ export function isRetailBarcode(text: string): boolean {
   return /^\d{8,14}$/.test(text.trim());
 }
 
-const selectMatchesByBarcodeKey = createSelector([selectItems], items => {
-  const matches = new Map<string, BarcodeMatch>();
-  for (const item of items) {
-    item.barcodes.forEach(barcode => matches.set(createBarcodeKey(barcode), { item }));
-    for (const sellingUnit of item.sellingUnits) {
-      sellingUnit.barcodes.forEach(barcode => matches.set(createBarcodeKey(barcode), { item, sellingUnit }));
-    }
-  }
-  return matches;
-});
+function listBarcodeKeys({ barcodes, sellingUnits, deleted }: Item): string[] {
+  return deleted ? [] : barcodes.concat(...sellingUnits.map(unit => unit.barcodes)).map(createBarcodeKey);
+}
+
+export const selectItemsByBarcodeKey = createGroupsSelector('items', listBarcodeKeys);
+
+/** Has several items only when phones that were offline gave them the same barcode. */
+export function selectItemsWithBarcode(state: RootState, barcode: string): readonly Item[] {
+  return selectItemsByBarcodeKey(state).byKey.get(createBarcodeKey(barcode)) ?? [];
+}
 
 export function selectBarcodeMatch(state: RootState, barcode: string): BarcodeMatch | undefined {
-  return selectMatchesByBarcodeKey(state).get(createBarcodeKey(barcode));
+  const item = selectItemsWithBarcode(state, barcode).at(-1);
+  const key = createBarcodeKey(barcode);
+  return (
+    item && { item, sellingUnit: item.sellingUnits.find(unit => unit.barcodes.map(createBarcodeKey).includes(key)) }
+  );
 }

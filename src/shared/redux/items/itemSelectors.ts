@@ -1,30 +1,44 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareStrings, convertFromThousandths } from '@tiemloc/domain';
+import { calculateSum, compareStrings, convertFromThousandths } from '@tiemloc/domain';
 import type { Item, StockLevel } from '../../api/generated';
+import { createSumsSelector } from '../../sync/createSumsSelector';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 import { createEmptyStockLevel } from './createStockPatch';
 
-/** The items that are not deleted. Stock is a separate collection, so a sale does not change this array. */
-export const selectItems = createSelector([createCollectionSelector('items')], items =>
-  items.filter(item => !item.deleted),
+export function omitDeletedItems(items: readonly Item[]): Item[] {
+  return items.filter(item => !item.deleted);
+}
+
+/** The items that are not deleted. Each item change lists them again, so screens that stay mounted must not use it. */
+export const selectItems = createSelector([createCollectionSelector('items')], omitDeletedItems);
+
+export const selectItemCountsByCategory = createSumsSelector(
+  'items',
+  item => item.category,
+  item => (item.deleted ? 0 : 1),
+);
+
+export const selectItemCount = createSelector([selectItemCountsByCategory], counts =>
+  calculateSum([...counts.values()]),
 );
 
 /** The largest category comes first. */
-export const selectItemCategories = createSelector([selectItems], items => {
-  const itemCounts = new Map<string, number>();
-  for (const { category } of items) {
-    if (category !== null) {
-      itemCounts.set(category, (itemCounts.get(category) ?? 0) + 1);
-    }
-  }
-  return [...itemCounts]
-    .sort(([nameA, countA], [nameB, countB]) => countB - countA || compareStrings(nameA, nameB))
-    .map(([name]) => name);
-});
+export const selectItemCategories = createSelector([selectItemCountsByCategory], counts =>
+  [...counts]
+    .flatMap(([name, count]) => (name !== null && count > 0 ? [{ name, count }] : []))
+    .sort((a, b) => b.count - a.count || compareStrings(a.name, b.name))
+    .map(({ name }) => name),
+);
 
 export function selectItem(state: RootState, id: string): Item | undefined {
   return selectRecord(state, 'items', id);
+}
+
+/** Returns undefined for a deleted item too. */
+export function selectActiveItem(state: RootState, id: string): Item | undefined {
+  const item = selectItem(state, id);
+  return item?.deleted ? undefined : item;
 }
 
 /** Compare shallowly. */

@@ -2,7 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { calculateStamps, calculateSum, findStockTarget, isOrderOpen, type StockTarget } from '@tiemloc/domain';
 import type { OrderLine, PurchaseOrder } from '../../api/generated';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
-import { selectItems } from '../items/itemSelectors';
+import { selectItemsWithBarcode } from '../items/itemBarcodes';
+import { selectActiveItem } from '../items/itemSelectors';
 import type { RootState } from '../rootReducer';
 
 /** Newest first. */
@@ -25,6 +26,9 @@ export function selectPendingStamps(state: RootState): number {
 
 /** The item that took the line into stock, or that will. Null when receipt will create one. Compare shallowly. */
 export function selectStockTarget(state: RootState, line: OrderLine): StockTarget | null {
+  const { barcode } = line.product;
   const link = selectRecord(state, 'productLinks', line.productId);
-  return line.receipt ?? findStockTarget(link, line.product.barcode, selectItems(state));
+  const linkedItem = link && selectActiveItem(state, link.itemId);
+  const candidateItems = linkedItem ? [linkedItem] : selectItemsWithBarcode(state, barcode ?? '');
+  return line.receipt ?? findStockTarget(link, barcode, candidateItems);
 }

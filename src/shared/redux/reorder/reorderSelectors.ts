@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
   calculateReorderQty,
   createStockTargetFinder,
@@ -10,8 +10,8 @@ import {
 } from '@tiemloc/domain';
 import { shallowEqual } from 'react-redux';
 import type { Item, ReorderCandidate } from '../../api/generated';
-import { createCollectionSelector, selectHasCompletedFirstSync } from '../../sync/syncSelectors';
-import { selectItems, selectStockThousandths } from '../items/itemSelectors';
+import { createCollectionSelector, selectHasCompletedFirstSync, selectVisibleRecords } from '../../sync/syncSelectors';
+import { selectActiveItem, selectStockThousandths } from '../items/itemSelectors';
 import { selectOpenOrders } from '../orders/orderSelectors';
 import type { RootState } from '../rootReducer';
 import { selectSourcingLines } from '../sourcingCart/sourcingCartSelectors';
@@ -28,23 +28,28 @@ export function selectReorderFetchedAt(state: RootState): string | null {
   return state.local.reorder.fetchedAt;
 }
 
-const selectItemsById = createSelector([selectItems], items => new Map(items.map(item => [item.id, item])));
+/** A lookup of the items that are not deleted, which keeps its identity until an item changes. */
+const selectItemFinder = lruMemoize(
+  (state: RootState) => (id: string) => selectActiveItem(state, id),
+  (first: RootState, second: RootState) =>
+    selectVisibleRecords(first, 'items') === selectVisibleRecords(second, 'items'),
+);
 
 /** Empty during the first download, when an item can arrive before its stock. */
 const selectCandidates = createSelector(
-  [(state: RootState) => state.local.reorder.candidates, selectItemsById, selectHasCompletedFirstSync],
-  (candidates, itemsById, hasCompletedFirstSync) =>
+  [(state: RootState) => state.local.reorder.candidates, selectItemFinder, selectHasCompletedFirstSync],
+  (candidates, findItem, hasCompletedFirstSync) =>
     candidates.flatMap(candidate => {
-      const item = itemsById.get(candidate.itemId);
+      const item = findItem(candidate.itemId);
       return item && hasCompletedFirstSync ? [{ ...candidate, item }] : [];
     }),
 );
 
 const selectTargetFinder = createSelector(
-  [selectCandidates, createCollectionSelector('productLinks'), selectItemsById],
-  (candidates, links, itemsById) =>
+  [selectCandidates, createCollectionSelector('productLinks'), selectItemFinder],
+  (candidates, links, findItem) =>
     createStockTargetFinder(
-      links.filter(link => itemsById.has(link.itemId)),
+      links.filter(link => findItem(link.itemId)),
       candidates.map(candidate => candidate.item),
     ),
 );

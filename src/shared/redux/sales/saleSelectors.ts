@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, emptyTotals, getStartOfDay, type BusinessDate, type Totals } from '@tiemloc/domain';
+import { compareStrings, emptyTotals, getBusinessDate, type BusinessDate, type Totals } from '@tiemloc/domain';
 import type { Sale } from '../../api/generated';
+import { createGroupsSelector } from '../../sync/createGroupsSelector';
 import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 
@@ -9,17 +10,12 @@ export function selectDailyTotals(state: RootState, date: BusinessDate): Totals 
   return selectRecord(state, 'dailyTotals', date) ?? emptyTotals;
 }
 
+const selectSalesByDate = createGroupsSelector('sales', ({ createdAt }) => [getBusinessDate(createdAt)]);
+
 /** Newest first. Complete only after `loadSalesOnDate`. */
 export const selectSalesOnDate = createSelector(
-  [createCollectionSelector('sales'), (_state: RootState, date: BusinessDate) => date],
-  (sales, date) => {
-    // UTC timestamps in ISO form sort as text.
-    const start = getStartOfDay(date).toISOString();
-    const end = getStartOfDay(addDays(date, 1)).toISOString();
-    return sales
-      .filter(sale => sale.createdAt >= start && sale.createdAt < end)
-      .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  },
+  [(state: RootState, date: BusinessDate) => selectSalesByDate(state).byKey.get(date)],
+  (sales = []) => [...sales].sort((a, b) => compareStrings(b.createdAt, a.createdAt)),
 );
 
 export function selectSale(state: RootState, id: string): Sale | undefined {

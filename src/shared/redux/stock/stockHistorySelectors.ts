@@ -17,7 +17,7 @@ export function selectCachedMovements(state: RootState, itemId: string): StockMo
 
 /** The server's copy of the item's stock level, without this device's changes. */
 export function selectServerStockLevel(state: RootState, itemId: string): StockLevel | undefined {
-  return state.sync.serverRecords.stockLevels?.[itemId]?.value as StockLevel | undefined;
+  return state.sync.serverRecords.stockLevels?.get(itemId)?.value as StockLevel | undefined;
 }
 
 /** Returns the kind and the source id under which the server will store the entry's movement. */
@@ -41,7 +41,7 @@ function identifyMovement({ request, patches }: OutboxEntry): Pick<StockMovement
 export const selectOutboxMovements = createSelector(
   [
     (state: RootState) => state.sync.outbox,
-    (state: RootState, itemId: string) => state.sync.serverRecords.stockLevels?.[itemId]?.includedSequence ?? 0,
+    (state: RootState, itemId: string) => state.sync.serverRecords.stockLevels?.get(itemId)?.includedSequence ?? 0,
     selectServerStockLevel,
     (_state: RootState, itemId: string) => itemId,
   ],

@@ -6,7 +6,8 @@ import { SearchBar, Sheet, Text } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectItem, selectItems } from '../../../shared/redux/items/itemSelectors';
+import { selectItem } from '../../../shared/redux/items/itemSelectors';
+import { selectGridItems } from '../../../shared/redux/items/selectGridItems';
 import { ItemUnitRow } from './ItemUnitRow';
 
 const MAX_VISIBLE_ITEM_COUNT = 20;
@@ -31,7 +32,7 @@ export function ItemPickerSheet({ onClose, ...pickerProps }: ItemPickerProps & {
 
 function ItemPicker({ hint, suggestedIds = [], onSelect }: ItemPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { query, setQuery, matches, prepareSearch } = useItemFilter(useAppSelector(selectItems));
+  const { query, setQuery, matches, prepareSearch } = useItemFilter(useAppSelector(selectGridItems));
   const suggestedItems = useAppSelector(
     state => suggestedIds.flatMap(id => selectItem(state, id ?? '') ?? []),
     shallowEqual,

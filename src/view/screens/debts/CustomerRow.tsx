@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount, Column, ListRow, StatusPill, Text, Thumbnail } from '../../../design-system';
-import type { CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { selectLatestEntryAt, type CustomerAccount } from '../../../shared/redux/customers/customerSelectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
 
 export function CustomerRow({ account, onPress }: { account: CustomerAccount; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { latestEntryAt } = account;
+  const latestEntryAt = useAppSelector(state => selectLatestEntryAt(state, account.id));
   return (
     <ListRow
       leading={<Thumbnail name={account.name} size={44} />}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../design-system';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectItems } from '../../../shared/redux/items/itemSelectors';
+import { selectItemCount } from '../../../shared/redux/items/itemSelectors';
 import { selectHasAnySale } from '../../../shared/redux/sales/saleSelectors';
 import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
 
@@ -15,7 +15,7 @@ export function FirstStepsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNewShop = useAppSelector(state => selectHasCompletedFirstSync(state) && !selectHasAnySale(state));
-  const hasItems = useAppSelector(state => selectItems(state).length > 0);
+  const hasItems = useAppSelector(state => selectItemCount(state) > 0);
   if (!isNewShop) {
     return null;
   }

@@ -8,7 +8,7 @@ import { Icon, Row, Text } from '../../../design-system';
 import { useLoader } from '../../../hooks/useLoader';
 import { selectToday } from '../../../shared/redux/device/deviceSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectItems } from '../../../shared/redux/items/itemSelectors';
+import { selectItemCount } from '../../../shared/redux/items/itemSelectors';
 import { refreshStaleReorderCandidates } from '../../../shared/redux/reorder/reorderOperations';
 import { selectLowStockItems } from '../../../shared/redux/reorder/reorderSelectors';
 import { HalfCard } from './HalfCard';
@@ -20,7 +20,7 @@ const THUMBNAIL_COUNT = 3;
 export function ProductsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const itemCount = useAppSelector(state => selectItems(state).length);
+  const itemCount = useAppSelector(selectItemCount);
   const lowItems = useAppSelector(state => selectLowStockItems(state).map(({ item }) => item), shallowEqual);
   // A failure leaves the cached candidates in use.
   useLoader(refreshStaleReorderCandidates, `${useAppSelector(selectToday)}/${useIsFocused()}`);

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { sortByName } from '@tiemloc/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, HeaderButton, SearchBar } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectItems } from '../../../shared/redux/items/itemSelectors';
+import { selectItemsByName } from '../../../shared/redux/items/selectItemsByName';
 import { CategoryChips } from '../../elements/CategoryChips';
 import { NoItemsState } from '../../elements/NoItemsState';
 import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
@@ -22,9 +21,9 @@ import { ScanProductButton } from './ScanProductButton';
 export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unsortedItems = useAppSelector(selectItems);
-  const items = useMemo(() => sortByName(unsortedItems), [unsortedItems]);
-  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
+  const itemIndex = useAppSelector(selectItemsByName);
+  const items = itemIndex.values;
+  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(itemIndex);
   const listProps = usePagedList(matches, `${category}/${query}`);
 
   return (

@@ -4,6 +4,8 @@ import { Button, Column, Row } from '../../../design-system';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item, SellingUnit } from '../../../shared/api/generated';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectGridItems } from '../../../shared/redux/items/selectGridItems';
 import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
 import { NoItemsState } from '../../elements/NoItemsState';
 import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
@@ -20,15 +22,15 @@ import { SellHeader } from './SellHeader';
 import { SellSearchBar } from './SellSearchBar';
 import { UnitSheet } from './UnitSheet';
 import { useAddItem } from './useAddItem';
-import { useGridItems } from './useGridItems';
 
 /** Every keystroke renders this component, so the parts that do not depend on the query are memoized. */
 export function SellScreen(): ReactElement {
   const { t } = useTranslation();
   const addItem = useAddItem();
   const { haptics } = useDependencies();
-  const items = useGridItems();
-  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(items);
+  const itemIndex = useAppSelector(selectGridItems);
+  const items = itemIndex.values;
+  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(itemIndex);
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
   const [unitChoiceItem, setUnitChoiceItem] = useState<Item>();
 

@@ -1,16 +1,15 @@
 import { createSignedInPhone, TestPhone } from '../../../../test/TestPhone';
 import type { Item } from '../../api/generated';
 import { dateChanged } from '../device/deviceSlice';
-import { createGridItemsSelector } from './createGridItemsSelector';
 import { deleteItem, saveItem } from './itemOperations';
+import { selectGridItems } from './selectGridItems';
 
 async function createShop(): Promise<{ phone: TestPhone; salt: Item; listNames: () => string[] }> {
   const phone = await createSignedInPhone();
   const salt = await phone.addItem({ name: 'Salt' });
   await phone.addItem({ name: 'Milk' });
-  const selectGridItems = createGridItemsSelector(() => phone.state);
   selectGridItems(phone.state);
-  return { phone, salt, listNames: () => selectGridItems(phone.state).map(item => item.name) };
+  return { phone, salt, listNames: () => selectGridItems(phone.state).values.map(item => item.name) };
 }
 
 test('a sale and an edit move no item', async () => {
@@ -28,6 +27,25 @@ test('an item added today comes last', async () => {
   await phone.addItem({ name: 'Egg' });
 
   expect(listNames()).toEqual(['Milk', 'Salt', 'Egg']);
+});
+
+test('items added today stay in their order of arrival, also after a rename', async () => {
+  const { phone, listNames } = await createShop();
+  const tea = await phone.addItem({ name: 'Tea' });
+  await phone.addItem({ name: 'Egg' });
+
+  await phone.dispatch(saveItem(tea.id, { ...tea, name: 'White tea' }));
+
+  expect(listNames()).toEqual(['Milk', 'Salt', 'White tea', 'Egg']);
+});
+
+test('a restart ranks the items again', async () => {
+  const { phone, salt, listNames } = await createShop();
+  await phone.sell(salt);
+
+  await phone.restart();
+
+  expect(listNames()).toEqual(['Salt', 'Milk']);
 });
 
 test('a deleted item leaves no gap', async () => {
