@@ -7,6 +7,7 @@ interface SearchEntry<Value> {
   key: string;
   /** With diacritics. */
   lowercaseText: string;
+  initialsMask: number;
 }
 
 export interface SearchIndex<Value> {
@@ -26,11 +27,18 @@ const ENTRIES_PER_STEP = 100;
 /** Records are immutable, so their entries outlive an index that is rebuilt after one record changed. */
 const entryCache = new WeakMap<object, SearchEntry<object>>();
 
+/** One bit for the first character of each word. Several characters share a bit, so a mask can only exclude. */
+function createInitialsMask(searchKey: string): number {
+  return searchKey.split(' ').reduce((mask, word) => mask | (1 << (word.charCodeAt(0) % 32)), 0);
+}
+
 function getEntry<Value extends object>(value: Value, getText: (value: Value) => string): SearchEntry<Value> {
   let entry = entryCache.get(value) as SearchEntry<Value> | undefined;
   if (!entry) {
     const text = getText(value);
-    entry = { value, key: ` ${createSearchKey(text)}`, lowercaseText: text.normalize('NFC').toLowerCase() };
+    const searchKey = createSearchKey(text);
+    const lowercaseText = text.normalize('NFC').toLowerCase();
+    entry = { value, key: ` ${searchKey}`, lowercaseText, initialsMask: createInitialsMask(searchKey) };
     entryCache.set(value, entry);
   }
   return entry;
@@ -80,9 +88,10 @@ function buildIndex<Value extends object>(
     addEntries(values.length);
     // The longest word usually leaves the fewest entries for the others to check.
     const wordStarts = [...new Set(queryKey.split(' '))].sort((a, b) => b.length - a.length).map(word => ` ${word}`);
+    const queryMask = createInitialsMask(queryKey);
     const matches = wordStarts.reduce(
       (candidates, wordStart) => candidates.filter(entry => entry.key.includes(wordStart)),
-      entries,
+      entries.filter(entry => (entry.initialsMask & queryMask) === queryMask),
     );
     return rankMatches(matches, query, queryKey);
   }
