@@ -8,6 +8,8 @@ export class FakeStorage {
   failsWrites = false;
   /** Called once for each write. Replace it to fail single writes. */
   shouldFailWrite = (): boolean => this.failsWrites;
+  /** Called before each read of values. Replace it to delay or fail single reads. */
+  beforeRead: (keys: string[]) => Promise<void> = () => Promise.resolve();
   readonly databases = new Map<string, Map<string, string>>();
 
   readonly open = (databaseName: string): KeyValueStorage => {
@@ -15,8 +17,10 @@ export class FakeStorage {
     this.databases.set(databaseName, values);
     return {
       getAllKeys: () => this.run('read', [], () => [...values.keys()]),
-      getMany: keys =>
-        this.run('read', keys, () => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]))),
+      getMany: async keys => {
+        await this.beforeRead(keys);
+        return this.run('read', keys, () => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])));
+      },
       setMany: entries =>
         this.run('write', Object.keys(entries), () =>
           Object.entries(entries).forEach(([key, value]) => values.set(key, value)),

@@ -32,10 +32,15 @@ export class RecordStorage {
     await this.storage.write({ ...recordsByKey, feedPosition });
   }
 
+  /** Returns the records of the keys that exist. */
+  read(storageKeys: readonly string[]): Promise<ServerRecord[]> {
+    return this.storage.readValues(storageKeys);
+  }
+
   /** Returns the stored copy of each of `records` that has one. */
   async readCopies(records: readonly ServerRecord[]): Promise<ServerRecord[]> {
     const { sales, others } = partitionRecords(records);
-    const otherCopies = await this.storage.readValues<ServerRecord>(others.map(createStorageKey));
+    const otherCopies = await this.read(others.map(createStorageKey));
     return [...otherCopies, ...(await this.sales.readSales(sales.map(sale => sale.value.id)))];
   }
 

@@ -3,13 +3,14 @@ import { CatalogStorage } from '../redux/catalog/CatalogStorage';
 import { initialFeedPosition, type FeedPosition } from './FeedPosition';
 import { JsonStorage } from './JsonStorage';
 import type { OutboxEntry } from './OutboxEntry';
-import type { ServerRecord } from './records';
+import { createRecordKey, type ServerRecord } from './records';
 import { RECORD_PREFIX, RecordStorage } from './RecordStorage';
 import { SaleArchive } from './SaleArchive';
 
 /** docs/sync.md describes the format. A change to it needs a new version and a migration in `load`. */
 const FORMAT_VERSION = 1;
 
+const DEBT_ENTRY_PREFIX = RECORD_PREFIX + createRecordKey('debtEntries', '');
 const OUTBOX_PREFIX = 'outbox/';
 const LOCAL_PREFIX = 'local/';
 
@@ -18,6 +19,8 @@ export type LocalSlices = Record<string, unknown>;
 
 export interface ShopSnapshot {
   records: ServerRecord[];
+  /** The storage keys of the debt entries, which `records` omits. */
+  debtEntryKeys: string[];
   outbox: OutboxEntry[];
   lastSequence: number;
   feedPosition: FeedPosition;
@@ -46,10 +49,12 @@ export class ShopStorage {
     this.catalog = new CatalogStorage(new JsonStorage(openStorage(`shop-${shopId}-catalog`)));
   }
 
-  /** Reads everything but synced sales. A failed read throws, and nothing is written. */
+  /** Reads everything but synced sales and debt entries. A failed read throws, and nothing is written. */
   async load(): Promise<ShopSnapshot> {
     const keys = await this.storage.listKeys();
-    const records = await this.storage.readValues<ServerRecord>(keys.filter(key => key.startsWith(RECORD_PREFIX)));
+    const records = await this.records.read(
+      keys.filter(key => !key.startsWith(DEBT_ENTRY_PREFIX) && key.startsWith(RECORD_PREFIX)),
+    );
     const values = await this.storage.readMany<unknown>(keys.filter(key => !key.startsWith(RECORD_PREFIX)));
     const formatVersion = values.get('formatVersion');
     if (formatVersion === undefined) {
@@ -63,6 +68,7 @@ export class ShopStorage {
     const listPairs = (prefix: string): [string, unknown][] => pairs.filter(([key]) => key.startsWith(prefix));
     return {
       records,
+      debtEntryKeys: keys.filter(key => key.startsWith(DEBT_ENTRY_PREFIX)),
       outbox: listPairs(OUTBOX_PREFIX)
         .map(([, entry]) => entry as OutboxEntry)
         .sort((a, b) => a.sequence - b.sequence),

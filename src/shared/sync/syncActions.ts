@@ -11,3 +11,6 @@ export const entriesRemoved = createAction<string[]>('sync/entriesRemoved');
 export const pagePulled = createAction<{ records: ServerRecord[]; feedPosition: FeedPosition }>('sync/pagePulled');
 export const recordsRemoved = createAction<ServerRecord[]>('sync/recordsRemoved');
 export const salesLoaded = createAction<{ date: BusinessDate; records: ServerRecord[] }>('sync/salesLoaded');
+export const debtEntriesLoaded = createAction<{ records: ServerRecord[]; isComplete: boolean }>(
+  'sync/debtEntriesLoaded',
+);

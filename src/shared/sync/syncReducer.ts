@@ -6,7 +6,15 @@ import { initialFeedPosition, type FeedPosition } from './FeedPosition';
 import type { OutboxEntry } from './OutboxEntry';
 import { applyEntries, type Overlay } from './overlay';
 import { mergeRecords, omitRecords, type RecordTable } from './recordTables';
-import { entriesRemoved, entriesStored, entryAdded, pagePulled, recordsRemoved, salesLoaded } from './syncActions';
+import {
+  debtEntriesLoaded,
+  entriesRemoved,
+  entriesStored,
+  entryAdded,
+  pagePulled,
+  recordsRemoved,
+  salesLoaded,
+} from './syncActions';
 
 interface SyncState {
   serverRecords: RecordTable;
@@ -18,6 +26,7 @@ interface SyncState {
   feedPosition: FeedPosition;
   /** The dates whose sales are in memory. */
   loadedSaleDates: BusinessDate[];
+  hasLoadedDebtEntries: boolean;
 }
 
 const initialState: SyncState = {
@@ -27,6 +36,7 @@ const initialState: SyncState = {
   lastSequence: 0,
   feedPosition: initialFeedPosition,
   loadedSaleDates: [],
+  hasLoadedDebtEntries: false,
 };
 
 /** An overlay collection that comes out equal keeps its identity, so that selectors over it keep their results. */
@@ -54,8 +64,22 @@ function mergeEntries(state: SyncState, entries: OutboxEntry[]): SyncState {
 /** Not a `createSlice`: Immer would visit and freeze every record, which slows a large shop's start-up. */
 export function syncReducer(state = initialState, action: UnknownAction): SyncState {
   if (shopOpened.match(action)) {
-    const { records, outbox, lastSequence, feedPosition } = action.payload.snapshot;
-    return rebuildState(initialState, { serverRecords: mergeRecords({}, records), outbox, lastSequence, feedPosition });
+    const { records, debtEntryKeys, outbox, lastSequence, feedPosition } = action.payload.snapshot;
+    return rebuildState(initialState, {
+      serverRecords: mergeRecords({}, records),
+      outbox,
+      lastSequence,
+      feedPosition,
+      hasLoadedDebtEntries: debtEntryKeys.length === 0,
+    });
+  }
+  if (debtEntriesLoaded.match(action)) {
+    const { records, isComplete } = action.payload;
+    const serverRecords = mergeRecords(state.serverRecords, records);
+    // No debt is shown before the last chunk, so the overlay needs only one rebuild.
+    return isComplete
+      ? rebuildState(state, { serverRecords, hasLoadedDebtEntries: true })
+      : { ...state, serverRecords };
   }
   if (entryAdded.match(action)) {
     const entry = action.payload;

@@ -64,3 +64,8 @@ export function selectSyncStatus(state: RootState, collection: Collection, id: s
 export function selectHasCompletedFirstSync(state: RootState): boolean {
   return state.sync.feedPosition.isComplete;
 }
+
+/** False for the moment after start-up in which the stored debt entries are still being read. */
+export function selectHasLoadedDebtEntries(state: RootState): boolean {
+  return state.sync.hasLoadedDebtEntries;
+}

@@ -3,7 +3,7 @@ import { calculateTotalOwed, compareStrings } from '@tiemloc/domain';
 import type { Customer, DebtEntry } from '../../api/generated';
 import { createGroupsSelector } from '../../sync/createGroupsSelector';
 import { createSumsSelector } from '../../sync/createSumsSelector';
-import { createCollectionSelector } from '../../sync/syncSelectors';
+import { createCollectionSelector, selectHasLoadedDebtEntries } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 
 export interface CustomerAccount extends Customer {
@@ -34,11 +34,11 @@ export const selectLatestEntryAt = createSelector(
   entries => entries?.reduce((latest, entry) => (entry.createdAt > latest.createdAt ? entry : latest)).createdAt,
 );
 
-/** The highest debt comes first. */
+/** The highest debt comes first. Empty until all debt entries are loaded, so that no partial debt is shown. */
 export const selectCustomerAccounts = createSelector(
-  [createCollectionSelector('customers'), selectDebtsByCustomer],
-  (customers, debtsByCustomer): CustomerAccount[] =>
-    customers
+  [createCollectionSelector('customers'), selectDebtsByCustomer, selectHasLoadedDebtEntries],
+  (customers, debtsByCustomer, hasLoadedDebtEntries): CustomerAccount[] =>
+    (hasLoadedDebtEntries ? customers : [])
       .map(customer => ({ ...customer, debtVnd: debtsByCustomer.get(customer.id) ?? 0 }))
       .sort((a, b) => b.debtVnd - a.debtVnd || compareStrings(a.name, b.name)),
 );

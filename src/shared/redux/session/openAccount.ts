@@ -1,3 +1,4 @@
+import { loadDebtEntries } from '../../sync/loadDebtEntries';
 import { ShopStorage } from '../../sync/ShopStorage';
 import type { AppThunk } from '../AppThunk';
 import type { Account } from './Account';
@@ -15,5 +16,6 @@ export function openAccount(account: Account, { isExpired = false } = {}): AppTh
     // Listed first, so that a stored copy from the change feed overwrites it.
     const shopRecord = { collection: 'shops', value: shop, includedSequence: 0 } as const;
     dispatch(shopOpened({ account, snapshot: { ...snapshot, records: [shopRecord, ...snapshot.records] }, isExpired }));
+    await dispatch(loadDebtEntries(shop.id, snapshot.debtEntryKeys));
   };
 }

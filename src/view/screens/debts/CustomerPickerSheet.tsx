@@ -3,10 +3,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { IconBadge, ListRow, RowGroup, SearchBar, Sheet, Text } from '../../../design-system';
+import { IconBadge, ListRow, RowGroup, SearchBar, Sheet, SkeletonList, Text } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { saveCustomer } from '../../../shared/redux/customers/customerOperations';
-import { useAppDispatch } from '../../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { CustomerRow } from './CustomerRow';
 import { useCustomerSearch } from './useCustomerSearch';
@@ -23,9 +24,10 @@ export function CustomerPickerSheet({
   onClose,
 }: CustomerPickerProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const hasLoadedDebtEntries = useAppSelector(selectHasLoadedDebtEntries);
   return (
     <Sheet title={t('debts.pickerTitle')} onClose={onClose}>
-      <CustomerPicker onSelect={onSelect} />
+      {hasLoadedDebtEntries ? <CustomerPicker onSelect={onSelect} /> : <SkeletonList count={3} />}
     </Sheet>
   );
 }

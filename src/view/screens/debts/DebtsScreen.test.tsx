@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createCreditSale } from '../../../../test/debts';
+import { createCreditSale, createPhoneWithDebtHistory, delayDebtReads } from '../../../../test/debts';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
 
@@ -81,4 +81,44 @@ test('the image reminder is shared as a PNG file', async () => {
   await press('Send as picture');
 
   await waitFor(() => expect(phone.dependencies.fileSharing.sharedFiles).toMatchObject([{ name: 'reminder.png' }]));
+});
+
+describe('while the debt entries are being read', () => {
+  test('the debt book waits for them', async () => {
+    const { phone } = await createPhoneWithDebtHistory();
+    delayDebtReads(phone);
+    await openDebts(phone);
+
+    expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/Total owed: 4\.000\.000/)).toBeOnTheScreen();
+  });
+
+  test('a sale on credit waits for them before it lists the customers', async () => {
+    const { phone } = await createPhoneWithDebtHistory();
+    delayDebtReads(phone);
+    await phone.addItem();
+    await renderApp(phone);
+    await press('Sell', 'tab');
+    await press(/Rice 5kg/);
+    await press('Pay');
+    await press('On credit', 'radio');
+
+    expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Chú Tư/ })).toHaveTextContent(/4\.000\.000/);
+  });
+
+  test('a failed read offers a retry that opens the shop again', async () => {
+    const { phone } = await createPhoneWithDebtHistory();
+    delayDebtReads(phone);
+    await renderApp(phone);
+    phone.storage.failsReads = true;
+    await screen.findByRole('button', { name: 'Try again' });
+    phone.storage.failsReads = false;
+
+    await press('Try again');
+    await press('More', 'tab');
+    await press(/Debt book/);
+
+    expect(await screen.findByLabelText(/Total owed: 4\.000\.000/)).toBeOnTheScreen();
+  });
 });

@@ -5,7 +5,7 @@ import ledgerPicture from '../../../../assets/pictures/ledger.webp';
 import { Button, HeaderButton, SkeletonList, StateMessage } from '../../../design-system';
 import { selectCustomerAccounts } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
+import { selectHasCompletedFirstSync, selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -16,7 +16,7 @@ import { CustomerSheet } from './CustomerSheet';
 export function DebtsScreen(): ReactElement {
   const { t } = useTranslation();
   const customerCount = useAppSelector(state => selectCustomerAccounts(state).length);
-  const hasCompletedFirstSync = useAppSelector(selectHasCompletedFirstSync);
+  const isLoading = useAppSelector(state => !selectHasCompletedFirstSync(state) || !selectHasLoadedDebtEntries(state));
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -27,12 +27,12 @@ export function DebtsScreen(): ReactElement {
         actions={<HeaderButton label={t('debts.addCustomer')} icon={Plus} onPress={() => setIsAdding(true)} />}
       />
       {customerCount > 0 && <CustomerList />}
-      {customerCount === 0 && hasCompletedFirstSync && (
+      {customerCount === 0 && !isLoading && (
         <StateMessage illustration={ledgerPicture} title={t('debts.emptyTitle')} message={t('debts.emptyMessage')}>
           <Button label={t('debts.addFirstCustomer')} icon={Plus} onPress={() => setIsAdding(true)} />
         </StateMessage>
       )}
-      {customerCount === 0 && !hasCompletedFirstSync && (
+      {customerCount === 0 && isLoading && (
         <ScreenContent>
           <SyncNotice />
           <SkeletonList />

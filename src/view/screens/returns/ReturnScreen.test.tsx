@@ -1,16 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCreditSale } from '../../../../test/debts';
+import { createCreditSale, createPhoneWithDebtHistory, delayDebtReads } from '../../../../test/debts';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 import { createSignedInPhone, type TestPhone } from '../../../../test/TestPhone';
+
+async function navigateToReturn(phone: TestPhone): Promise<void> {
+  await renderApp(phone);
+  await press('1 sale');
+  await press(/Sale A0001/);
+  await press('Return goods');
+}
 
 /** Opens the return of a sale of 3 × 50,000 VND, of which 100,000 is on credit. */
 async function openReturn(): Promise<TestPhone> {
   const phone = await createSignedInPhone();
   await createCreditSale(phone);
-  await renderApp(phone);
-  await press('1 sale');
-  await press(/Sale A0001/);
-  await press('Return goods');
+  await navigateToReturn(phone);
   return phone;
 }
 
@@ -53,4 +57,15 @@ test('a sale with a return lists it and offers no void', async () => {
 
   expect(await screen.findByText('Returned goods')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Void sale' })).toBeNull();
+});
+
+test("the return of a sale on credit waits until the customer's debt is read", async () => {
+  const { phone } = await createPhoneWithDebtHistory();
+  await createCreditSale(phone);
+  delayDebtReads(phone);
+
+  await navigateToReturn(phone);
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Accept return/ })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { formatVnd, hasBindingInvoice } from '@tiemloc/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeaderButton, Notice, RowGroup, useToast } from '../../../design-system';
+import { HeaderButton, Notice, RowGroup, SkeletonList, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Sale } from '../../../shared/api/generated';
@@ -10,14 +10,31 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { recordReturn } from '../../../shared/redux/returns/returnOperations';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { selectSale } from '../../../shared/redux/sales/saleSelectors';
+import { selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
 import { FormScreen } from '../../elements/form/FormScreen';
+import { Screen } from '../../elements/Screen';
+import { ScreenContent } from '../../elements/ScreenContent';
+import { ScreenHeader } from '../../elements/ScreenHeader';
 import { RefundOptions } from './RefundOptions';
 import { ReturnLineRow } from './ReturnLineRow';
 import { useReturnForm } from './useReturnForm';
 
 /** Opened from the sale's detail, which has loaded the sale. */
 export function ReturnScreen({ route }: RootScreenProps<'Return'>): ReactElement | null {
+  const { t } = useTranslation();
   const sale = useAppSelector(state => selectSale(state, route.params.saleId));
+  const hasLoadedDebtEntries = useAppSelector(selectHasLoadedDebtEntries);
+  // The refund depends on the customer's debt.
+  if (sale?.customerId && !hasLoadedDebtEntries) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('returns.title')} />
+        <ScreenContent>
+          <SkeletonList />
+        </ScreenContent>
+      </Screen>
+    );
+  }
   return sale ? <ReturnEditor sale={sale} /> : null;
 }
 
