@@ -1,4 +1,4 @@
-import { createBarcodeKey } from '@tiemloc/domain';
+import { createBarcodeKey, listBarcodes } from '@tiemloc/domain';
 import type { Item, SellingUnit } from '../../api/generated';
 import { createGroupsSelector } from '../../sync/createGroupsSelector';
 import type { RootState } from '../rootReducer';
@@ -14,11 +14,9 @@ export function isRetailBarcode(text: string): boolean {
   return /^\d{8,14}$/.test(text.trim());
 }
 
-function listBarcodeKeys({ barcodes, sellingUnits, deleted }: Item): string[] {
-  return deleted ? [] : barcodes.concat(...sellingUnits.map(unit => unit.barcodes)).map(createBarcodeKey);
-}
-
-export const selectItemsByBarcodeKey = createGroupsSelector('items', listBarcodeKeys);
+export const selectItemsByBarcodeKey = createGroupsSelector('items', item =>
+  item.deleted ? [] : listBarcodes(item).map(createBarcodeKey),
+);
 
 /** Has several items only when phones that were offline gave them the same barcode. */
 export function selectItemsWithBarcode(state: RootState, barcode: string): readonly Item[] {
