@@ -57,6 +57,9 @@ export const catalogProducts = pgTable(
     index('catalog_products_name_index')
       .on(table.nameKey.op('text_pattern_ops'), table.popularity, table.id)
       .where(sql`active`),
+    index('catalog_products_sample_name_index')
+      .on(table.nameKey.op('text_pattern_ops'), table.popularity, table.id)
+      .where(sql`active and ${isInCatalogSample}`),
     // With fastupdate, every search after an import would also scan the index's unsorted pending list.
     index('catalog_products_words_index')
       .using('gin', table.wordPrefixes)

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
@@ -17,5 +18,8 @@ export const changes = pgTable(
   table => [
     primaryKey({ columns: [table.shopId, table.collection, table.recordId] }),
     index('changes_cursor_index').on(table.shopId, table.isSale, table.cursor),
+    index('changes_items_index')
+      .on(table.shopId, table.cursor)
+      .where(sql`collection = 'items'`),
   ],
 );
