@@ -27,7 +27,7 @@ const productJson = buildJsonObject<CatalogProduct>({
   createdAt: formatInstant(catalogProducts.createdAt),
 });
 
-function createProductQuery(database: Queryable) {
+export function createProductQuery(database: Queryable) {
   return database
     .select({ product: productJson })
     .from(catalogProducts)

@@ -1,36 +1,29 @@
 import { createSearchKey } from '@tiemloc/domain';
 import type { Queryable } from '../../database/database';
 import { formatCursor, parseCursor } from './catalogCursor';
-import { findNameMatchIds, findWordMatchIds } from './findMatchIds';
-import { findCatalogProducts, findOffers } from './findProducts';
-import type { CatalogPage, CatalogProduct, CatalogQuery } from './schemas';
+import { findNameMatches, findPopularProducts, findWordMatches, PAGE_SIZE } from './findMatches';
+import { findOffers } from './findProducts';
+import type { CatalogPage, CatalogQuery } from './schemas';
 
-const PAGE_SIZE = 20;
 const BARCODE_PATTERN = /^\d{8,14}$/;
-
-/** The searches are planned for each request and this join only once, so they stay separate statements. */
-async function findProductsInOrder(database: Queryable, ids: string[]): Promise<CatalogProduct[]> {
-  const products = ids.length > 0 ? await findCatalogProducts(database, ids) : [];
-  return products.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
-}
 
 /** Lists active products: names that start with `q`, then other matches, each by descending popularity. */
 async function searchNames(database: Queryable, query: CatalogQuery): Promise<CatalogPage> {
   const cursor = query.cursor ? parseCursor(query.cursor) : undefined;
-  // One more than a page shows whether another page follows.
-  const search = { searchKey: createSearchKey(query.q ?? ''), category: query.category, cursor, limit: PAGE_SIZE + 1 };
-  const isPastNameMatches = cursor?.matchKind === 'words';
+  const search = { searchKey: createSearchKey(query.q ?? ''), category: query.category };
+  const wordCursor = cursor?.matchKind === 'words' ? cursor : undefined;
 
-  const nameMatchIds = isPastNameMatches ? [] : await findNameMatchIds(database, search);
-  const remainingCount = search.limit - nameMatchIds.length;
-  const wordSearch = { ...search, cursor: isPastNameMatches ? cursor : undefined, limit: remainingCount };
-  const wordMatchIds = search.searchKey && remainingCount > 0 ? await findWordMatchIds(database, wordSearch) : [];
+  // Every name starts with an empty key.
+  const findLeadingMatches = search.searchKey === '' ? findPopularProducts : findNameMatches;
+  const nameMatches = wordCursor ? [] : await findLeadingMatches(database, { cursor, ...search });
+  const needsWordMatches = search.searchKey !== '' && nameMatches.length <= PAGE_SIZE;
+  const wordMatches = needsWordMatches ? await findWordMatches(database, { cursor: wordCursor, ...search }) : [];
 
-  const ids = [...nameMatchIds, ...wordMatchIds];
-  const products = await findProductsInOrder(database, ids.slice(0, PAGE_SIZE));
-  const lastProduct = ids.length > PAGE_SIZE ? products.at(-1) : undefined;
-  const matchKind = nameMatchIds.length >= PAGE_SIZE ? 'name' : 'words';
-  return { products, nextCursor: lastProduct ? formatCursor({ ...lastProduct, matchKind }) : null };
+  const matches = [...nameMatches, ...wordMatches];
+  const products = matches.slice(0, PAGE_SIZE);
+  const lastProduct = matches.length > PAGE_SIZE ? products.at(-1) : undefined;
+  const matchKind = nameMatches.length >= PAGE_SIZE ? 'name' : 'words';
+  return { products, nextCursor: lastProduct ? formatCursor({ matchKind, ...lastProduct }) : null };
 }
 
 /** A `q` that is a known barcode lists that barcode's offers, cheapest first. */
