@@ -1,8 +1,10 @@
+import { createMemoizedFunction } from '../../../createMemoizedFunction';
 import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import { appendToGroup, Lexicon } from './Lexicon';
 import { createNumberKey, extractTerms, type Term } from './nameTerms';
 import { getSoundClass, prepareWrittenSound, type WrittenSound } from './soundDistance';
 import { transcribeForeignWord } from './sounds';
+import { TermPool } from './TermPool';
 import { tokenize, type Spelling } from './tokenize';
 import { parseItemUnit, standardUnitRows, standardUnits, type Unit } from './units';
 
@@ -52,11 +54,13 @@ const TONELESS_NAME_SHARE = 0.9;
 /** A smaller bare number after a name is a quantity, not a size. */
 const MIN_BARE_SIZE = 20;
 
+const transcribeTerm = createMemoizedFunction((term: Term) => transcribeForeignWord(term.token.plain));
+
 function indexSpelling(catalog: Catalog, terms: Term[]): void {
   const keys = terms.map(term => term.key);
   appendToGroup(catalog.keysBySpelling, terms.map(term => term.token.plain).join(''), keys);
   if (terms.every(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
-    const [firstSounds = [], secondSounds = ['']] = terms.map(term => transcribeForeignWord(term.token.plain));
+    const [firstSounds = [], secondSounds = ['']] = terms.map(transcribeTerm);
     for (const sound of firstSounds.flatMap(first => secondSounds.map(second => first + second))) {
       appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound: prepareWrittenSound(sound), keys });
     }
@@ -98,6 +102,7 @@ function indexName(catalog: Catalog, name: CatalogName, indexedPairs: Set<string
 export async function createCatalog(items: CatalogItem[], aliases: Alias[] = []): Promise<Catalog> {
   const unitsByName = new Map<string, Unit>();
   const spellings = new Map<string, Spelling>();
+  const termPool = new TermPool();
   const createVariants = (item: CatalogItem): Variant[] =>
     [item, ...item.sellingUnits].map(({ unit: unitName, sellPriceVnd }) => {
       const unit = unitsByName.get(unitName) ?? parseItemUnit(unitName);
@@ -107,7 +112,8 @@ export async function createCatalog(items: CatalogItem[], aliases: Alias[] = [])
   const createName = (text: string, item: CatalogItem, isAlias: boolean): CatalogName => {
     const variants = createVariants(item);
     const isMadeToOrder = variants.some(({ unit }) => SERVING_UNIT_IDS.includes(unit.id));
-    return { terms: extractTerms(tokenize(text, spellings)), variants, isAlias, isMadeToOrder };
+    const terms = extractTerms(tokenize(text, spellings)).map(term => termPool.internTerm(term));
+    return { terms, variants, isAlias, isMadeToOrder };
   };
 
   const itemsById = new Map(items.map(item => [item.id, item]));

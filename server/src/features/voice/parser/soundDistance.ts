@@ -39,24 +39,28 @@ function getInsertionCost(spoken: string, index: number): number {
   return isSilent || isCoda(spoken, index) ? 0.45 : UNRELATED_COST;
 }
 
-function getDeletionCost(written: string, index: number): number {
-  if (written[index] === 'r' && isCoda(written, index)) {
+function getDeletionCost(written: string, isWrittenCoda: boolean): number {
+  if (written === 'r' && isWrittenCoda) {
     return 0.15;
   }
-  return VOWELS.includes(written.charAt(index)) || isCoda(written, index) ? 0.35 : UNRELATED_COST;
+  return VOWELS.includes(written) || isWrittenCoda ? 0.35 : UNRELATED_COST;
 }
-
-const PHONEMES = '@abcdefghijklmnopqrstuvwxyz';
-
-function createSubstitutionTable(isWrittenCoda: boolean): number[][] {
-  return [...PHONEMES].map(written => [...PHONEMES].map(spoken => getSubstitutionCost(spoken, written, isWrittenCoda)));
-}
-
-const substitutionTables = { onset: createSubstitutionTable(false), coda: createSubstitutionTable(true) };
 
 // One transcript is compared with thousands of sounds, so both sides look up their costs once.
 export type SpokenSound = { phonemeIndex: number; insertionCost: number }[];
 export type WrittenSound = { substitutionCosts: number[]; deletionCost: number }[];
+
+const PHONEMES = '@abcdefghijklmnopqrstuvwxyz';
+
+function createWrittenPhoneme(written: string, isWrittenCoda: boolean): WrittenSound[number] {
+  return {
+    substitutionCosts: [...PHONEMES].map(spoken => getSubstitutionCost(spoken, written, isWrittenCoda)),
+    deletionCost: getDeletionCost(written, isWrittenCoda),
+  };
+}
+
+const writtenOnsets = [...PHONEMES].map(phoneme => createWrittenPhoneme(phoneme, false));
+const writtenCodas = [...PHONEMES].map(phoneme => createWrittenPhoneme(phoneme, true));
 
 export function prepareSpokenSound(sound: string): SpokenSound {
   return sound.split('').map((phoneme, index) => ({
@@ -66,10 +70,11 @@ export function prepareSpokenSound(sound: string): SpokenSound {
 }
 
 export function prepareWrittenSound(sound: string): WrittenSound {
-  return sound.split('').map((phoneme, index) => ({
-    substitutionCosts: substitutionTables[isCoda(sound, index) ? 'coda' : 'onset'][PHONEMES.indexOf(phoneme)] ?? [],
-    deletionCost: getDeletionCost(sound, index),
-  }));
+  return sound.split('').map((phoneme, index) => {
+    const isWrittenCoda = isCoda(sound, index);
+    const sharedPhonemes = isWrittenCoda ? writtenCodas : writtenOnsets;
+    return sharedPhonemes[PHONEMES.indexOf(phoneme)] ?? createWrittenPhoneme(phoneme, isWrittenCoda);
+  });
 }
 
 /**
