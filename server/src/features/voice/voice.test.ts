@@ -3,8 +3,10 @@ import type { ApiClient } from '../../../test/ApiClient';
 import { createTestServer } from '../../../test/createTestServer';
 import { exhaustQuota } from '../../../test/exhaustQuota';
 import { expectError } from '../../../test/expectError';
-import { createTestItem } from '../../../test/items';
+import { createTestItem, itemInput } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
+import { recordStatements } from '../../../test/recordStatements';
+import { createTestSale } from '../../../test/sales';
 import type { VoiceLine, VoiceOrder } from './schemas';
 import { voiceQuota } from './voiceQuota';
 
@@ -48,6 +50,50 @@ test('a deleted item is not matched', async () => {
   await client.delete(`/items/${(await createTestItem(client)).id}`);
 
   expect(await parseLines(client, 'hai lon Coca')).toMatchObject([{ itemId: null, suggestions: [] }]);
+});
+
+test('a price that changed after a transcript applies to the next one', async () => {
+  const { client } = await createTestShop(server);
+  const { id } = await createTestItem(client);
+  await parseLines(client, 'hai lon Coca');
+
+  await client.put(`/items/${id}`, { ...itemInput, sellPriceVnd: 13_500 });
+
+  expect(await parseLines(client, 'hai lon Coca')).toMatchObject([{ itemId: id, unitPriceVnd: 13_500 }]);
+});
+
+test('an item that was deleted after a transcript is not matched in the next one', async () => {
+  const { client } = await createTestShop(server);
+  const { id } = await createTestItem(client);
+  await parseLines(client, 'hai lon Coca');
+
+  await client.delete(`/items/${id}`);
+
+  expect(await parseLines(client, 'hai lon Coca')).toMatchObject([{ itemId: null }]);
+});
+
+test('an alias that was corrected after a transcript applies to the next one', async () => {
+  const { client } = await createTestShop(server);
+  const pepsi = await createTestItem(client, { name: 'Pepsi' });
+  await client.put('/voice/aliases', { phrase: 'nước đen', itemId: (await createTestItem(client)).id });
+  await parseLines(client, 'nước đen');
+
+  await client.put('/voice/aliases', { phrase: 'nước đen', itemId: pepsi.id });
+
+  expect(await parseLines(client, 'nước đen')).toMatchObject([{ itemId: pepsi.id }]);
+});
+
+test('a transcript that follows only a sale does not read the items again', async () => {
+  const { client, accessToken } = await createTestShop(server);
+  const { id: itemId } = await createTestItem(client);
+
+  const statements = await recordStatements(server, accessToken, async recordedClient => {
+    await parseLines(recordedClient, 'hai lon Coca');
+    await createTestSale(client, { lines: [{ itemId }] });
+    await parseLines(recordedClient, 'ba lon Coca');
+  });
+
+  expect(statements.filter(({ text }) => text.includes('from "items"'))).toHaveLength(1);
 });
 
 test("another shop's item is not matched", async () => {

@@ -2,7 +2,7 @@ import type { Quota } from '../auth/consumeQuota';
 
 const MAX_TRANSCRIPTS_PER_HOUR = 2000;
 
-/** Each transcript indexes all of the shop's items. */
+/** A transcript that follows a change of the shop's items indexes all of them. */
 export const voiceQuota: Quota = {
   name: 'voice-parse',
   maxCount: MAX_TRANSCRIPTS_PER_HOUR,
