@@ -1,4 +1,5 @@
 import { invoiceStatuses, payMethods } from '@tiemloc/domain';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
@@ -31,6 +32,9 @@ export const sales = pgTable(
   table => [
     primaryKey({ columns: [table.shopId, table.id] }),
     index('sales_created_at_index').on(table.shopId, table.createdAt),
+    index('sales_voided_index')
+      .on(table.shopId, table.createdAt)
+      .where(sql`status = 'voided'`),
   ],
 );
 

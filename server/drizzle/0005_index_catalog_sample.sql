@@ -1,1 +1,0 @@
-CREATE INDEX "catalog_products_sample_words_index" ON "catalog_products" USING gin ("word_prefixes") WITH (fastupdate=off) WHERE active and id::text collate "C" < '08';

@@ -1,2 +1,0 @@
-CREATE INDEX "catalog_products_sample_name_index" ON "catalog_products" USING btree ("name_key" text_pattern_ops,"popularity","id") WHERE active and id::text collate "C" < '08';--> statement-breakpoint
-CREATE INDEX "changes_items_index" ON "changes" USING btree ("shop_id","cursor") WHERE collection = 'items';
