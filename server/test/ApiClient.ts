@@ -21,8 +21,8 @@ export class ApiClient {
     private readonly options: ApiClientOptions = {},
   ) {}
 
-  get<Body>(path: string): Promise<ApiResponse<Body>> {
-    return this.sendJson('GET', path);
+  get<Body>(path: string, headers?: Record<string, string>): Promise<ApiResponse<Body>> {
+    return this.sendJson('GET', path, undefined, headers);
   }
 
   post<Body>(path: string, body?: unknown, headers?: Record<string, string>): Promise<ApiResponse<Body>> {

@@ -11,6 +11,7 @@ const clientEnvironmentSchema = z.object({
 
 export interface RequestOptions {
   query?: Record<string, string | number | boolean | undefined>;
+  headers?: Record<string, string>;
   /** Sent as JSON. */
   body?: unknown;
 }
@@ -28,7 +29,7 @@ function createResponseError(response: Response, body: unknown): Error {
 export class OperationsClient {
   constructor(private readonly environment: NodeJS.ProcessEnv) {}
 
-  async request<Body>(method: string, path: string, { query = {}, body }: RequestOptions = {}): Promise<Body> {
+  async request<Body>(method: string, path: string, { query = {}, headers, body }: RequestOptions = {}): Promise<Body> {
     const { OPERATIONS_URL, OPERATIONS_TOKEN } = parseEnvironment(clientEnvironmentSchema, this.environment);
     const url = new URL(OPERATIONS_URL.replace(/\/$/, '') + path);
     for (const [name, value] of Object.entries(query)) {
@@ -38,7 +39,7 @@ export class OperationsClient {
     }
     const response = await fetch(url, {
       method,
-      headers: { Authorization: `Bearer ${OPERATIONS_TOKEN}`, 'Content-Type': 'application/json' },
+      headers: { Authorization: `Bearer ${OPERATIONS_TOKEN}`, 'Content-Type': 'application/json', ...headers },
       body: JSON.stringify(body),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     }).catch((cause: unknown) => {

@@ -28,9 +28,14 @@ export function registerDeletionCommands(program: Command, { client, printResult
     .description('cancel a request before it is due, and unlock the account')
     .argument('<phone>', "the owner's phone number")
     .action(async (phone: string) => {
+      const accountPhone = normalizePhone(phone);
+      if (accountPhone === null) {
+        throw new Error(`phone ${phone} is not a Vietnamese mobile number`);
+      }
       // The write names the user by id, which keeps the phone number out of the audit log.
-      const { requests } = await client.request<DeletionRequestList>('GET', BASE_PATH, { query: { phone } });
-      const request = requests.find(candidate => candidate.phone === normalizePhone(phone));
+      const headers = { 'Account-Phone': accountPhone };
+      const { requests } = await client.request<DeletionRequestList>('GET', BASE_PATH, { headers });
+      const request = requests.find(candidate => candidate.phone === accountPhone);
       if (!request) {
         throw new Error(`No deletion request exists for phone ${phone}`);
       }

@@ -85,7 +85,9 @@ test("the list for a phone number holds only that account's request", async () =
   await createLockedShop();
   const { user } = await createLockedShop();
 
-  const response = await agent.client.get(`/operations/account-deletions?phone=${user.phone.replace('+84', '0')}`);
+  const response = await agent.client.get('/operations/account-deletions', {
+    'Account-Phone': user.phone.replace('+84', '0'),
+  });
 
   expect(response.body).toMatchObject({ requests: [{ userId: user.id }] });
 });

@@ -8,7 +8,7 @@ import { operationsAccess } from '../operations/operationsAccess';
 import { consumeExportQuota } from './consumeExportQuota';
 import { cancelDeletion, listDeletionRequests, requestDeletion } from './deletionRequests';
 import { exportAccount } from './exportAccount';
-import { deletionPolicySchema, deletionRequestListSchema, deletionRequestQuerySchema } from './schemas';
+import { deletionPolicySchema, deletionRequestListSchema, deletionRequestHeadersSchema } from './schemas';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
@@ -45,7 +45,7 @@ const listDeletionRequestsRoute = createRoute({
   summary: 'Lists the locked accounts, earliest deletion first',
   method: 'get',
   path: '/operations/account-deletions',
-  request: { query: deletionRequestQuerySchema },
+  request: { headers: deletionRequestHeadersSchema },
   responses: describeJsonResponses(deletionRequestListSchema),
 });
 
@@ -76,7 +76,7 @@ export function registerAccountRoutes(app: App): void {
   });
 
   app.openapi(listDeletionRequestsRoute, async context => {
-    const { phone } = context.req.valid('query');
+    const phone = context.req.valid('header')['Account-Phone'];
     return context.json({ requests: await listDeletionRequests(context.var.dependencies, phone) }, 200);
   });
 

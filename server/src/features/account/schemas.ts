@@ -13,7 +13,8 @@ const deletionRequestSchema = z
   })
   .openapi('DeletionRequest');
 
-export const deletionRequestQuerySchema = z.object({ phone: codeRequestSchema.shape.phone.optional() });
+/** A header, because a proxy's access log would record a phone number in the URL. */
+export const deletionRequestHeadersSchema = z.object({ 'Account-Phone': codeRequestSchema.shape.phone.optional() });
 
 export const deletionRequestListSchema = z
   .object({ requests: z.array(deletionRequestSchema) })
