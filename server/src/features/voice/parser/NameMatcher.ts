@@ -1,5 +1,6 @@
 import type { Catalog, CatalogName } from './catalog';
 import { appendToGroup } from './Lexicon';
+import { getMatchStrength } from './matchStrength';
 import { readTermKeys } from './readTermKeys';
 import { categoryWords, classifierWords, connectiveWords, servingNotes, sizeAdjectives } from './synonyms';
 import type { Reading, Token } from './tokenize';
@@ -101,7 +102,7 @@ export class NameMatcher {
     }));
   }
 
-  /** Returns the matches that begin at `start`, grouped by their end index. */
+  /** Returns the matches that begin at `start` and can identify their product, grouped by their end index. */
   findMatches(start: number): Map<number, NameMatch[]> {
     const startAfterPrefix = (ends: number[], modifiers: Modifiers): NameMatch[] =>
       ends.flatMap(end => this.startMatches(end, MODIFIER_COST, modifiers)).filter(match => match.termIndexes[0] === 0);
@@ -113,12 +114,15 @@ export class NameMatcher {
       ...startAfterPrefix(categoryWords.findEnds(this.tokens, start), {}).filter(match => startsWithBrand(match.name)),
     ];
     for (const match of queue) {
-      if (!matchesByName.get(match.name)?.some(known => makesRedundant(known, match))) {
+      const isIdentifying = getMatchStrength(match) !== 'none';
+      const extensions = this.listExtensions(match);
+      // Most matches end at once, on a word such as "lon" inside a name.
+      const isUseful = isIdentifying || extensions.length > 0;
+      if (isUseful && !matchesByName.get(match.name)?.some(known => makesRedundant(known, match))) {
         appendToGroup(matchesByName, match.name, match);
-        appendToGroup(matchesByEnd, match.end, match);
-        this.enqueueExtensions(match, queue);
-        for (const end of this.continuations[match.end]?.connectiveEnds ?? []) {
-          this.enqueueExtensions(skipTokens(match, end), queue);
+        queue.push(...extensions);
+        if (isIdentifying) {
+          appendToGroup(matchesByEnd, match.end, match);
         }
       }
     }
@@ -126,11 +130,29 @@ export class NameMatcher {
   }
 
   private startMatches(start: number, cost: number, modifiers: Modifiers): NameMatch[] {
-    return (this.continuations[start]?.keys ?? []).flatMap(reading =>
-      (this.catalog.namesByKey.get(reading.value[0] ?? '') ?? [])
-        .map(name => consumeKeys({ name, termIndexes: [], modifiers, end: start, cost }, reading))
-        .filter(match => match !== undefined),
-    );
+    const matches: NameMatch[] = [];
+    for (const reading of this.continuations[start]?.keys ?? []) {
+      // A name needs all of the reading's keys, so the names of the rarest key suffice.
+      const [names = []] = reading.value
+        .map(key => this.catalog.namesByKey.get(key) ?? [])
+        .sort((first, second) => first.length - second.length);
+      for (const name of names) {
+        const match = consumeKeys({ name, termIndexes: [], modifiers, end: start, cost }, reading);
+        if (match) {
+          matches.push(match);
+        }
+      }
+    }
+    return matches;
+  }
+
+  private listExtensions(match: NameMatch): NameMatch[] {
+    const extensions: NameMatch[] = [];
+    this.enqueueExtensions(match, extensions);
+    for (const end of this.continuations[match.end]?.connectiveEnds ?? []) {
+      this.enqueueExtensions(skipTokens(match, end), extensions);
+    }
+    return extensions;
   }
 
   private enqueueExtensions(match: NameMatch, queue: NameMatch[]): void {

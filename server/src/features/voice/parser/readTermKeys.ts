@@ -97,18 +97,30 @@ function readSynonyms(tokens: Token[], start: number, catalog: Catalog): KeyRead
     );
 }
 
+/** Each reading is tried on every name with its keys, so one that repeats a cheaper reading is omitted. */
+function omitRepeatedReadings(readings: KeyReading[]): KeyReading[] {
+  const lowestCosts = new Map<string, number>();
+  return readings.filter(({ value: keys, end, cost }) => {
+    const identity = `${end} ${keys.join(' ')}`;
+    const lowestCost = lowestCosts.get(identity) ?? Infinity;
+    lowestCosts.set(identity, Math.min(cost, lowestCost));
+    return cost < lowestCost;
+  });
+}
+
 /** Returns every sequence of catalog term keys that the tokens at `start` can stand for. */
 export function readTermKeys(tokens: Token[], start: number, catalog: Catalog): KeyReading[] {
   const token = tokens[start];
   if (!token) {
     return [];
   }
-  return [
+  const readings = [
     ...readWord(token, start + 1, catalog),
     ...readJoinedWords(tokens, start, catalog),
     ...readLetters(tokens, start, catalog),
     ...readNumberKeys(tokens, start, catalog),
     ...readSynonyms(tokens, start, catalog),
     ...readSounds(tokens, start, catalog),
-  ].filter(reading => reading.value.every(key => catalog.namesByKey.has(key)));
+  ];
+  return omitRepeatedReadings(readings.filter(reading => reading.value.every(key => catalog.namesByKey.has(key))));
 }

@@ -10,20 +10,31 @@ export interface Candidate extends Conversion {
   isStrong: boolean;
 }
 
-function listCandidates(match: NameMatch, quantity: Quantity | undefined): Candidate[] {
-  const strength = getMatchStrength(match);
+function createCandidate(match: NameMatch, variant: Variant, quantity: Quantity | undefined): Candidate | undefined {
   const hasConflictingUnits = match.modifiers.unit && quantity?.unit && match.modifiers.unit.id !== quantity.unit.id;
-  if (strength === 'none' || hasConflictingUnits) {
-    return [];
+  const conversion = hasConflictingUnits ? undefined : convertQuantity(quantity, variant, match);
+  if (!conversion) {
+    return undefined;
   }
-  return match.name.variants.flatMap(variant => {
-    const conversion = convertQuantity(quantity, variant, match);
-    const hasUnitEvidence = quantity?.unit ? quantity.unit.id === variant.unit.id : match.name.isMadeToOrder;
-    const isSupported = strength === 'strong' || hasUnitEvidence;
-    return conversion && isSupported
-      ? [{ qty: conversion.qty, cost: conversion.cost, variant, match, isStrong: strength === 'strong' }]
-      : [];
-  });
+  const isStrong = getMatchStrength(match) === 'strong';
+  const hasUnitEvidence = quantity?.unit ? quantity.unit.id === variant.unit.id : match.name.isMadeToOrder;
+  return isStrong || hasUnitEvidence
+    ? { qty: conversion.qty, cost: conversion.cost, variant, match, isStrong }
+    : undefined;
+}
+
+/** A common word has hundreds of matches, for which `flatMap` is several times slower than a loop. */
+function listCandidates(matches: NameMatch[], quantity: Quantity | undefined): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const match of matches) {
+    for (const variant of match.name.variants) {
+      const candidate = createCandidate(match, variant, quantity);
+      if (candidate) {
+        candidates.push(candidate);
+      }
+    }
+  }
+  return candidates;
 }
 
 function keepLowest(candidates: Candidate[], getRank: (candidate: Candidate) => number): Candidate[] {
@@ -66,7 +77,7 @@ export function selectVariants(matches: NameMatch[], quantity: Quantity | undefi
   if (matches.length === 0) {
     return [];
   }
-  let candidates = matches.flatMap(match => listCandidates(match, quantity));
+  let candidates = listCandidates(matches, quantity);
   candidates = keepLowest(candidates, ({ isStrong }) => (isStrong ? 0 : 1));
   candidates = keepLowest(candidates, ({ cost }) => cost);
   candidates = keepLowest(candidates, ({ match }) => (match.name.isAlias ? 0 : 1));

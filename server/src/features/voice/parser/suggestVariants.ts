@@ -12,7 +12,10 @@ function findSimilarNames({ nameTokens }: Phrase, catalog: Catalog): CatalogName
   const scores = new Map<CatalogName, { wordCount: number; weight: number }>();
   for (const [index, token] of nameTokens.entries()) {
     const readings = readTermKeys(nameTokens.length === 1 ? tokens : nameTokens, index, catalog);
-    const names = new Set(readings.flatMap(({ value: [key = ''] }) => catalog.namesByKey.get(key) ?? []));
+    const names = new Set<CatalogName>();
+    for (const key of new Set(readings.map(({ value: [firstKey = ''] }) => firstKey))) {
+      catalog.namesByKey.get(key)?.forEach(name => names.add(name));
+    }
     for (const name of names) {
       const { wordCount, weight } = scores.get(name) ?? { wordCount: 0, weight: 0 };
       const headBonus = index === 0 && name.terms[0]?.token.plain === token.plain ? 1 : 0;
