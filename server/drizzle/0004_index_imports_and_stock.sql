@@ -1,3 +1,5 @@
+-- A running server locks the tables below in another order. Its writes start at "shops", so they wait here instead.
+LOCK TABLE "shops" IN EXCLUSIVE MODE;--> statement-breakpoint
 CREATE TABLE "item_barcodes" (
 	"shop_id" uuid NOT NULL,
 	"barcode" text NOT NULL,
