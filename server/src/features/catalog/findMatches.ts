@@ -67,7 +67,8 @@ function buildMatchQuery(database: Queryable, kind: QueryKind, { hasCategory }: 
   const isWordMatch = sql`word_prefixes @@ ${bindValue('wordQuery', 'tsquery')} and not (${isNameMatch})`;
   const topIdsByKind = {
     all: selectTopIds(filter),
-    name: selectTopMatchIds(filter, isNameMatch),
+    // The planner estimates a range of names well when it has the values.
+    name: hasCategory ? selectTopIds(and(filter, isNameMatch)) : selectTopMatchIds(filter, isNameMatch),
     words: selectTopMatchIds(filter, isWordMatch),
   };
   return createProductQuery(database)

@@ -1,5 +1,5 @@
 import { and, eq, notExists, sql } from 'drizzle-orm';
-import { defineQuery } from '../../database/defineQuery';
+import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import { bindRows, selectBoundRows } from '../../database/selectRows';
 import { ApiError } from '../../http/ApiError';
@@ -9,7 +9,7 @@ import { purchaseOrders } from './tables';
 
 export type NewOrder = Omit<PurchaseOrder, 'number'>;
 
-const getInsertQuery = defineQuery('insert_orders', database => {
+const getInsertQuery = defineQuery(UNNAMED_STATEMENT, database => {
   const ordersWithKey = database
     .select({ id: purchaseOrders.id })
     .from(purchaseOrders)
