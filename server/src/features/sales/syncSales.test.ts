@@ -199,7 +199,7 @@ test("a date's list holds its UTC+7 sales, newest first", async () => {
   expect(body.sales.map(sale => sale.createdAt)).toEqual(['2027-01-10T16:59:59.000Z', '2027-01-09T17:00:00.000Z']);
 });
 
-test.each([1, 500])('a batch of %i sales takes 11 statements', async saleCount => {
+test.each([1, 500])('a batch of %i sales takes 10 round trips', async saleCount => {
   const { accessToken } = await createTestShop(server);
   const sales = Array.from({ length: saleCount }, () =>
     buildSale({ lines: [1, 2, 3].map(() => buildSaleLine({ itemId: randomUUID() })) }),
