@@ -9,8 +9,8 @@ export type Database = NodePgDatabase & {
   $client: pg.Pool;
   runWithConnection: <Result>(run: (connection: Connection) => Promise<Result>) => Promise<Result>;
 };
-/** Drizzle's transaction, or a connection that has executed BEGIN. */
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0] | Connection;
+/** Drizzle's transaction, or a connection that has executed BEGIN. A nested transaction would commit the latter. */
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0] | Omit<Connection, 'transaction'>;
 /** Accepted by queries that are correct both inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
