@@ -61,8 +61,11 @@ function indexSpelling(catalog: Catalog, terms: Term[]): void {
   appendToGroup(catalog.keysBySpelling, terms.map(term => term.token.plain).join(''), keys);
   if (terms.every(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
     const [firstSounds = [], secondSounds = ['']] = terms.map(transcribeTerm);
-    for (const sound of firstSounds.flatMap(first => secondSounds.map(second => first + second))) {
-      appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound: prepareWrittenSound(sound), keys });
+    for (const firstSound of firstSounds) {
+      for (const secondSound of secondSounds) {
+        const sound = firstSound + secondSound;
+        appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound: prepareWrittenSound(sound), keys });
+      }
     }
   }
 }
@@ -87,8 +90,10 @@ function indexName(catalog: Catalog, name: CatalogName, indexedPairs: Set<string
     } else if (!names && term.size && value !== undefined && (value >= MIN_BARE_SIZE || !Number.isInteger(value))) {
       appendToGroup(catalog.keysBySpelling, createNumberKey(value), [term.key]);
     }
-    if (names?.at(-1) !== name) {
-      appendToGroup(catalog.namesByKey, term.key, name);
+    if (!names) {
+      catalog.namesByKey.set(term.key, [name]);
+    } else if (names.at(-1) !== name) {
+      names.push(name);
     }
     const nextTerm = name.terms[index + 1];
     if (nextTerm && canJoin(term, nextTerm) && !indexedPairs.has(`${term.key} ${nextTerm.key}`)) {

@@ -66,12 +66,9 @@ export function transcribeSyllable({ word }: Token): string {
 
 /** Returns the word's pronunciations. The first is a Vietnamese reader's. */
 export function transcribeForeignWord(plain: string): string[] {
-  let sounds = [applyRewrites(plain, foreignRewrites)];
+  const sounds = [applyRewrites(plain, foreignRewrites)];
   for (const [pattern, replacement] of englishRewrites) {
-    sounds = [
-      ...sounds,
-      ...sounds.filter(sound => pattern.test(sound)).map(sound => sound.replace(pattern, replacement)),
-    ];
+    sounds.filter(sound => pattern.test(sound)).forEach(sound => sounds.push(sound.replace(pattern, replacement)));
   }
   return sounds.slice(0, MAX_PRONUNCIATION_COUNT);
 }
