@@ -1,5 +1,5 @@
 import { and, eq, notExists, sql } from 'drizzle-orm';
-import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
+import { defineQuery } from '../../database/defineQuery';
 import { getOnlyRow } from '../../database/getOnlyRow';
 import { bindRows, selectBoundRows } from '../../database/selectRows';
 import { ApiError } from '../../http/ApiError';
@@ -9,7 +9,11 @@ import { purchaseOrders } from './tables';
 
 export type NewOrder = Omit<PurchaseOrder, 'number'>;
 
-const getInsertQuery = defineQuery(UNNAMED_STATEMENT, database => {
+/**
+ * While shops average about one order, the reused plan checks the key against all of a shop's orders. For 1,500
+ * orders that costs no more than planning this statement would cost every checkout.
+ */
+const getInsertQuery = defineQuery('insert_orders', database => {
   const ordersWithKey = database
     .select({ id: purchaseOrders.id })
     .from(purchaseOrders)
