@@ -6,6 +6,6 @@ import readExcelFile from 'read-excel-file/node';
 
 // Each step copies the XML. No variable holds a step's input, so it is freed while the next step runs.
 const sheets = await once(parentPort, 'message')
-  .then(([xmlFiles]) => zipSync(xmlFiles, { level: 0 }))
+  .then(([xmlFiles]) => zipSync(xmlFiles, { level: 1 }))
   .then(archive => readExcelFile(archive));
 parentPort.postMessage(sheets.map(({ data }) => ({ rows: data })));
