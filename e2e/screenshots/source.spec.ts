@@ -18,6 +18,11 @@ async function openSourceOfNewShop(page: Page): Promise<void> {
   await press(page, 'Nhập', 'tab');
 }
 
+function getAddButtonTop(page: Page, productName: string): Promise<number> {
+  const addButton = page.getByRole('button', { name: `Thêm ${productName}` }).first();
+  return addButton.evaluate(button => button.getBoundingClientRect().top);
+}
+
 test('source', async ({ page }) => {
   await openSource(page);
   await press(page, `Thêm ${FIRST_PRODUCT}`);
@@ -27,6 +32,7 @@ test('source', async ({ page }) => {
   await press(page, 'Xong');
   await press(page, 'Hàng Tết', 'radio');
   await capture(page, 'source-category');
+  expect(await getAddButtonTop(page, 'Mứt bí đao 400g')).toBe(await getAddButtonTop(page, 'Giỏ quà Tết An Khang'));
   await fill(page, SEARCH_LABEL, 'nuoc mam');
   await expect(findText(page, 'Tìm ở mọi nhóm')).toBeVisible();
   await capture(page, 'source-no-matches');
