@@ -8,6 +8,8 @@ export type CellParser<Value = unknown> = (cell: NonNullable<Cell>) => Value;
 /** Excel keeps 15 significant digits. */
 const MAX_EXACT_CODE = 1e15;
 const CURRENCY = /^(?:₫|vnd|vnđ)\s*|\s*(?:₫|đồng|đ|vnđ|vnd|d)$/;
+const GROUPED_INTEGER = /^\d{1,3}(?:[., ]\d{3})+$/;
+const RETAIL_BARCODE_LENGTHS = [8, 12, 13, 14];
 const PLAIN_DECIMAL = /^(\d+)(?:[.,](\d+))?$/;
 const GROUPED_DECIMAL = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ONE_GROUP_OR_THREE_DECIMALS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -36,6 +38,13 @@ export function parseCode(cell: NonNullable<Cell>): string {
     throw new CellError('rounded_code', `"${text}" has lost digits; format the column as text and type the code again`);
   }
   return text;
+}
+
+/** A column that is formatted as a number writes a retail barcode with thousands separators. */
+export function parseBarcode(cell: NonNullable<Cell>): string {
+  const text = parseCode(cell);
+  const digits = text.replace(/\D/g, '');
+  return GROUPED_INTEGER.test(text) && RETAIL_BARCODE_LENGTHS.includes(digits.length) ? digits : text;
 }
 
 /** A separator before exactly three final digits is read as a thousands separator. */

@@ -1,5 +1,6 @@
 import {
   parseAmountVnd,
+  parseBarcode,
   parseCode,
   parseFlag,
   parseQuantity,
@@ -37,7 +38,7 @@ export const productFormat: ImportFormat<ProductInput> = {
     priceVnd: { headers: ['priceVnd', 'price', 'Đơn giá', 'Giá'], parse: parseAmountVnd, isRequired: true },
     packName: { headers: ['packName', 'Đóng gói'], parse: parseText },
     minQty: { headers: ['minQty', 'Tối thiểu', 'Số lượng tối thiểu'], parse: parseQuantity },
-    barcode: { headers: ['barcode', 'Mã vạch'], parse: parseCode },
+    barcode: { headers: ['barcode', 'Mã vạch'], parse: parseBarcode },
     imageUrl: { headers: ['imageUrl', 'Hình ảnh'], parse: parseText },
     active: { headers: ['active', 'Đang bán'], parse: parseFlag },
     popularity: { headers: ['popularity', 'Độ phổ biến'], parse: parseQuantity },

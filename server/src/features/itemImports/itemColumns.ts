@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, priceSchema } from '../../http/schemas';
 import {
   parseAmountVnd,
+  parseBarcode,
   parseCode,
   parseFlag,
   parseQuantity,
@@ -18,9 +19,9 @@ const VAT_EXEMPT = /^(kct|kkknt|không chịu thuế)$/i;
 const DEFAULT_OPTION = /^(mặc định|default title)$/i;
 
 const parseBarcodes: CellParser<string[]> = cell =>
-  parseCode(cell)
+  parseBarcode(cell)
     .split(',')
-    .map(parseCode)
+    .map(parseBarcode)
     .filter(barcode => barcode !== '');
 
 /** KiotViet joins a category's levels with ">>". */

@@ -26,6 +26,17 @@ test.each(
   expect(await previewFile(client, content)).toMatchObject({ items: [expectedItem], rowErrors: [] });
 });
 
+test.each([
+  ['8,935,049,501,503', ['8935049501503']],
+  ['8.935.049.501.503', ['8935049501503']],
+  ['8 935 049 501 503', ['8935049501503']],
+  ['101,102', ['101', '102']],
+])('the barcode cell %s gives %j', async (cell, expectedBarcodes) => {
+  const { items } = await previewFile(client, `Mã vạch,Tên hàng,Giá bán\n"${cell}",Đường cát,38000`);
+
+  expect(items).toMatchObject([{ barcodes: expectedBarcodes }]);
+});
+
 describe("other software's files", () => {
   test('KiotViet: a thùng row becomes a selling unit, and stock comes from the base row', async () => {
     const { items } = await previewFile(
