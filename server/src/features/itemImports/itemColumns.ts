@@ -4,7 +4,6 @@ import { createTextSchema, priceSchema } from '../../http/schemas';
 import {
   parseAmountVnd,
   parseBarcode,
-  parseCode,
   parseFlag,
   parseQuantity,
   parseRoundedAmountVnd,
