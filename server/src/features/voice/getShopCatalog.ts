@@ -34,15 +34,12 @@ async function getCatalogVersion(database: Database, shopId: string): Promise<st
   return getOnlyRow(rows).version;
 }
 
-/** One JSON value decodes faster than rows. A fixed order makes the suggestions deterministic. */
+/** The query builder's row mapping would add half to the time. A fixed order makes the suggestions deterministic. */
 async function listCatalogItems(database: Database, shopId: string): Promise<CatalogItem[]> {
-  const { rows } = await database.execute<{ items: CatalogItem[] | null }>(sql`
-    select json_agg(item order by id) as items
-    from (
-      select id, name, unit, sell_price_vnd as "sellPriceVnd", selling_units as "sellingUnits"
-      from ${items} where shop_id = ${shopId} and not deleted
-    ) as item`);
-  return getOnlyRow(rows).items ?? [];
+  const { rows } = await database.execute<Pick<CatalogItem, keyof CatalogItem>>(sql`
+    select id, name, unit, sell_price_vnd::float8 as "sellPriceVnd", selling_units as "sellingUnits"
+    from ${items} where shop_id = ${shopId} and not deleted order by id`);
+  return rows;
 }
 
 async function loadCatalog(database: Database, shopId: string, version: string): Promise<Catalog> {
@@ -55,7 +52,7 @@ async function loadCatalog(database: Database, shopId: string, version: string):
       .orderBy(voiceAliases.phrase),
   ]);
   const catalog = await createCatalog(shopItems, aliases);
-  const entryCount = shopItems.length + aliases.length + catalog.namesByKey.size + catalog.keysBySpelling.size;
+  const entryCount = shopItems.length + aliases.length + catalog.names.keyCount + catalog.keysBySpelling.size;
   catalogsByShopId.set(shopId, { version, catalog }, { size: EMPTY_CATALOG_BYTES + entryCount * BYTES_PER_ENTRY });
   return catalog;
 }

@@ -87,9 +87,11 @@ function startsWithBrand({ terms: [first, second] }: CatalogName): boolean {
 export class NameMatcher {
   private readonly continuations: Continuations[];
 
+  /** `boundaries` holds the token indexes at which the transcript ends or something other than a name can begin. */
   constructor(
     private readonly tokens: Token[],
     private readonly catalog: Catalog,
+    private readonly boundaries: ReadonlySet<number>,
   ) {
     this.continuations = tokens.map((_token, index) => ({
       keys: readTermKeys(tokens, index, catalog),
@@ -102,7 +104,10 @@ export class NameMatcher {
     }));
   }
 
-  /** Returns the matches that begin at `start` and can identify their product, grouped by their end index. */
+  /**
+   * Returns the matches that begin at `start` and can identify their product, grouped by their end index. A match ends
+   * before a word that continues it only at a boundary: "mì" in "mì Hảo Hảo" is not also every other kind of noodles.
+   */
   findMatches(start: number): Map<number, NameMatch[]> {
     const startAfterPrefix = (ends: number[], modifiers: Modifiers): NameMatch[] =>
       ends.flatMap(end => this.startMatches(end, MODIFIER_COST, modifiers)).filter(match => match.termIndexes[0] === 0);
@@ -114,16 +119,15 @@ export class NameMatcher {
       ...startAfterPrefix(categoryWords.findEnds(this.tokens, start), {}).filter(match => startsWithBrand(match.name)),
     ];
     for (const match of queue) {
-      const isIdentifying = getMatchStrength(match) !== 'none';
+      if (matchesByName.get(match.name)?.some(known => makesRedundant(known, match))) {
+        continue;
+      }
+      appendToGroup(matchesByName, match.name, match);
       const extensions = this.listExtensions(match);
-      // Most matches end at once, on a word such as "lon" inside a name.
-      const isUseful = isIdentifying || extensions.length > 0;
-      if (isUseful && !matchesByName.get(match.name)?.some(known => makesRedundant(known, match))) {
-        appendToGroup(matchesByName, match.name, match);
-        queue.push(...extensions);
-        if (isIdentifying) {
-          appendToGroup(matchesByEnd, match.end, match);
-        }
+      queue.push(...extensions);
+      const canEnd = extensions.length === 0 || this.boundaries.has(match.end);
+      if (canEnd && getMatchStrength(match) !== 'none') {
+        appendToGroup(matchesByEnd, match.end, match);
       }
     }
     return matchesByEnd;
@@ -132,11 +136,7 @@ export class NameMatcher {
   private startMatches(start: number, cost: number, modifiers: Modifiers): NameMatch[] {
     const matches: NameMatch[] = [];
     for (const reading of this.continuations[start]?.keys ?? []) {
-      // A name needs all of the reading's keys, so the names of the rarest key suffice.
-      const [names = []] = reading.value
-        .map(key => this.catalog.namesByKey.get(key) ?? [])
-        .sort((first, second) => first.length - second.length);
-      for (const name of names) {
+      for (const name of this.listStartNames(reading)) {
         const match = consumeKeys({ name, termIndexes: [], modifiers, end: start, cost }, reading);
         if (match) {
           matches.push(match);
@@ -144,6 +144,33 @@ export class NameMatcher {
       }
     }
     return matches;
+  }
+
+  /** A common word is in hundreds of names, so the words after it select the ones to follow. */
+  private listStartNames({ value: [key = '', secondKey], end }: Reading<string[]>): CatalogName[] {
+    const { names } = this.catalog;
+    if (secondKey !== undefined) {
+      return names.listNames(key, [names.getPostings(secondKey)]);
+    }
+    const nextIndexes = this.listIndexesAfterSkips(end);
+    const nextPostings = nextIndexes
+      .flatMap(index => this.continuations[index]?.keys ?? [])
+      .map(({ value: [nextKey = ''] }) => names.getPostings(nextKey));
+    const reachesBoundary = nextIndexes.some(index => this.boundaries.has(index));
+    const longerNames = reachesBoundary ? [] : names.listNames(key, nextPostings);
+    return longerNames.length > 0
+      ? longerNames
+      : names.listNames(key, [names.getStandalonePostings(key), ...nextPostings]);
+  }
+
+  /** Returns `start` and every index that a match can reach from it without consuming a term. */
+  private listIndexesAfterSkips(start: number): number[] {
+    const indexes = new Set([start]);
+    for (const index of indexes) {
+      const { modifiers = [], connectiveEnds = [], servingNoteEnds = [] } = this.continuations[index] ?? {};
+      [...modifiers.map(({ end }) => end), ...connectiveEnds, ...servingNoteEnds].forEach(end => indexes.add(end));
+    }
+    return [...indexes];
   }
 
   private listExtensions(match: NameMatch): NameMatch[] {

@@ -56,10 +56,10 @@ export class PhraseReader {
     private readonly tokens: Token[],
     catalog: Catalog,
   ) {
-    const matcher = new NameMatcher(tokens, catalog);
     this.quantities = tokens.map((_token, index) => readQuantities(tokens, index, catalog.units));
     this.prices = tokens.map((_token, index) => readPrices(tokens, index, catalog.units));
     this.wordCosts = tokens.map((_token, index) => this.calculateWordCost(index));
+    const matcher = new NameMatcher(tokens, catalog, this.listNameBoundaries());
     this.nameSpans = tokens.map((_token, index) => this.listNameSpans(index, matcher.findMatches(index)));
   }
 
@@ -76,6 +76,13 @@ export class PhraseReader {
     return [...phrases, ...this.readPurchasesByValue(start), ...this.readFragments(start, leadingQuantities)].flatMap(
       phrase => [phrase, ...this.appendPrices(phrase)],
     );
+  }
+
+  private listNameBoundaries(): Set<number> {
+    const startIndexes = [...this.tokens.keys()].filter(index =>
+      [this.quantities[index], this.prices[index], readMarkers(this.tokens, index)].some(readings => readings?.length),
+    );
+    return new Set([...startIndexes, this.tokens.length]);
   }
 
   private listOrderQuantities(start: number): Reading<Quantity>[] {

@@ -1,6 +1,7 @@
 import { createMemoizedFunction } from '../../../createMemoizedFunction';
 import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import { appendToGroup, Lexicon } from './Lexicon';
+import { NameIndex } from './NameIndex';
 import { createNumberKey, extractTerms, type Term } from './nameTerms';
 import { getSoundClass, prepareWrittenSound, type WrittenSound } from './soundDistance';
 import { transcribeForeignWord } from './sounds';
@@ -40,7 +41,7 @@ export interface CatalogName {
 }
 
 export interface Catalog {
-  namesByKey: Map<string, CatalogName[]>;
+  names: NameIndex;
   /** Term keys by their letters without diacritics or spaces, and size keys by their bare number. */
   keysBySpelling: Map<string, string[][]>;
   soundsByClass: Map<string, { sound: WrittenSound; keys: string[] }[]>;
@@ -81,23 +82,22 @@ function canJoin(first: Term, second: Term): boolean {
   return first.role === 'word' && second.role === 'word' && (areBothNames || second.token.prefix === '-');
 }
 
+function indexNewKey(catalog: Catalog, term: Term): void {
+  const { value } = term.token;
+  if (value === undefined) {
+    indexSpelling(catalog, [term]);
+  } else if (term.size && (value >= MIN_BARE_SIZE || !Number.isInteger(value))) {
+    appendToGroup(catalog.keysBySpelling, createNumberKey(value), [term.key]);
+  }
+}
+
 function indexName(catalog: Catalog, name: CatalogName, indexedPairs: Set<string>): void {
+  catalog.names.addName(name).forEach(term => indexNewKey(catalog, term));
   name.terms.forEach((term, index) => {
-    const names = catalog.namesByKey.get(term.key);
-    const { value } = term.token;
-    if (!names && value === undefined) {
-      indexSpelling(catalog, [term]);
-    } else if (!names && term.size && value !== undefined && (value >= MIN_BARE_SIZE || !Number.isInteger(value))) {
-      appendToGroup(catalog.keysBySpelling, createNumberKey(value), [term.key]);
-    }
-    if (!names) {
-      catalog.namesByKey.set(term.key, [name]);
-    } else if (names.at(-1) !== name) {
-      names.push(name);
-    }
     const nextTerm = name.terms[index + 1];
-    if (nextTerm && canJoin(term, nextTerm) && !indexedPairs.has(`${term.key} ${nextTerm.key}`)) {
-      indexedPairs.add(`${term.key} ${nextTerm.key}`);
+    const pair = nextTerm && canJoin(term, nextTerm) && `${term.key} ${nextTerm.key}`;
+    if (pair && !indexedPairs.has(pair)) {
+      indexedPairs.add(pair);
       indexSpelling(catalog, [term, nextTerm]);
     }
   });
@@ -132,7 +132,7 @@ export async function createCatalog(items: CatalogItem[], aliases: Alias[] = [])
     .filter(unit => !standardUnitRows.some(([{ id }]) => id === unit.id))
     .map(unit => [unit, unit.id] as const);
   const catalog: Catalog = {
-    namesByKey: new Map(),
+    names: new NameIndex(),
     keysBySpelling: new Map(),
     soundsByClass: new Map(),
     units: ownUnitRows.length > 0 ? new Lexicon([...standardUnitRows, ...ownUnitRows]) : standardUnits,

@@ -5,12 +5,20 @@ import { genericHeads } from './synonyms';
 /** A weak match needs the spoken unit as further evidence. */
 export type MatchStrength = 'strong' | 'weak' | 'none';
 
-/** True when every word and number of the name was spoken. "Coca" completes "Coca-Cola". */
+/** "Coca" completes "Coca-Cola 320ml". */
+function isOptional(term: Term): boolean {
+  return term.role === 'size' || term.role === 'packaging' || term.token.prefix === '-';
+}
+
+/** True when every word and number of the name was spoken. */
 export function isComplete({ name, termIndexes }: NameMatch): boolean {
-  return name.terms.every(
-    (term, index) =>
-      termIndexes.includes(index) || term.role === 'size' || term.role === 'packaging' || term.token.prefix === '-',
-  );
+  return name.terms.every((term, index) => isOptional(term) || termIndexes.includes(index));
+}
+
+/** Returns the terms that may identify a product alone. A match of only another term has the strength 'none'. */
+export function listStandaloneTerms(terms: Term[]): Term[] {
+  const headIndex = terms.findIndex(term => !isOptional(term));
+  return terms.filter((term, index) => term.isBrand || index <= headIndex || headIndex === -1);
 }
 
 function hasAdjacentPair({ name, termIndexes }: NameMatch, isEligible: (term: Term) => boolean): boolean {

@@ -6,7 +6,8 @@ import { selectVariants } from './selectVariants';
 import type { Token } from './tokenize';
 
 function matchPhrase(nameTokens: Token[], quantity: Quantity | undefined, catalog: Catalog): Phrase {
-  const matches = new NameMatcher(nameTokens, catalog).findMatches(0).get(nameTokens.length) ?? [];
+  const matcher = new NameMatcher(nameTokens, catalog, new Set([nameTokens.length]));
+  const matches = matcher.findMatches(0).get(nameTokens.length) ?? [];
   return { nameTokens, quantity, candidates: selectVariants(matches, quantity) };
 }
 

@@ -52,6 +52,25 @@ test('the second word of an unknown name is not read as a pronoun', () => {
   expect(parseTranscript('một bó rau má', catalog)).toMatchObject([{ itemId: null, name: 'Rau má' }]);
 });
 
+test('a name that a long remark follows is matched', () => {
+  const remark = 'xe máy đậu trước cổng trường tiểu học gần ngã tư đèn đỏ kẹt xe kinh khủng';
+
+  expect(parseTranscript(`hai lon Larue ${remark}`, catalog)[0]).toMatchObject({ itemId: 'Bia Larue', qty: 2 });
+});
+
+test('a name ends before a quantity that also continues a longer name', async () => {
+  const beerCatalog = await createCatalog([
+    createItem('Bia Larue', 'lon'),
+    createItem('Bia 2 Con Cọp', 'chai'),
+    createItem('Sting', 'chai'),
+  ]);
+
+  expect(parseTranscript('một lon bia 2 chai Sting', beerCatalog)).toMatchObject([
+    { itemId: 'Bia Larue', qty: 1 },
+    { itemId: 'Sting', qty: 2 },
+  ]);
+});
+
 test('an alias resolves an ambiguous name', async () => {
   const learnedCatalog = await createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
 

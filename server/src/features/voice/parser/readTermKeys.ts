@@ -33,6 +33,11 @@ function readWord(token: Token, end: number, catalog: Catalog): KeyReading[] {
   ];
 }
 
+function isForeignKey(key: string, { names }: Catalog): boolean {
+  const [posting] = names.getPostings(key);
+  return posting !== undefined && names.getName(posting).terms.some(term => term.key === key && term.isForeign);
+}
+
 /** "Sài Gòn" for Saigon. The result must be a foreign word, because two syllables can also spell a third. */
 function readJoinedWords(tokens: Token[], start: number, catalog: Catalog): KeyReading[] {
   const words = tokens.slice(start, start + MAX_JOINED_WORD_COUNT).map(token => token.plain);
@@ -41,11 +46,7 @@ function readJoinedWords(tokens: Token[], start: number, catalog: Catalog): KeyR
     .flatMap((_word, index) =>
       readSpelling(catalog, words.slice(0, index + 2).join(''), start + index + 2, RESPELLING_COST),
     )
-    .filter(
-      ({ value: [key = '', ...otherKeys] }) =>
-        otherKeys.length === 0 &&
-        catalog.namesByKey.get(key)?.[0]?.terms.some(term => term.key === key && term.isForeign),
-    );
+    .filter(({ value: [key = '', ...otherKeys] }) => otherKeys.length === 0 && isForeignKey(key, catalog));
 }
 
 /** "ét tê" for ST. */
@@ -122,5 +123,5 @@ export function readTermKeys(tokens: Token[], start: number, catalog: Catalog): 
     ...readSynonyms(tokens, start, catalog),
     ...readSounds(tokens, start, catalog),
   ];
-  return omitRepeatedReadings(readings.filter(reading => reading.value.every(key => catalog.namesByKey.has(key))));
+  return omitRepeatedReadings(readings.filter(reading => reading.value.every(key => catalog.names.hasKey(key))));
 }

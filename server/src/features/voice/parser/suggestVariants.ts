@@ -6,26 +6,34 @@ const MAX_SUGGESTION_COUNT = 4;
 /** The share of the spoken words that a suggested name must contain. */
 const MIN_WORD_SHARE = 1 / 3;
 
+interface Score {
+  name: CatalogName;
+  wordCount: number;
+  weight: number;
+}
+
 /** Ranks names by the spoken words that they contain, in any tone. A rare word counts for more. */
 function findSimilarNames({ nameTokens }: Phrase, catalog: Catalog): CatalogName[] {
   const tokens = nameTokens.map(token => ({ ...token, isToneless: true }));
-  const scores = new Map<CatalogName, { wordCount: number; weight: number }>();
+  const scoresByPosting = new Map<number, Score>();
   for (const [index, token] of nameTokens.entries()) {
     const readings = readTermKeys(nameTokens.length === 1 ? tokens : nameTokens, index, catalog);
-    const names = new Set<CatalogName>();
+    const postings = new Set<number>();
     for (const key of new Set(readings.map(({ value: [firstKey = ''] }) => firstKey))) {
-      catalog.namesByKey.get(key)?.forEach(name => names.add(name));
+      catalog.names.getPostings(key).forEach(posting => postings.add(posting));
     }
-    for (const name of names) {
-      const { wordCount, weight } = scores.get(name) ?? { wordCount: 0, weight: 0 };
-      const headBonus = index === 0 && name.terms[0]?.token.plain === token.plain ? 1 : 0;
-      scores.set(name, { wordCount: wordCount + 1, weight: weight + 1 + headBonus + 1 / names.size });
+    for (const posting of postings) {
+      const score = scoresByPosting.get(posting) ?? { name: catalog.names.getName(posting), wordCount: 0, weight: 0 };
+      const headBonus = index === 0 && score.name.terms[0]?.token.plain === token.plain ? 1 : 0;
+      score.wordCount++;
+      score.weight = score.weight + 1 + headBonus + 1 / postings.size;
+      scoresByPosting.set(posting, score);
     }
   }
-  return [...scores]
-    .filter(([name, { wordCount }]) => !name.isAlias && wordCount >= nameTokens.length * MIN_WORD_SHARE)
-    .sort(([, first], [, second]) => second.weight - first.weight)
-    .map(([name]) => name);
+  return [...scoresByPosting.values()]
+    .filter(({ name, wordCount }) => !name.isAlias && wordCount >= nameTokens.length * MIN_WORD_SHARE)
+    .sort((first, second) => second.weight - first.weight)
+    .map(({ name }) => name);
 }
 
 /** Returns the variants that fit an ambiguous phrase, or those that resemble an unknown one. */
