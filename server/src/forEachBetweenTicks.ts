@@ -1,14 +1,18 @@
 import { setImmediate } from 'node:timers/promises';
 
-const VALUES_PER_TICK = 250;
+const TICK_BUDGET_MS = 5;
 
 /** Like `forEach`, and lets the event loop serve other requests meanwhile. */
 export async function forEachBetweenTicks<Value>(
-  values: readonly Value[],
+  values: Iterable<Value>,
   visit: (value: Value) => void,
 ): Promise<void> {
-  for (let offset = 0; offset < values.length; offset += VALUES_PER_TICK) {
-    await setImmediate();
-    values.slice(offset, offset + VALUES_PER_TICK).forEach(value => visit(value));
+  let deadlineMs = performance.now() + TICK_BUDGET_MS;
+  for (const value of values) {
+    visit(value);
+    if (performance.now() > deadlineMs) {
+      await setImmediate();
+      deadlineMs = performance.now() + TICK_BUDGET_MS;
+    }
   }
 }

@@ -35,8 +35,9 @@ export function readCaseSet(name: string): CaseSet {
 
 export async function evaluateCaseSet({ items, cases }: CaseSet): Promise<CaseResult[]> {
   const catalog = await createCatalog(items);
-  return cases.map(voiceCase => {
-    const actualLines = parseTranscript(voiceCase.transcript, catalog).map(({ itemId, name, qty, unitPriceVnd }) => ({
+  const results = cases.map(async voiceCase => {
+    const lines = await parseTranscript(voiceCase.transcript, catalog);
+    const actualLines = lines.map(({ itemId, name, qty, unitPriceVnd }) => ({
       itemName: itemId === null ? null : name,
       qty,
       ...(itemId === null && unitPriceVnd > 0 && { unitPriceVnd }),
@@ -49,4 +50,5 @@ export async function evaluateCaseSet({ items, cases }: CaseSet): Promise<CaseRe
       hasWrongItem: actualLines.some(({ itemName }) => itemName !== null && !expectedNames.includes(itemName)),
     };
   });
+  return Promise.all(results);
 }

@@ -11,7 +11,7 @@ const aliasesByShop = new WeakMap<ShopData, VoiceAlias[]>();
 export const voiceHandlers = {
   async parseVoiceOrder({ voiceTranscript: { transcript } }, { shop }) {
     const items = shop.list('items').filter(item => !item.deleted);
-    return { lines: parseTranscript(transcript, await createCatalog(items, aliasesByShop.get(shop))) };
+    return { lines: await parseTranscript(transcript, await createCatalog(items, aliasesByShop.get(shop))) };
   },
 
   saveVoiceAlias({ voiceAlias }, { shop }) {

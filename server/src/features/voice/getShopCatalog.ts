@@ -11,7 +11,7 @@ import { voiceAliases } from './tables';
 const MAX_CACHE_BYTES = 24_000_000;
 const MAX_IDLE_MS = 30 * 60 * 1000;
 /** The measured average size of an item, an alias, a term key or a spelling in a catalog. */
-const BYTES_PER_ENTRY = 500;
+const BYTES_PER_ENTRY = 550;
 const EMPTY_CATALOG_BYTES = 50_000;
 
 const catalogsByShopId = new LRUCache<string, { version: string; catalog: Catalog }>({

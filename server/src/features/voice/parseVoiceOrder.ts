@@ -8,5 +8,5 @@ export async function parseVoiceOrder(
   shopId: string,
   transcript: string,
 ): Promise<VoiceOrder> {
-  return { lines: parseTranscript(transcript, await getShopCatalog(database, shopId)) };
+  return { lines: await parseTranscript(transcript, await getShopCatalog(database, shopId)) };
 }

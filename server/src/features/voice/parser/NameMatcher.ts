@@ -1,18 +1,9 @@
 import type { Catalog, CatalogName } from './catalog';
 import { appendToGroup } from './Lexicon';
 import { getMatchStrength } from './matchStrength';
-import { readTermKeys } from './readTermKeys';
-import { categoryWords, classifierWords, connectiveWords, servingNotes, sizeAdjectives } from './synonyms';
+import { readContinuations, type Continuations, type Modifiers } from './readContinuations';
+import { categoryWords, classifierWords } from './synonyms';
 import type { Reading, Token } from './tokenize';
-import type { Unit } from './units';
-
-/** What the words around the terms say about the variant. */
-interface Modifiers {
-  /** Spoken inside the name: "Pepsi chai lớn". */
-  unit?: Unit;
-  sizeRank?: 'largest' | 'smallest';
-  hasClassifier?: boolean;
-}
 
 /** A catalog name that accounts for every token of a span. */
 export interface NameMatch {
@@ -22,14 +13,6 @@ export interface NameMatch {
   modifiers: Modifiers;
   end: number;
   cost: number;
-}
-
-/** Everything that can continue a name at one token. */
-interface Continuations {
-  keys: Reading<string[]>[];
-  modifiers: Reading<Modifiers>[];
-  connectiveEnds: number[];
-  servingNoteEnds: number[];
 }
 
 const REORDERING_COST = 0.3;
@@ -85,24 +68,14 @@ function startsWithBrand({ terms: [first, second] }: CatalogName): boolean {
 
 /** Finds the catalog names that the tokens of one transcript spell. */
 export class NameMatcher {
-  private readonly continuations: Continuations[];
+  private readonly continuations: Continuations[] = [];
 
   /** `boundaries` holds the token indexes at which the transcript ends or something other than a name can begin. */
   constructor(
     private readonly tokens: Token[],
     private readonly catalog: Catalog,
     private readonly boundaries: ReadonlySet<number>,
-  ) {
-    this.continuations = tokens.map((_token, index) => ({
-      keys: readTermKeys(tokens, index, catalog),
-      modifiers: [
-        ...catalog.units.read(tokens, index).map(reading => ({ ...reading, value: { unit: reading.value } })),
-        ...sizeAdjectives.read(tokens, index).map(reading => ({ ...reading, value: { sizeRank: reading.value } })),
-      ],
-      connectiveEnds: connectiveWords.findEnds(tokens, index),
-      servingNoteEnds: servingNotes.findEnds(tokens, index),
-    }));
-  }
+  ) {}
 
   /**
    * Returns the matches that begin at `start` and can identify their product, grouped by their end index. A match ends
@@ -133,9 +106,13 @@ export class NameMatcher {
     return matchesByEnd;
   }
 
+  private getContinuations(index: number): Continuations {
+    return (this.continuations[index] ??= readContinuations(this.tokens, index, this.catalog));
+  }
+
   private startMatches(start: number, cost: number, modifiers: Modifiers): NameMatch[] {
     const matches: NameMatch[] = [];
-    for (const reading of this.continuations[start]?.keys ?? []) {
+    for (const reading of this.getContinuations(start).keys) {
       for (const name of this.listStartNames(reading)) {
         const match = consumeKeys({ name, termIndexes: [], modifiers, end: start, cost }, reading);
         if (match) {
@@ -153,9 +130,10 @@ export class NameMatcher {
       return names.listNames(key, [names.getPostings(secondKey)]);
     }
     const nextIndexes = this.listIndexesAfterSkips(end);
-    const nextPostings = nextIndexes
-      .flatMap(index => this.continuations[index]?.keys ?? [])
-      .map(({ value: [nextKey = ''] }) => names.getPostings(nextKey));
+    const nextKeys = nextIndexes.flatMap(index =>
+      this.getContinuations(index).keys.flatMap(({ value }) => value[0] ?? []),
+    );
+    const nextPostings = [...new Set(nextKeys)].map(nextKey => names.getPostings(nextKey));
     const reachesBoundary = nextIndexes.some(index => this.boundaries.has(index));
     const longerNames = reachesBoundary ? [] : names.listNames(key, nextPostings);
     return longerNames.length > 0
@@ -167,7 +145,7 @@ export class NameMatcher {
   private listIndexesAfterSkips(start: number): number[] {
     const indexes = new Set([start]);
     for (const index of indexes) {
-      const { modifiers = [], connectiveEnds = [], servingNoteEnds = [] } = this.continuations[index] ?? {};
+      const { modifiers, connectiveEnds, servingNoteEnds } = this.getContinuations(index);
       [...modifiers.map(({ end }) => end), ...connectiveEnds, ...servingNoteEnds].forEach(end => indexes.add(end));
     }
     return [...indexes];
@@ -176,17 +154,14 @@ export class NameMatcher {
   private listExtensions(match: NameMatch): NameMatch[] {
     const extensions: NameMatch[] = [];
     this.enqueueExtensions(match, extensions);
-    for (const end of this.continuations[match.end]?.connectiveEnds ?? []) {
+    for (const end of this.getContinuations(match.end).connectiveEnds) {
       this.enqueueExtensions(skipTokens(match, end), extensions);
     }
     return extensions;
   }
 
   private enqueueExtensions(match: NameMatch, queue: NameMatch[]): void {
-    const continuations = this.continuations[match.end];
-    if (!continuations) {
-      return;
-    }
+    const continuations = this.getContinuations(match.end);
     for (const reading of continuations.keys) {
       const extension = consumeKeys(match, reading);
       if (extension) {

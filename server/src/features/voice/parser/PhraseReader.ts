@@ -50,7 +50,8 @@ export class PhraseReader {
   private readonly quantities: Reading<Quantity>[][];
   private readonly prices: Reading<number>[][];
   private readonly wordCosts: number[];
-  private readonly nameSpans: NameSpan[][];
+  private readonly matcher: NameMatcher;
+  private readonly nameSpansByStart = new Map<number, NameSpan[]>();
 
   constructor(
     private readonly tokens: Token[],
@@ -59,8 +60,7 @@ export class PhraseReader {
     this.quantities = tokens.map((_token, index) => readQuantities(tokens, index, catalog.units));
     this.prices = tokens.map((_token, index) => readPrices(tokens, index, catalog.units));
     this.wordCosts = tokens.map((_token, index) => this.calculateWordCost(index));
-    const matcher = new NameMatcher(tokens, catalog, this.listNameBoundaries());
-    this.nameSpans = tokens.map((_token, index) => this.listNameSpans(index, matcher.findMatches(index)));
+    this.matcher = new NameMatcher(tokens, catalog, this.listNameBoundaries());
   }
 
   /** The cost of leaving the token at `index` uninterpreted. */
@@ -69,9 +69,11 @@ export class PhraseReader {
   }
 
   read(start: number): PhraseReading[] {
+    // Phrases are read in spoken order, and the matches of a whole transcript would take too much memory.
+    this.nameSpansByStart.delete(start - 1);
     const leadingQuantities = this.listOrderQuantities(start);
     const phrases = [undefined, ...leadingQuantities].flatMap(leading =>
-      (this.nameSpans[leading?.end ?? start] ?? []).flatMap(span => this.readNamedPhrases(span, leading)),
+      this.getNameSpans(leading?.end ?? start).flatMap(span => this.readNamedPhrases(span, leading)),
     );
     return [...phrases, ...this.readPurchasesByValue(start), ...this.readFragments(start, leadingQuantities)].flatMap(
       phrase => [phrase, ...this.appendPrices(phrase)],
@@ -111,7 +113,14 @@ export class PhraseReader {
     return isSize(quantity.value) ? costs.quantityInFreeText : costs.unitInFreeText;
   }
 
-  private listNameSpans(start: number, matchesByEnd: Map<number, NameMatch[]>): NameSpan[] {
+  private getNameSpans(start: number): NameSpan[] {
+    const spans = this.nameSpansByStart.get(start) ?? this.listNameSpans(start);
+    this.nameSpansByStart.set(start, spans);
+    return spans;
+  }
+
+  private listNameSpans(start: number): NameSpan[] {
+    const matchesByEnd = this.matcher.findMatches(start);
     const spans: NameSpan[] = [];
     let freeTextCost = costs.freeText + this.calculateUnitAsNameCost(start);
     for (const [offset, token] of this.tokens.slice(start, start + MAX_FREE_TEXT_LENGTH).entries()) {
@@ -157,7 +166,7 @@ export class PhraseReader {
     return (this.prices[start] ?? [])
       .filter(price => price.cost === 0)
       .flatMap(price =>
-        (this.nameSpans[price.end] ?? []).map(span => ({
+        this.getNameSpans(price.end).map(span => ({
           value: { nameTokens: this.tokens.slice(span.start, span.end), priceVnd: price.value, candidates: [] },
           end: span.end,
           cost: span.freeTextCost,

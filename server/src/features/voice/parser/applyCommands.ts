@@ -1,3 +1,4 @@
+import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import type { Catalog } from './catalog';
 import type { Marker } from './markers';
 import { attachFragments, mergePhrases } from './mergePhrases';
@@ -90,10 +91,10 @@ function applyPhrase(order: Order, command: Marker | undefined, phrase: Phrase):
 }
 
 /** Applies each command to the phrase that follows it, and returns the lines that remain. */
-export function applyCommands(segments: Segment[], catalog: Catalog): Phrase[] {
+export async function applyCommands(segments: Segment[], catalog: Catalog): Promise<Phrase[]> {
   const order = new Order(catalog);
   let command: Marker | undefined;
-  for (const segment of segments) {
+  await forEachBetweenTicks(segments, segment => {
     if (isPhrase(segment)) {
       applyPhrase(order, command, segment);
       command = undefined;
@@ -106,7 +107,7 @@ export function applyCommands(segments: Segment[], catalog: Catalog): Phrase[] {
       }
       command = segment === 'request' || segment === 'separator' ? command : segment;
     }
-  }
+  });
   if (command === 'cancellation' || command === 'retraction') {
     order.cancelLatest();
   }

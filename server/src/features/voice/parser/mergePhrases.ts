@@ -1,3 +1,4 @@
+import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import type { Catalog } from './catalog';
 import { NameMatcher } from './NameMatcher';
 import type { Phrase } from './PhraseReader';
@@ -59,16 +60,16 @@ function replaceStatedParts(original: Phrase, correction: Phrase, catalog: Catal
 }
 
 /** Joins each phrase that has no name to the neighbor that it describes: "Coca, hai lon". */
-export function attachFragments(phrases: Phrase[], catalog: Catalog): Phrase[] {
+export async function attachFragments(phrases: Phrase[], catalog: Catalog): Promise<Phrase[]> {
   const lines: Phrase[] = [];
   let pendingFragment: Phrase | undefined;
-  for (const [index, phrase] of phrases.entries()) {
+  await forEachBetweenTicks(phrases.entries(), ([index, phrase]) => {
     const previous = lines.at(-1);
     const next = phrases[index + 1];
     if (phrase.nameTokens.length > 0) {
       lines.push(pendingFragment ? mergePhrases(phrase, pendingFragment, catalog) : phrase);
       pendingFragment = undefined;
-      continue;
+      return;
     }
     const completesPrevious = previous && (!phrase.quantity || previous.quantity?.amount === undefined);
     if (!completesPrevious && next && next.quantity?.amount === undefined) {
@@ -76,6 +77,6 @@ export function attachFragments(phrases: Phrase[], catalog: Catalog): Phrase[] {
     } else if (previous && (phrase.quantity?.amount !== undefined || phrase.priceVnd !== undefined)) {
       lines[lines.length - 1] = mergePhrases(previous, phrase, catalog);
     }
-  }
+  });
   return lines;
 }

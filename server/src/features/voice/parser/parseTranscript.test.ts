@@ -18,44 +18,46 @@ const items = [
 ];
 const catalog = await createCatalog(items);
 
-test('a spoken selling unit selects its price', () => {
-  expect(parseTranscript('hai thùng Larue', catalog)).toMatchObject([
+test('a spoken selling unit selects its price', async () => {
+  expect(await parseTranscript('hai thùng Larue', catalog)).toMatchObject([
     { itemId: 'Bia Larue', unit: 'thùng', qty: 2, unitPriceVnd: 230_000 },
   ]);
 });
 
-test('a count without a unit selects the base unit', () => {
-  expect(parseTranscript('hai Larue', catalog)).toMatchObject([{ unit: 'lon', qty: 2, unitPriceVnd: 10_000 }]);
+test('a count without a unit selects the base unit', async () => {
+  expect(await parseTranscript('hai Larue', catalog)).toMatchObject([{ unit: 'lon', qty: 2, unitPriceVnd: 10_000 }]);
 });
 
-test('a bulk unit that the item lacks leaves the line unmatched', () => {
-  expect(parseTranscript('một thùng Sting dâu', catalog)).toMatchObject([{ itemId: null, qty: 1 }]);
+test('a bulk unit that the item lacks leaves the line unmatched', async () => {
+  expect(await parseTranscript('một thùng Sting dâu', catalog)).toMatchObject([{ itemId: null, qty: 1 }]);
 });
 
-test('a weight converts to whole packages', () => {
-  expect(parseTranscript('ba ký đường', catalog)).toMatchObject([{ unit: 'gói', qty: 3 }]);
+test('a weight converts to whole packages', async () => {
+  expect(await parseTranscript('ba ký đường', catalog)).toMatchObject([{ unit: 'gói', qty: 3 }]);
 });
 
-test('a name that fits several items suggests them', () => {
-  expect(parseTranscript('hai chai Sting', catalog)).toMatchObject([
+test('a name that fits several items suggests them', async () => {
+  expect(await parseTranscript('hai chai Sting', catalog)).toMatchObject([
     { itemId: null, qty: 2, suggestions: [{ itemId: 'Sting dâu' }, { itemId: 'Sting vàng' }] },
   ]);
 });
 
-test('an unknown brand is unmatched and suggests its kind', () => {
-  expect(parseTranscript('một lon bia Huda', catalog)).toMatchObject([
+test('an unknown brand is unmatched and suggests its kind', async () => {
+  expect(await parseTranscript('một lon bia Huda', catalog)).toMatchObject([
     { itemId: null, name: 'Bia Huda', suggestions: [{ itemId: 'Bia Larue', unit: 'lon' }] },
   ]);
 });
 
-test('the second word of an unknown name is not read as a pronoun', () => {
-  expect(parseTranscript('một bó rau má', catalog)).toMatchObject([{ itemId: null, name: 'Rau má' }]);
+test('the second word of an unknown name is not read as a pronoun', async () => {
+  expect(await parseTranscript('một bó rau má', catalog)).toMatchObject([{ itemId: null, name: 'Rau má' }]);
 });
 
-test('a name that a long remark follows is matched', () => {
+test('a name that a long remark follows is matched', async () => {
   const remark = 'xe máy đậu trước cổng trường tiểu học gần ngã tư đèn đỏ kẹt xe kinh khủng';
 
-  expect(parseTranscript(`hai lon Larue ${remark}`, catalog)[0]).toMatchObject({ itemId: 'Bia Larue', qty: 2 });
+  const [line] = await parseTranscript(`hai lon Larue ${remark}`, catalog);
+
+  expect(line).toMatchObject({ itemId: 'Bia Larue', qty: 2 });
 });
 
 test('a name ends before a quantity that also continues a longer name', async () => {
@@ -65,7 +67,7 @@ test('a name ends before a quantity that also continues a longer name', async ()
     createItem('Sting', 'chai'),
   ]);
 
-  expect(parseTranscript('một lon bia 2 chai Sting', beerCatalog)).toMatchObject([
+  expect(await parseTranscript('một lon bia 2 chai Sting', beerCatalog)).toMatchObject([
     { itemId: 'Bia Larue', qty: 1 },
     { itemId: 'Sting', qty: 2 },
   ]);
@@ -74,23 +76,25 @@ test('a name ends before a quantity that also continues a longer name', async ()
 test('an alias resolves an ambiguous name', async () => {
   const learnedCatalog = await createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
 
-  expect(parseTranscript('hai chai Sting', learnedCatalog)).toMatchObject([{ itemId: 'Sting vàng', qty: 2 }]);
+  expect(await parseTranscript('hai chai Sting', learnedCatalog)).toMatchObject([{ itemId: 'Sting vàng', qty: 2 }]);
 });
 
 test('an alias does not override a fuller name', async () => {
   const learnedCatalog = await createCatalog(items, [{ phrase: 'sting', itemId: 'Sting vàng' }]);
 
-  expect(parseTranscript('hai chai Sting dâu', learnedCatalog)).toMatchObject([{ itemId: 'Sting dâu' }]);
+  expect(await parseTranscript('hai chai Sting dâu', learnedCatalog)).toMatchObject([{ itemId: 'Sting dâu' }]);
 });
 
-test('decomposed diacritics match composed ones', () => {
-  expect(parseTranscript('một bó rau muống'.normalize('NFD'), catalog)).toMatchObject([{ itemId: 'Rau muống' }]);
+test('decomposed diacritics match composed ones', async () => {
+  expect(await parseTranscript('một bó rau muống'.normalize('NFD'), catalog)).toMatchObject([{ itemId: 'Rau muống' }]);
 });
 
 test('names typed without diacritics match a transcript with them', async () => {
   const tonelessCatalog = await createCatalog([createItem('nuoc mam nam ngu', 'chai')]);
 
-  expect(parseTranscript('hai chai nước mắm', tonelessCatalog)).toMatchObject([{ itemId: 'nuoc mam nam ngu', qty: 2 }]);
+  expect(await parseTranscript('hai chai nước mắm', tonelessCatalog)).toMatchObject([
+    { itemId: 'nuoc mam nam ngu', qty: 2 },
+  ]);
 });
 
 describe('any transcript', async () => {
@@ -107,10 +111,10 @@ describe('any transcript', async () => {
     fc.string({ unit: 'binary' }),
   );
 
-  test('yields valid lines with positive quantities', () => {
-    fc.assert(
-      fc.property(transcriptArbitrary, transcript => {
-        const { lines } = voiceOrderSchema.parse({ lines: parseTranscript(transcript, shopCatalog) });
+  test('yields valid lines with positive quantities', async () => {
+    await fc.assert(
+      fc.asyncProperty(transcriptArbitrary, async transcript => {
+        const { lines } = voiceOrderSchema.parse({ lines: await parseTranscript(transcript, shopCatalog) });
         expect(lines.filter(line => line.qty <= 0)).toEqual([]);
       }),
       { seed: 20270110, numRuns: 1000 },

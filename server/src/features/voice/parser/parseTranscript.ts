@@ -1,4 +1,5 @@
 import { convertFromThousandths, convertToThousandths, limits } from '@tiemloc/domain';
+import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import { applyCommands } from './applyCommands';
 import type { Catalog } from './catalog';
 import type { Phrase } from './PhraseReader';
@@ -49,11 +50,12 @@ function createLine(phrase: Phrase, catalog: Catalog): ParsedLine {
 }
 
 /** Turns a spoken order into lines, in spoken order. docs/voice.md describes the stages. */
-export function parseTranscript(transcript: string, catalog: Catalog): ParsedLine[] {
+export async function parseTranscript(transcript: string, catalog: Catalog): Promise<ParsedLine[]> {
   const tokens = tokenize(transcript.normalize('NFC'));
-  const segments = removeSmallTalk(splitSegments(tokens, catalog));
-  return applyCommands(segments, catalog)
-    .map(phrase => createLine(phrase, catalog))
+  const segments = removeSmallTalk(await splitSegments(tokens, catalog));
+  const lines: ParsedLine[] = [];
+  await forEachBetweenTicks(await applyCommands(segments, catalog), phrase => lines.push(createLine(phrase, catalog)));
+  return lines
     .map(line => ({ ...line, qty: convertFromThousandths(convertToThousandths(line.qty)) }))
     .filter(line => line.qty > 0 && line.qty <= limits.qty);
 }

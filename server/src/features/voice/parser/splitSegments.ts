@@ -1,3 +1,4 @@
+import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import type { Catalog } from './catalog';
 import { canContinueName, readMarkers, type Marker } from './markers';
 import { isBareHead } from './matchStrength';
@@ -73,7 +74,7 @@ function getStateAfterMarker(state: State, marker: Marker): State {
 }
 
 /** Returns the cheapest sequence of phrases and markers that covers the tokens (Viterbi search). */
-export function splitSegments(tokens: Token[], catalog: Catalog): Segment[] {
+export async function splitSegments(tokens: Token[], catalog: Catalog): Promise<Segment[]> {
   const reader = new PhraseReader(tokens, catalog);
   const pathsByIndex = Array.from({ length: tokens.length + 1 }, () => new Map<State, Path>());
   pathsByIndex[0]?.set('open', { cost: 0 });
@@ -85,7 +86,7 @@ export function splitSegments(tokens: Token[], catalog: Catalog): Segment[] {
     }
   }
 
-  for (const start of tokens.keys()) {
+  await forEachBetweenTicks(tokens.keys(), start => {
     const phrases = reader.read(start);
     const markers = readMarkers(tokens, start);
     for (const [state, path] of pathsByIndex[start] ?? []) {
@@ -107,7 +108,9 @@ export function splitSegments(tokens: Token[], catalog: Catalog): Segment[] {
         state === 'inSmallTalk' ? reader.getWordCost(start) - costs.smallTalkWordDiscount : costs.skippedToken;
       extendPath(path, 'smallTalk', start + 1, 'inSmallTalk', wordCost);
     }
-  }
+    // Frees the candidates of the paths that no later path extends.
+    pathsByIndex[start]?.clear();
+  });
 
   const segments: Segment[] = [];
   const [cheapestPath] = [...(pathsByIndex[tokens.length]?.values() ?? [])].sort((a, b) => a.cost - b.cost);
