@@ -13,7 +13,7 @@ import { pullChanges } from '../changes';
 import { createTestServer, type TestServer } from '../createTestServer';
 import { createTestInvoice } from '../invoices';
 import { createTestTicket } from '../tickets';
-import { applyFirstMigration, dumpDatabase, loadDatabase, type DatabaseContents } from './databaseFixture';
+import { applyFirstMigrations, dumpDatabase, loadDatabase, type DatabaseContents } from './databaseFixture';
 import { populateShop } from './populateShop';
 
 const FIXTURE_URL = new URL('fixtures/database.json', import.meta.url);
@@ -45,7 +45,7 @@ const fixture = JSON.parse(await readFile(FIXTURE_URL, 'utf8')) as Fixture;
 const databaseUrl = await createTemporaryDatabase(getDatabaseName(inject('templateDatabaseUrl')));
 const database = connectDatabase(databaseUrl, emptyServer.logger);
 afterAll(() => database.$client.end());
-await applyFirstMigration(database);
+await applyFirstMigrations(database, 1);
 await loadDatabase(database, fixture);
 await migrateDatabase(database);
 const migratedContents = await dumpDatabase(database);

@@ -53,14 +53,14 @@ export async function loadDatabase(database: Database, contents: DatabaseContent
   }
 }
 
-/** Drizzle applies a whole directory, so this gives it a copy whose journal lists only the first migration. */
-export async function applyFirstMigration(database: Database): Promise<void> {
+/** Drizzle applies a whole directory, so this gives it a copy whose journal lists only the first `migrationCount`. */
+export async function applyFirstMigrations(database: Database, migrationCount: number): Promise<void> {
   const directory = await mkdtemp(join(tmpdir(), 'migrations-'));
   try {
     await cp('drizzle', directory, { recursive: true });
     const journalPath = join(directory, 'meta/_journal.json');
     const journal = JSON.parse(await readFile(journalPath, 'utf8')) as { entries: unknown[] };
-    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
+    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, migrationCount) }));
     await migrate(database, { migrationsFolder: directory });
   } finally {
     await rm(directory, { recursive: true });

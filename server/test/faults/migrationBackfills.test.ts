@@ -8,7 +8,7 @@ import { previewImport } from '../../src/features/itemImports/previewImport';
 import type { ImportPreview } from '../../src/features/itemImports/schemas';
 import { getStockHistory } from '../../src/features/stock/getStockHistory';
 import { createTestServer } from '../createTestServer';
-import { applyFirstMigration, loadDatabase } from './databaseFixture';
+import { applyFirstMigrations, loadDatabase } from './databaseFixture';
 import fixture from './fixtures/database.json' with { type: 'json' };
 
 const server = await createTestServer();
@@ -20,7 +20,7 @@ const { id: itemId, shop_id: shopId } = getOnlyRow(
 );
 
 // In the first release's schema, the item gets barcodes and 30 movements besides its 4.
-await applyFirstMigration(database);
+await applyFirstMigrations(database, 1);
 await loadDatabase(database, fixture);
 await database.execute(sql`
   update items set barcodes = '["111"]',

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { pullChanges } from '../../../test/changes';
+import { countBlockedQueries } from '../../../test/countBlockedQueries';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestItem, itemInput } from '../../../test/items';
 import { createTestShop } from '../../../test/owners';
@@ -10,13 +11,6 @@ import { sales } from '../sales/tables';
 import { runShopTransaction } from './runShopTransaction';
 
 const server = await createTestServer();
-
-async function countBlockedQueries(): Promise<number> {
-  const { rows } = await server.database.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rows.length;
-}
 
 test('a sale arrives with its stock level and daily totals', async () => {
   const { client } = await createTestShop(server);
@@ -125,7 +119,7 @@ test('a write that commits during a pull is entirely absent from that page', asy
     // The pull reads the daily totals first, and then waits for this lock.
     await transaction.execute(sql`lock table ${sales}`);
     const pendingPage = pullChanges(client);
-    await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(1);
+    await expect.poll(() => countBlockedQueries(server.database), { timeout: 10_000 }).toBe(1);
     await transaction.execute(sql`update ${sales} set status = 'voided' where id = ${sale.id}`);
     await applySaleEffects(shopTransaction, 'void', [{ sale, occurredAt: sale.createdAt }]);
     return { pendingPage };
