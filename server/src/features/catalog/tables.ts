@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, customType, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 
@@ -14,8 +14,20 @@ export const suppliers = pgTable('suppliers', {
   categories: text('categories').array().notNull().default([]),
 });
 
-/** Ids are random, so this condition selects one product in 32. As text, it cannot use the primary key. */
+export const SAMPLING_RATIO = 32;
+
+/** Ids are random, so this condition selects one product in SAMPLING_RATIO. As text, it cannot use the primary key. */
 export const isInCatalogSample = sql`id::text collate "C" < '08'`;
+
+/**
+ * An array with each word of the tsvector `words`, followed by `category`. An index of these finds a word's products
+ * in one category without reading those in the others. `drizzle/` defines the function.
+ */
+export function selectCategoryWords(category: SQL, words: SQL): SQL {
+  return sql`(list_category_words(${category}, ${words}) collate "C")`;
+}
+
+export const productCategoryWords = selectCategoryWords(sql`category`, sql`word_prefixes`);
 
 /** Rows are never deleted, because orders refer to them. A withdrawn product has `active` false. */
 export const catalogProducts = pgTable(
@@ -60,6 +72,12 @@ export const catalogProducts = pgTable(
     index('catalog_products_sample_name_index')
       .on(table.nameKey.op('text_pattern_ops'), table.popularity, table.id)
       .where(sql`active and ${isInCatalogSample}`),
+    index('catalog_products_category_name_index')
+      .on(table.category, table.nameKey.op('text_pattern_ops'), table.popularity, table.id)
+      .where(sql`active`),
+    index('catalog_products_sample_category_name_index')
+      .on(table.category, table.nameKey.op('text_pattern_ops'), table.popularity, table.id)
+      .where(sql`active and ${isInCatalogSample}`),
     // With fastupdate, every search after an import would also scan the index's unsorted pending list.
     index('catalog_products_words_index')
       .using('gin', table.wordPrefixes)
@@ -67,6 +85,14 @@ export const catalogProducts = pgTable(
       .where(sql`active`),
     index('catalog_products_sample_words_index')
       .using('gin', table.wordPrefixes)
+      .with({ fastupdate: 'off' })
+      .where(sql`active and ${isInCatalogSample}`),
+    index('catalog_products_category_words_index')
+      .using('gin', productCategoryWords)
+      .with({ fastupdate: 'off' })
+      .where(sql`active`),
+    index('catalog_products_sample_category_words_index')
+      .using('gin', productCategoryWords)
       .with({ fastupdate: 'off' })
       .where(sql`active and ${isInCatalogSample}`),
   ],

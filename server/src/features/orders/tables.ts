@@ -1,9 +1,14 @@
-import { orderPayMethods, orderStatuses } from '@tiemloc/domain';
+import { isOrderOpen, orderPayMethods, orderStatuses } from '@tiemloc/domain';
 import { sql } from 'drizzle-orm';
 import { bigint, index, jsonb, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns';
 import { shopIdColumn } from '../shops/tables';
 import type { OrderLine, OrderStatusChange } from './schemas';
+
+const closedStatuses = orderStatuses.filter(status => !isOrderOpen(status));
+
+/** A list of the open statuses would make PostgreSQL read the index of all shops' open orders. */
+export const hasOpenStatus = sql`status not in ${closedStatuses}`.inlineParams();
 
 export const purchaseOrders = pgTable(
   'purchase_orders',
@@ -36,6 +41,7 @@ export const purchaseOrders = pgTable(
     index('purchase_orders_id_index').on(table.id),
     index('purchase_orders_number_index').on(table.number),
     index('purchase_orders_shop_index').on(table.shopId, table.number),
+    index('purchase_orders_open_index').on(table.shopId).where(hasOpenStatus),
     index('purchase_orders_status_index').on(table.status, table.number),
   ],
 );
