@@ -16,6 +16,11 @@ export function equalsAny(column: PgColumn, values: readonly string[] | Placehol
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** A placeholder in a subquery, which hides the value from the planner. A named statement is then planned once. */
+export function selectPlaceholder(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
 /** The text of `Date.prototype.toISOString`. */
 export function formatInstant(column: PgColumn): SQL<string> {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

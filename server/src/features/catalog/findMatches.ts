@@ -1,17 +1,13 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { defineQuery, UNNAMED_STATEMENT } from '../../database/defineQuery';
+import { selectPlaceholder } from '../../database/sqlFragments';
 import type { CatalogCursor, MatchKind } from './catalogCursor';
 import { createProductQuery } from './findProducts';
 import type { CatalogProduct } from './schemas';
-import { createWordQuery } from './searchColumns';
-import { catalogProducts, isInCatalogSample } from './tables';
-
-export const PAGE_SIZE = 20;
-/** One more than a page shows whether another page follows. */
-const MATCH_LIMIT = sql.raw(String(PAGE_SIZE + 1));
-/** About 1,300 matches in the whole catalog. From there, a scan in popularity order is faster than sorting them. */
-const FREQUENT_SAMPLE_COUNT = sql.raw('40');
+import { listQueryWords } from './searchColumns';
+import { selectTopIds, selectTopMatchIds } from './selectTopIds';
+import { catalogProducts, productCategoryWords, selectCategoryWords } from './tables';
 
 /** Precedes every product. */
 const START_CURSOR = { popularity: 2 ** 31, id: '00000000-0000-0000-0000-000000000000' };
@@ -25,51 +21,25 @@ interface Search {
 
 type QueryKind = MatchKind | 'all';
 
-const mostPopularFirst = sql`order by popularity desc, id desc limit ${MATCH_LIMIT}`;
-
-function selectTopIds(filter: SQL | undefined): SQL {
-  return sql`array(select id from ${catalogProducts} where ${filter} ${mostPopularFirst})`;
-}
-
-/**
- * Scans for frequent matches in popularity order, and sorts rare ones. The catalog's sample decides, because the
- * planner takes words as independent and would scan the whole table for two common words that never occur together.
- * MATERIALIZED makes a query use the index of `isMatch`, and COALESCE prevents that.
- */
-function selectTopMatchIds(filter: SQL | undefined, isMatch: SQL): SQL {
-  const filteredProducts = sql`${catalogProducts} where ${filter}`;
-  return sql`case
-    when ${FREQUENT_SAMPLE_COUNT} = (
-      with matches as materialized (select from ${filteredProducts} and ${isMatch} and ${isInCatalogSample})
-      select count(*) from (select from matches limit ${FREQUENT_SAMPLE_COUNT}) as counted_matches
-    )
-    then ${selectTopIds(and(filter, sql`coalesce(${isMatch}, false)`))}
-    else array(
-      with matches as materialized (select id, popularity from ${filteredProducts} and ${isMatch})
-      select id from matches ${mostPopularFirst}
-    )
-  end`;
-}
+/** The planner needs this value. A plan for a category of average size would sort all of a large one. */
+const categoryValue = sql`${sql.placeholder('category')}::text`;
+const isAfterCursor = sql`active
+  and (popularity, id) < (${selectPlaceholder('cursorPopularity', 'bigint')}, ${selectPlaceholder('cursorId', 'uuid')})`;
+const isNameMatch = sql`name_key ~>=~ ${selectPlaceholder('firstNameKey', 'text')}
+  and name_key ~<=~ ${selectPlaceholder('lastNameKey', 'text')}`;
+const hasWords = sql`word_prefixes @@ ${selectPlaceholder('wordQuery', 'tsquery')}`;
+const hasWordsInCategory = sql`${productCategoryWords}
+  @> ${selectCategoryWords(categoryValue, selectPlaceholder('wordVector', 'tsvector'))}`;
 
 function buildMatchQuery(database: Queryable, kind: QueryKind, { hasCategory }: { hasCategory: boolean }) {
-  // A subquery hides a value from the planner, which then plans the statement once. To combine the category's
-  // index with the others, it needs the values.
-  const bindValue = (name: string, type: string): SQL => {
-    const value = sql`${sql.placeholder(name)}::${sql.raw(type)}`;
-    return hasCategory ? value : sql`(select ${value})`;
-  };
-  const filter = and(
-    sql`active and (popularity, id) < (${bindValue('cursorPopularity', 'bigint')}, ${bindValue('cursorId', 'uuid')})`,
-    sql`category = ${bindValue('category', 'text')}`.if(hasCategory),
-  );
-  const isNameMatch = sql`name_key ~>=~ ${bindValue('firstNameKey', 'text')}
-    and name_key ~<=~ ${bindValue('lastNameKey', 'text')}`;
-  const isWordMatch = sql`word_prefixes @@ ${bindValue('wordQuery', 'tsquery')} and not (${isNameMatch})`;
+  const scope = hasCategory ? sql`${isAfterCursor} and category = ${categoryValue}` : isAfterCursor;
   const topIdsByKind = {
-    all: selectTopIds(filter),
-    // The planner estimates a range of names well when it has the values.
-    name: hasCategory ? selectTopIds(and(filter, isNameMatch)) : selectTopMatchIds(filter, isNameMatch),
-    words: selectTopMatchIds(filter, isWordMatch),
+    all: selectTopIds(scope),
+    name: selectTopMatchIds({ scan: { scope, test: isNameMatch }, lookup: sql`${scope} and ${isNameMatch}` }),
+    words: selectTopMatchIds({
+      scan: { scope, test: sql`${hasWords} and not (${isNameMatch})` },
+      lookup: sql`${isAfterCursor} and ${hasCategory ? hasWordsInCategory : hasWords} and not (${isNameMatch})`,
+    }),
   };
   return createProductQuery(database)
     .where(sql`${catalogProducts.id} = any(${topIdsByKind[kind]})`)
@@ -84,13 +54,15 @@ function defineMatchFinder(kind: QueryKind): (database: Queryable, search: Searc
     buildMatchQuery(database, kind, { hasCategory: true }),
   );
   return async (database, { searchKey, category, cursor = START_CURSOR }) => {
+    const words = listQueryWords(searchKey);
     const rows = await (category ? getCategoryQuery : getQuery)(database).execute({
       category,
       cursorId: cursor.id,
       cursorPopularity: cursor.popularity,
       firstNameKey: searchKey,
       lastNameKey: searchKey + LAST_CHARACTER,
-      wordQuery: createWordQuery(searchKey),
+      wordQuery: words.join(' & '),
+      wordVector: words.join(' '),
     });
     return rows.map(row => row.product);
   };

@@ -25,12 +25,23 @@ async function searchNames(query: Record<string, string>): Promise<string[]> {
 }
 
 /** Returns the names, most popular first. */
-async function createNumberedProducts(baseName: string, count: number): Promise<string[]> {
+async function createNumberedProducts(
+  baseName: string,
+  count: number,
+  category = productInput.category,
+): Promise<string[]> {
   const { code } = await createTestSupplier(server);
   const names = Array.from({ length: count }, (_, index) => `${baseName} ${index}`);
   await saveProducts(
     server,
-    names.map((name, index) => ({ ...productInput, supplierCode: code, sku: name, name, popularity: count - index })),
+    names.map((name, index) => ({
+      ...productInput,
+      supplierCode: code,
+      sku: name,
+      name,
+      category,
+      popularity: count - index,
+    })),
   );
   return names;
 }
@@ -72,6 +83,30 @@ test('category filters both kinds of match', async () => {
   await createTestProduct(server, { name: 'Kẹo sữa', category: 'Bánh kẹo' });
 
   expect(await searchNames({ q: 'sua', category: 'Sữa' })).toEqual(['Sữa chua']);
+});
+
+test.each(['Bánh kẹo', `"Tết" {l'an}, \\ & :*`])('a word match is found in the category %s', async category => {
+  await createTestProduct(server, { name: 'Kẹo sữa dừa', category });
+  await createTestProduct(server, { name: 'Kẹo sữa bò', category });
+  await createTestProduct(server, { name: 'Trà sữa dừa', category: `${category} khác` });
+
+  expect(await searchNames({ q: 'dua su', category })).toEqual(['Kẹo sữa dừa']);
+});
+
+test('pages list the frequent matches of one category', async () => {
+  await createNumberedProducts('Sữa tắm', 700, 'Đồ dùng');
+  await createNumberedProducts('Kẹo sữa', 700, 'Bánh kẹo');
+  const nameMatches = await createNumberedProducts('Sữa chua', 700, 'Sữa');
+  const wordMatches = await createNumberedProducts('Váng sữa', 700, 'Sữa');
+
+  expect(await searchNames({ q: 'sua', category: 'Sữa' })).toEqual([...nameMatches, ...wordMatches]);
+});
+
+test('frequent matches are all listed when the 10,000 most popular products hold less than a page of them', async () => {
+  await createNumberedProducts('Bia', 10_980);
+  const matches = await createNumberedProducts('Kẹo sữa', 1000);
+
+  expect(await searchNames({ q: 'sua' })).toEqual(matches);
 });
 
 test.each([

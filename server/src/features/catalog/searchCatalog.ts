@@ -1,9 +1,10 @@
 import { createSearchKey } from '@tiemloc/domain';
 import type { Queryable } from '../../database/database';
 import { formatCursor, parseCursor } from './catalogCursor';
-import { findNameMatches, findPopularProducts, findWordMatches, PAGE_SIZE } from './findMatches';
+import { findNameMatches, findPopularProducts, findWordMatches } from './findMatches';
 import { findOffers } from './findProducts';
 import type { CatalogPage, CatalogQuery } from './schemas';
+import { PAGE_SIZE } from './selectTopIds';
 
 const BARCODE_PATTERN = /^\d{8,14}$/;
 

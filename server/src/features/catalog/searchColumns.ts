@@ -21,9 +21,7 @@ export function createSearchColumns(
   return { nameKey: createSearchKey(productName), wordPrefixes: [...new Set(prefixes)].join(' ') };
 }
 
-/** Returns the tsquery literal that matches `wordPrefixes` when each word of `searchKey` starts a word. */
-export function createWordQuery(searchKey: string): string {
-  return splitWords(searchKey)
-    .map(characters => characters.join(''))
-    .join(' & ');
+/** `wordPrefixes` holds all of the returned words when each word of `searchKey` starts a word. */
+export function listQueryWords(searchKey: string): string[] {
+  return splitWords(searchKey).map(characters => characters.join(''));
 }
