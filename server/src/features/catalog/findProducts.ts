@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { defineQuery } from '../../database/defineQuery';
-import { buildJsonObject, equalsAny, formatInstant } from '../../database/sqlFragments';
+import { buildJsonObject, formatInstant, selectPlaceholder } from '../../database/sqlFragments';
 import { createNotFoundError } from '../../http/ApiError';
 import type { CatalogProduct } from './schemas';
 import { catalogProducts, suppliers } from './tables';
@@ -45,8 +45,9 @@ export async function selectProducts(
   return rows.map(row => row.product);
 }
 
+// A planner that sees a long list of ids reads all suppliers instead of those of the products.
 const getProductsByIdQuery = defineQuery('find_catalog_products', database =>
-  createProductQuery(database).where(equalsAny(catalogProducts.id, sql.placeholder('ids'))),
+  createProductQuery(database).where(sql`${catalogProducts.id} = any(${selectPlaceholder('ids', 'uuid[]')}::uuid[])`),
 );
 
 /** Returns the products that exist, inactive ones included, in no particular order. */

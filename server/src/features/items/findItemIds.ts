@@ -4,12 +4,16 @@ import { equalsAny } from '../../database/sqlFragments';
 import { itemBarcodes, items, selectLowercase } from './tables';
 
 /** Includes deleted items and those that no longer have the barcode, so the caller checks each item. */
-export async function findItemIdsByBarcode(database: Queryable, shopId: string, barcodes: string[]): Promise<string[]> {
-  const rows = await database
+export function selectItemIdsByBarcode(database: Queryable, shopId: string, barcodes: string[]) {
+  return database
     .select({ id: itemBarcodes.itemId })
     .from(itemBarcodes)
     .where(and(eq(itemBarcodes.shopId, shopId), equalsAny(itemBarcodes.barcode, [...new Set(barcodes)])));
-  return rows.map(row => row.id);
+}
+
+/** Executes `selectItemIdsByBarcode`. */
+export async function findItemIdsByBarcode(database: Queryable, shopId: string, barcodes: string[]): Promise<string[]> {
+  return (await selectItemIdsByBarcode(database, shopId, barcodes)).map(row => row.id);
 }
 
 /** Ignores letter case, and includes deleted items. */

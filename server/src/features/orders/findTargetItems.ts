@@ -1,7 +1,6 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
-import { equalsAny } from '../../database/sqlFragments';
-import { findItemIdsByBarcode } from '../items/findItemIds';
+import { selectItemIdsByBarcode } from '../items/findItemIds';
 import type { Item } from '../items/schemas';
 import { items } from '../items/tables';
 import type { ProductLink } from './schemas';
@@ -14,10 +13,12 @@ export async function findTargetItems(
   links: readonly ProductLink[],
 ): Promise<Pick<Item, 'id' | 'barcodes' | 'sellingUnits'>[]> {
   const barcodes = lines.flatMap(line => line.product.barcode ?? []);
-  const ids = [...links.map(link => link.itemId), ...(await findItemIdsByBarcode(database, shopId, barcodes))];
+  const linkedIds = links.map(link => link.itemId);
+  // A planner that sees a long list of ids reads all of a large shop's items.
+  const ids = sql`${sql.param(linkedIds)}::uuid[] || array${selectItemIdsByBarcode(database, shopId, barcodes)}`;
   return database
     .select({ id: items.id, barcodes: items.barcodes, sellingUnits: items.sellingUnits })
     .from(items)
-    .where(and(eq(items.shopId, shopId), eq(items.deleted, false), equalsAny(items.id, ids)))
+    .where(and(eq(items.shopId, shopId), eq(items.deleted, false), sql`${items.id} = any(${ids})`))
     .orderBy(asc(items.id));
 }

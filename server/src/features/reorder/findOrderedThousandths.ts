@@ -1,28 +1,25 @@
-import { isOrderOpen, orderStatuses, sumOrderedThousandthsByItem } from '@tiemloc/domain';
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { sumOrderedThousandthsByItem, type OrderStatus } from '@tiemloc/domain';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
-import { purchaseOrders } from '../orders/tables';
-import type { ItemForecast } from './findStockForecasts';
-import { findProductKeys, loadStockTargetFinder } from './productMatching';
+import { hasOpenStatus } from '../orders/tables';
+import { listProductKeys, loadStockTargetFinder, type LinkedItem } from './productMatching';
 
-const closedStatuses = orderStatuses.filter(status => !isOrderOpen(status));
+type LineRow = { status: OrderStatus; qty: number; id: string; barcode: string | null };
 
 /** Returns the quantity in open orders by item id. It is complete only for `shopItems`. */
 export async function findOrderedThousandths(
   database: Queryable,
   shopId: string,
-  shopItems: readonly ItemForecast[],
+  shopItems: readonly LinkedItem[],
 ): Promise<Map<string, number>> {
-  const { productIds, barcodes } = await findProductKeys(database, shopId, shopItems);
-  // A list of the open statuses would make PostgreSQL read the index of all shops' open orders.
-  const isOpen = notInArray(purchaseOrders.status, closedStatuses);
-  const hasMatchingLine = sql`exists (
-    select from jsonb_to_recordset(${purchaseOrders.lines}) as line(product jsonb)
-    where product ->> 'id' = any(${sql.param(productIds)}) or product ->> 'barcode' = any(${sql.param(barcodes)}))`;
-  const orders = await database
-    .select({ status: purchaseOrders.status, lines: purchaseOrders.lines })
-    .from(purchaseOrders)
-    .where(and(eq(purchaseOrders.shopId, shopId), isOpen, hasMatchingLine));
+  const { productIds, barcodes } = listProductKeys(shopItems);
+  const { rows } = await database.execute<LineRow>(sql`
+    select status, qty, product ->> 'id' as id, product ->> 'barcode' as barcode
+    from purchase_orders, jsonb_to_recordset(lines) as line(qty float8, product jsonb)
+    where shop_id = ${shopId} and ${hasOpenStatus}
+      and (product ->> 'id' = any(${sql.param(productIds)}) or product ->> 'barcode' = any(${sql.param(barcodes)}))
+  `);
+  const orders = rows.map(({ status, qty, ...product }) => ({ status, lines: [{ product, qty }] }));
   const lines = orders.flatMap(order => order.lines);
   return sumOrderedThousandthsByItem(orders, await loadStockTargetFinder(database, shopId, lines));
 }

@@ -4,7 +4,8 @@ import type { Dependencies } from '../../dependencies';
 import { findCheapestOffers } from './findCheapestOffers';
 import { findOrderedThousandths } from './findOrderedThousandths';
 import { findSalesWindow, type SalesWindow } from './findSalesWindow';
-import { findStockForecasts, type ItemForecast } from './findStockForecasts';
+import { findStockForecasts } from './findStockForecasts';
+import { loadLinkedProductIds, type LinkedItem } from './productMatching';
 import type { ReorderCandidate } from './schemas';
 
 /** Enough while open orders restock at most half of the most urgent items. */
@@ -16,8 +17,9 @@ async function findMostUrgentItems(
   shopId: string,
   salesWindow: SalesWindow,
   limit: number,
-): Promise<ItemForecast[]> {
-  const forecasts = await findStockForecasts(database, shopId, salesWindow, limit);
+): Promise<LinkedItem[]> {
+  const stockForecasts = await findStockForecasts(database, shopId, salesWindow, limit);
+  const forecasts = await loadLinkedProductIds(database, shopId, stockForecasts);
   const orderedByItem = await findOrderedThousandths(database, shopId, forecasts);
   // An open order only adds days of stock, so an item without one is more urgent than every item past the limit.
   const unorderedCount = forecasts.filter(({ id }) => !orderedByItem.has(id)).length;
