@@ -6,7 +6,6 @@ await build({
     main: 'src/main.ts',
     migrate: 'src/migrate.ts',
     operations: 'src/cli/main.ts',
-    workbookWorker: 'src/spreadsheets/workbookWorker.js',
   },
   outdir: 'dist',
   bundle: true,

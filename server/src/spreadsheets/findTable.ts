@@ -1,7 +1,8 @@
 import { createSearchKey } from '@tiemloc/domain';
+import { Readable } from 'node:stream';
 import { ApiError } from '../http/ApiError';
 import { parseText } from './cellParsers';
-import { isBlank, type Cell, type Sheet } from './Sheet';
+import { filterRows, isBlank, takeRows, type Cell, type Row, type Sheet } from './Sheet';
 
 const MAX_HEADER_ROW_NUMBER = 30;
 
@@ -17,8 +18,15 @@ export interface Table<Field extends string> {
   headers: string[];
   columnIndexByField: Partial<Record<Field, number>>;
   /** The rows below the header, without blank rows and repeated headers. */
-  rows: { rowNumber: number; cells: Cell[] }[];
+  readRows: () => AsyncIterable<Row>;
 }
+
+interface Header<Field extends string> extends Row {
+  sheet: Sheet;
+  matches: Map<Field, number>;
+}
+
+const emptySheet: Sheet = { readRows: () => Readable.from([]) };
 
 type Columns<Field extends string> = Record<Field, ColumnDefinition>;
 
@@ -26,17 +34,25 @@ function normalizeHeader(cell: Cell): string {
   return typeof cell === 'string' ? createSearchKey(cell).replaceAll(' ', '') : '';
 }
 
-function matchColumns<Field extends string>(cells: readonly Cell[], columns: Columns<Field>): Map<Field, number> {
-  const keys = cells.map(normalizeHeader);
-  const texts = cells.map(cell => (typeof cell === 'string' ? parseText(cell) : ''));
-  const matches = Object.entries<ColumnDefinition>(columns).flatMap(([field, { headers, pattern }]) => {
-    const index = [
-      texts.findIndex(text => pattern?.test(text)),
-      ...headers.map(header => keys.indexOf(normalizeHeader(header))),
-    ].find(index => index !== -1);
-    return index === undefined ? [] : [[field as Field, index] as const];
-  });
-  return new Map(matches);
+/** The returned function finds the index of each column that a row names. */
+function createColumnMatcher<Field extends string>(
+  columns: Columns<Field>,
+): (cells: readonly Cell[]) => Map<Field, number> {
+  const definitions = Object.entries<ColumnDefinition>(columns).map(([field, { headers, pattern }]) => ({
+    field: field as Field,
+    headerKeys: headers.map(normalizeHeader),
+    pattern,
+  }));
+  return cells => {
+    const keys = cells.map(normalizeHeader);
+    const texts = cells.map(cell => (typeof cell === 'string' ? parseText(cell) : ''));
+    const matches = definitions.flatMap(({ field, headerKeys, pattern }) => {
+      const patternIndex = pattern ? texts.findIndex(text => pattern.test(text)) : -1;
+      const index = [patternIndex, ...headerKeys.map(key => keys.indexOf(key))].find(index => index !== -1);
+      return index === undefined ? [] : [[field, index] as const];
+    });
+    return new Map(matches);
+  };
 }
 
 function assertRequiredColumns<Field extends string>(matches: Map<Field, number>, columns: Columns<Field>): void {
@@ -64,29 +80,40 @@ function assertUniqueColumns(headers: readonly string[], indexes: readonly numbe
 }
 
 /** The header is the row, in any sheet, that matches the most columns. A tie goes to the first. */
-export function findTable<Field extends string>(sheets: readonly Sheet[], columns: Columns<Field>): Table<Field> {
-  let best = { rows: [] as Cell[][], index: 0, matches: new Map<Field, number>() };
-  for (const { rows } of sheets) {
-    for (const [index, cells] of rows.slice(0, MAX_HEADER_ROW_NUMBER).entries()) {
-      const matches = matchColumns(cells, columns);
-      if (matches.size > best.matches.size) {
-        best = { rows, index, matches };
+async function findHeader<Field extends string>(
+  sheets: readonly Sheet[],
+  columns: Columns<Field>,
+): Promise<Header<Field>> {
+  const matchColumns = createColumnMatcher(columns);
+  let header: Header<Field> = { rowNumber: 0, cells: [], sheet: emptySheet, matches: new Map() };
+  for (const sheet of sheets) {
+    for await (const row of takeRows(sheet, MAX_HEADER_ROW_NUMBER)) {
+      const matches = matchColumns(row.cells);
+      if (matches.size > header.matches.size) {
+        header = { ...row, sheet, matches };
       }
     }
   }
-  assertRequiredColumns(best.matches, columns);
-  const headerCells = best.rows[best.index] ?? [];
-  const headers = headerCells.map(cell => String(cell ?? '').trim());
-  assertUniqueColumns(headers, [...best.matches.values()]);
+  return header;
+}
 
-  const isDataRow = (cells: Cell[]): boolean =>
-    !cells.every(isBlank) && !headerCells.every((header, index) => cells[index] === header);
+/** Without required columns and without a header, the table is empty. */
+export async function findTable<Field extends string>(
+  sheets: readonly Sheet[],
+  columns: Columns<Field>,
+): Promise<Table<Field>> {
+  const header = await findHeader(sheets, columns);
+  assertRequiredColumns(header.matches, columns);
+  const headers = header.cells.map(cell => String(cell ?? '').trim());
+  assertUniqueColumns(headers, [...header.matches.values()]);
+
+  const isDataRow = ({ rowNumber, cells }: Row): boolean =>
+    rowNumber > header.rowNumber &&
+    !cells.every(isBlank) &&
+    !header.cells.every((cell, index) => cells[index] === cell);
   return {
     headers,
-    columnIndexByField: Object.fromEntries(best.matches) as Table<Field>['columnIndexByField'],
-    rows: best.rows
-      .map((cells, index) => ({ rowNumber: index + 1, cells }))
-      .slice(best.index + 1)
-      .filter(row => isDataRow(row.cells)),
+    columnIndexByField: Object.fromEntries(header.matches) as Table<Field>['columnIndexByField'],
+    readRows: () => filterRows(header.sheet, isDataRow),
   };
 }

@@ -79,12 +79,16 @@ export function getCellsByField<Field extends string>(
 }
 
 /** The parser's second argument lets a caller fill in or omit cells before they are parsed. */
-export function createRowParser<Field extends string, Value>(
+export async function createRowParser<Field extends string, Value>(
   table: Table<Field>,
   format: RowFormat<Field, Value>,
-): (cells: readonly Cell[], cellsByField?: CellsByField<Field>) => RowResult<Value> {
+): Promise<(cells: readonly Cell[], cellsByField?: CellsByField<Field>) => RowResult<Value>> {
+  const widths: number[] = [];
+  for await (const { cells } of table.readRows()) {
+    widths.push(cells.length);
+  }
   // A delimiter at the end of every row is harmless. One inside a value shifts the cells after it.
-  const maxWidth = Math.max(table.headers.length, findUsualWidth(table.rows.map(row => row.cells)));
+  const maxWidth = Math.max(table.headers.length, findUsualWidth(widths));
   return (cells, cellsByField = getCellsByField(table, cells)) => {
     const hasExtraCells = cells.length > maxWidth || !cells.slice(table.headers.length).every(isBlank);
     return hasExtraCells ? { errors: [extraCellsError] } : parseCells(cellsByField, table, format);
@@ -92,13 +96,13 @@ export function createRowParser<Field extends string, Value>(
 }
 
 /** Every row of the table yields either a value or at least one error. */
-export function parseRows<Field extends string, Value>(
+export async function parseRows<Field extends string, Value>(
   table: Table<Field>,
   format: RowFormat<Field, Value>,
-): ParsedRows<Value> {
+): Promise<ParsedRows<Value>> {
   const parsedRows: ParsedRows<Value> = { rows: [], rowErrors: [] };
-  const parseRow = createRowParser(table, format);
-  for (const { rowNumber, cells } of table.rows) {
+  const parseRow = await createRowParser(table, format);
+  for await (const { rowNumber, cells } of table.readRows()) {
     const result = parseRow(cells);
     if ('value' in result) {
       parsedRows.rows.push({ rowNumber, value: result.value });

@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { findUsualWidth, type Sheet, type SpreadsheetLimits } from './Sheet';
 import { splitBetweenTicks } from './splitBetweenTicks';
 import { createTooLargeError, createUnreadableError } from './spreadsheetErrors';
+import { CellStore, CellType } from './store/CellStore';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
@@ -36,24 +37,38 @@ function detectDelimiter(text: string): string {
       delimiter,
       skip_records_with_error: true,
     });
-    const width = findUsualWidth(rows);
+    const width = findUsualWidth(rows.map(row => row.length));
     return { delimiter, cellCount: width * rows.filter(row => row.length === width).length };
   });
   return candidates.reduce((best, candidate) => (candidate.cellCount > best.cellCount ? candidate : best)).delimiter;
 }
 
+function addRow(store: CellStore, texts: readonly string[]): void {
+  for (const [columnIndex, text] of texts.entries()) {
+    if (text !== '') {
+      store.addCell(columnIndex, { type: CellType.Text, value: store.texts.add(text) });
+    } else if (columnIndex === texts.length - 1) {
+      // The last cell records the row's width.
+      store.addCell(columnIndex, { type: CellType.Blank, value: 0 });
+    }
+  }
+  store.endRow();
+}
+
 export async function readDelimitedText(content: Buffer, { maxRowCount }: SpreadsheetLimits): Promise<Sheet> {
   const text = decodeText(content);
   const parser = parse({ ...parserOptions, delimiter: detectDelimiter(text) });
-  const rows: string[][] = [];
+  const utf8Content = Buffer.from(text);
+  const store = new CellStore(utf8Content.length);
   try {
-    for await (const row of Readable.from(splitBetweenTicks(Buffer.from(text), CHUNK_BYTES)).pipe(parser)) {
-      if (rows.push(row as string[]) > maxRowCount) {
+    for await (const texts of Readable.from(splitBetweenTicks(utf8Content, CHUNK_BYTES)).pipe(parser)) {
+      addRow(store, texts as string[]);
+      if (store.rowCount > maxRowCount) {
         throw createTooLargeError(`The file has more than ${maxRowCount} rows`);
       }
     }
   } catch (error) {
     throw error instanceof CsvError ? createUnreadableError(`The text is not valid CSV (${error.message})`) : error;
   }
-  return { rows };
+  return store.endSheet();
 }

@@ -23,7 +23,7 @@ const workbookRows = [
 ];
 
 async function readRows(content: string | Uint8Array): Promise<ParsedRows<z.infer<typeof schema>>> {
-  return parseRows(findTable(await readSpreadsheet(Buffer.from(content), limits), columns), { columns, schema });
+  return parseRows(await findTable(await readSpreadsheet(Buffer.from(content), limits), columns), { columns, schema });
 }
 
 async function createEditedWorkbook(editSheetXml: (xml: string) => string): Promise<Uint8Array> {

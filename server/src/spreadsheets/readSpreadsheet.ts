@@ -1,7 +1,7 @@
 import { readDelimitedText } from './readDelimitedText';
-import { readWorkbook } from './readWorkbook';
 import type { Sheet, SpreadsheetLimits } from './Sheet';
 import { createTooLargeError, createUnreadableError } from './spreadsheetErrors';
+import { readWorkbook } from './workbook/readWorkbook';
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';

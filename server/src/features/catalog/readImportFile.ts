@@ -30,12 +30,12 @@ export function rejectRows<Input>(
 }
 
 export async function readImportFile<Input>(content: Buffer, format: ImportFormat<Input>): Promise<ImportFile<Input>> {
-  const table = findTable<string>(await readSpreadsheet(content, importLimits), format.columns);
+  const table = await findTable<string>(await readSpreadsheet(content, importLimits), format.columns);
   const usedIndexes = Object.values(table.columnIndexByField);
   const ignoredColumns = table.headers.filter((header, index) => header !== '' && !usedIndexes.includes(index));
 
   const firstRowNumberByKey = new Map<string, number>();
-  return rejectRows({ ...parseRows(table, format), ignoredColumns }, ({ rowNumber, value }) => {
+  return rejectRows({ ...(await parseRows(table, format)), ignoredColumns }, ({ rowNumber, value }) => {
     const key = format.getKey(value);
     const firstRowNumber = firstRowNumberByKey.get(key);
     if (firstRowNumber !== undefined) {

@@ -2,6 +2,7 @@ import { importFields, itemImportLimits, NO_COLUMN, requiredImportFields } from 
 import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
 import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
+import { takeRows } from '../../spreadsheets/Sheet';
 import { findItemTable, type ItemTable } from './findItemTable';
 import { findRelatedItems } from './findRelatedItems';
 import { groupItemRows } from './groupItemRows';
@@ -21,14 +22,21 @@ interface ItemFile {
   rowErrors: ImportRowError[];
 }
 
-function describeTable(table: ItemTable): ItemFile['description'] {
-  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
+/** Returns the first value of each column, and the number of the first row. */
+async function readSamples(table: ItemTable): Promise<{ samples: string[]; firstRowNumber: number }> {
+  let samples = table.headers.map(() => '');
+  let firstRowNumber: number | undefined;
+  for await (const { rowNumber, cells } of takeRows(table, SAMPLE_ROW_COUNT)) {
+    firstRowNumber ??= rowNumber;
+    samples = samples.map((sample, index) => sample || quoteCell(cells[index]));
+  }
+  return { samples, firstRowNumber: firstRowNumber ?? 1 };
+}
+
+function describeTable(table: ItemTable, samples: readonly string[]): ItemFile['description'] {
   const mapping = Object.fromEntries(importFields.map(field => [field, table.columnIndexByField[field] ?? NO_COLUMN]));
   return {
-    columns: table.headers.map((header, index) => ({
-      header: quoteCell(header),
-      sample: sampleRows.map(row => quoteCell(row.cells[index])).find(text => text !== '') ?? '',
-    })),
+    columns: table.headers.map((header, index) => ({ header: quoteCell(header), sample: samples[index] ?? '' })),
     mapping: mapping as ImportPreview['mapping'],
     missingFields: requiredImportFields.filter(field => mapping[field] === NO_COLUMN),
   };
@@ -36,11 +44,11 @@ function describeTable(table: ItemTable): ItemFile['description'] {
 
 /** The file's cells can be freed once this returns, before the stored items are loaded. */
 async function readItemFile(content: Buffer, overrides: MappingOverrides): Promise<ItemFile> {
-  const table = findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
-  const description = describeTable(table);
+  const table = await findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
+  const { samples, firstRowNumber: rowNumber } = await readSamples(table);
+  const description = describeTable(table, samples);
   if (description.missingFields.length > 0) {
     const message = `No column was found for ${description.missingFields.join(' and ')}; pass the index in the query`;
-    const rowNumber = table.rows[0]?.rowNumber ?? 1;
     return { description, items: [], rowErrors: [{ rowNumber, column: null, code: 'column_missing', message }] };
   }
   const parsed = await readItemRows(table);

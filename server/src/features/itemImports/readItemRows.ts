@@ -1,4 +1,3 @@
-import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import { createRowParser, getCellsByField, type ParsedRow } from '../../spreadsheets/parseRows';
 import { isBlank, type Cell } from '../../spreadsheets/Sheet';
 import type { ItemTable } from './findItemTable';
@@ -46,25 +45,25 @@ function omitUnusedCells(row: RowCells): RowCells {
 export async function readItemRows(
   table: ItemTable,
 ): Promise<{ rows: ParsedRow<ItemRow>[]; rowErrors: ImportRowError[] }> {
-  const parseRow = createRowParser(table, { columns: itemColumns, schema: itemRowSchema });
+  const parseRow = await createRowParser(table, { columns: itemColumns, schema: itemRowSchema });
   const rows: ParsedRow<ItemRow>[] = [];
   const rowErrors: ImportRowError[] = [];
   let productRow: RowCells = {};
 
-  await forEachBetweenTicks(table.rows, ({ rowNumber, cells }) => {
+  for await (const { rowNumber, cells } of table.readRows()) {
     const row = getCellsByField(table, cells);
     if (!describesItem(cells, row)) {
-      return;
+      continue;
     }
     productRow = isBlank(row.name) ? productRow : row;
     const result = parseRow(cells, omitUnusedCells(row === productRow ? row : completeVariant(row, productRow)));
     if ('value' in result) {
       rows.push({ rowNumber, value: result.value });
-      return;
+      continue;
     }
     for (const error of result.errors) {
       rowErrors.push({ rowNumber, ...error, value: quoteCell(cells[table.headers.indexOf(error.column ?? '')]) });
     }
-  });
+  }
   return { rows, rowErrors };
 }
