@@ -1,14 +1,14 @@
 import { CsvError, parse, type Options } from 'csv-parse';
-import { parse as parseSync } from 'csv-parse/sync';
 import { Readable } from 'node:stream';
-import { findUsualWidth, type Sheet, type SpreadsheetLimits } from './Sheet';
+import { findUsualWidth, MAX_COLUMN_COUNT, type Sheet, type SpreadsheetLimits } from './Sheet';
 import { splitBetweenTicks } from './splitBetweenTicks';
 import { createTooLargeError, createUnreadableError } from './spreadsheetErrors';
 import { CellStore, CellType } from './store/CellStore';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
-const CHUNK_BYTES = 65_536;
+/** csv-parse creates an Error for each row whose width differs from the first row's, so short rows are slow. */
+const CHUNK_BYTES = 4096;
 
 const parserOptions: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -16,6 +16,8 @@ const parserOptions: Options = {
   relax_quotes: true,
   ltrim: true,
   max_record_size: 65_536,
+  // The record size excludes delimiters, so without this a row could have millions of empty cells.
+  ignore_last_delimiters: MAX_COLUMN_COUNT + 1,
 };
 
 const encodingByByteOrderMark: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
@@ -29,17 +31,26 @@ function decodeText(content: Buffer): string {
   }
 }
 
+function parseRecords(utf8Content: Buffer, options: Options): AsyncIterable<string[]> {
+  return Readable.from(splitBetweenTicks(utf8Content, CHUNK_BYTES)).pipe(parse({ ...parserOptions, ...options }));
+}
+
 /** Chooses the delimiter that puts the most cells into rows of equal width. */
-function detectDelimiter(text: string): string {
-  const candidates = DELIMITERS.map(delimiter => {
-    const rows = parseSync(text.slice(0, SAMPLE_LENGTH), {
-      ...parserOptions,
+async function detectDelimiter(text: string): Promise<string> {
+  const sample = Buffer.from(text.slice(0, SAMPLE_LENGTH));
+  const candidates: { delimiter: string; cellCount: number }[] = [];
+  for (const delimiter of DELIMITERS) {
+    const widths: number[] = [];
+    for await (const texts of parseRecords(sample, {
       delimiter,
+      skip_empty_lines: true,
       skip_records_with_error: true,
-    });
-    const width = findUsualWidth(rows.map(row => row.length));
-    return { delimiter, cellCount: width * rows.filter(row => row.length === width).length };
-  });
+    })) {
+      widths.push(texts.length);
+    }
+    const usualWidth = findUsualWidth(widths);
+    candidates.push({ delimiter, cellCount: usualWidth * widths.filter(width => width === usualWidth).length });
+  }
   return candidates.reduce((best, candidate) => (candidate.cellCount > best.cellCount ? candidate : best)).delimiter;
 }
 
@@ -57,12 +68,12 @@ function addRow(store: CellStore, texts: readonly string[]): void {
 
 export async function readDelimitedText(content: Buffer, { maxRowCount }: SpreadsheetLimits): Promise<Sheet> {
   const text = decodeText(content);
-  const parser = parse({ ...parserOptions, delimiter: detectDelimiter(text) });
+  const delimiter = await detectDelimiter(text);
   const utf8Content = Buffer.from(text);
   const store = new CellStore(utf8Content.length);
   try {
-    for await (const texts of Readable.from(splitBetweenTicks(utf8Content, CHUNK_BYTES)).pipe(parser)) {
-      addRow(store, texts as string[]);
+    for await (const texts of parseRecords(utf8Content, { delimiter })) {
+      addRow(store, texts);
       if (store.rowCount > maxRowCount) {
         throw createTooLargeError(`The file has more than ${maxRowCount} rows`);
       }

@@ -86,6 +86,7 @@ describe('the whole file is rejected', async () => {
     ['another kind of archive', zipSync({ 'note.txt': strToU8('text') }), 'spreadsheet_unreadable'],
     ['too many bytes', 'a'.repeat(100_001), 'spreadsheet_too_large'],
     ['too many rows', cleanText.repeat(51), 'spreadsheet_too_large'],
+    ['too many columns', ','.repeat(20_000), 'spreadsheet_too_large'],
     ['too much XML', await appendRow(' '.repeat(2_000_000)), 'spreadsheet_too_large'],
     ['a distant row', await appendRow('<row r="9000"><c r="A9000"><v>1</v></c></row>'), 'spreadsheet_too_large'],
     ['a distant column', await appendRow('<row r="3"><c r="XFD3"><v>1</v></c></row>'), 'spreadsheet_too_large'],

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { json } from 'node:stream/consumers';
 import { afterAll, expect, inject, test } from 'vitest';
 import { createTemporaryDatabase, getDatabaseName } from '../../dev/databaseAdmin';
 import { connectDatabase } from '../../src/database/database';
@@ -31,8 +32,9 @@ await database.execute(sql`
   select ${shopId}, ${itemId}, gen_random_uuid(), 'count', 0, '2027-01-01' from generate_series(1, 30)`);
 await migrateDatabase(database);
 
-function previewRow(line: string): Promise<ImportPreview> {
-  return previewImport({ ...server, database }, shopId, Buffer.from(`Tên hàng,Giá bán,Mã vạch\n${line}`), {});
+async function previewRow(line: string): Promise<ImportPreview> {
+  const content = Buffer.from(`Tên hàng,Giá bán,Mã vạch\n${line}`);
+  return (await json(await previewImport({ ...server, database }, shopId, content, {}))) as ImportPreview;
 }
 
 test('an import finds a stored item by its barcode', async () => {

@@ -1,8 +1,11 @@
+import { limits } from '@tiemloc/domain';
 import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import type { ParsedRow } from '../../spreadsheets/parseRows';
 import type { SellingUnit } from '../items/schemas';
+import { CompressedList } from './CompressedList';
 import type { ItemRow } from './itemColumns';
 import { isSellingUnitRow } from './readItemRows';
+import type { RowErrorList } from './RowErrorList';
 import type { ImportRowError } from './schemas';
 
 /** An item as the file describes it. A field is undefined when its cell is blank. */
@@ -12,6 +15,11 @@ export interface FileItem extends Pick<
 > {
   sellingUnits: SellingUnit[];
 }
+
+type ItemUnits = Pick<FileItem, 'unit' | 'sellingUnits'>;
+
+/** Null marks a code that several rows use. */
+type UnitsByCode = Map<string | undefined, ItemUnits | null>;
 
 export type RowRejection = Omit<ImportRowError, 'rowNumber' | 'column'>;
 
@@ -26,7 +34,7 @@ function createFileItem(row: ItemRow): FileItem {
   return { code, name, unit, sellPriceVnd, vatRate, category, barcodes, stock, costVnd, sellingUnits: [] };
 }
 
-function addSellingUnit(baseItem: FileItem | null | undefined, row: ItemRow): RowRejection | undefined {
+function addSellingUnit(baseItem: ItemUnits | null | undefined, row: ItemRow): RowRejection | undefined {
   const { baseCode, unit, factor, sellPriceVnd, barcodes } = row;
   if (!baseItem) {
     return { code: 'base_row_missing', message: `Expected one valid row with the code "${baseCode}"`, value: baseCode };
@@ -37,34 +45,55 @@ function addSellingUnit(baseItem: FileItem | null | undefined, row: ItemRow): Ro
   if ([baseItem, ...baseItem.sellingUnits].some(other => isSameUnit(other.unit, unit))) {
     return { code: 'unit_repeated', message: `The item already has the unit "${unit}"`, value: unit };
   }
-  baseItem.sellingUnits.push({ unit, factor, sellPriceVnd, barcodes });
+  // One unit beyond the limit is enough for the plan to reject the item.
+  if (baseItem.sellingUnits.length <= limits.sellingUnitsPerItem) {
+    baseItem.sellingUnits.push({ unit, factor, sellPriceVnd, barcodes });
+  }
   return undefined;
 }
 
-/** Makes an item of each base row, and attaches each selling-unit row to the base row whose code it names. */
-export async function groupItemRows(
-  rows: readonly ParsedRow<ItemRow>[],
-): Promise<{ fileItems: ParsedRow<FileItem>[]; rowErrors: ImportRowError[] }> {
-  const fileItems: ParsedRow<FileItem>[] = [];
-  const rowErrors: ImportRowError[] = [];
-  const sellingUnitRows: ParsedRow<ItemRow>[] = [];
-  // Null marks a code that several rows use.
-  const itemsByCode = new Map<string | undefined, FileItem | null>();
+function* attachSellingUnits(
+  baseItems: CompressedList<ParsedRow<FileItem>>,
+  unitsByCode: UnitsByCode,
+): Generator<ParsedRow<FileItem>[]> {
+  for (const batch of baseItems.readBatches()) {
+    for (const { value: item } of batch) {
+      item.sellingUnits = unitsByCode.get(item.code)?.sellingUnits ?? [];
+      // The units are freed with their batch.
+      unitsByCode.delete(item.code);
+    }
+    yield batch;
+  }
+}
 
-  await forEachBetweenTicks(rows, ({ rowNumber, value }) => {
+/**
+ * Makes an item of each base row, and attaches each selling-unit row to the base row whose code it names. Returns
+ * the items in batches, which can be iterated once.
+ */
+export async function groupItemRows(
+  rows: AsyncIterable<ParsedRow<ItemRow>>,
+  rowErrors: RowErrorList,
+): Promise<Iterable<ParsedRow<FileItem>[]>> {
+  const baseItems = new CompressedList<ParsedRow<FileItem>>();
+  const sellingUnitRows = new CompressedList<ParsedRow<ItemRow>>();
+  const unitsByCode: UnitsByCode = new Map();
+
+  for await (const { rowNumber, value } of rows) {
     if (isSellingUnitRow(value)) {
       sellingUnitRows.push({ rowNumber, value });
-      return;
+      continue;
     }
     const item = createFileItem(value);
-    fileItems.push({ rowNumber, value: item });
-    itemsByCode.set(item.code, itemsByCode.has(item.code) ? null : item);
-  });
-  await forEachBetweenTicks(sellingUnitRows, ({ rowNumber, value }) => {
-    const rejection = addSellingUnit(itemsByCode.get(value.baseCode), value);
-    if (rejection) {
-      rowErrors.push({ rowNumber, column: null, ...rejection });
-    }
-  });
-  return { fileItems, rowErrors };
+    baseItems.push({ rowNumber, value: item });
+    unitsByCode.set(item.code, unitsByCode.has(item.code) ? null : { unit: item.unit, sellingUnits: [] });
+  }
+  for (const batch of sellingUnitRows.readBatches()) {
+    await forEachBetweenTicks(batch, ({ rowNumber, value }) => {
+      const rejection = addSellingUnit(unitsByCode.get(value.baseCode), value);
+      if (rejection) {
+        rowErrors.add({ rowNumber, column: null, ...rejection });
+      }
+    });
+  }
+  return attachSellingUnits(baseItems, unitsByCode);
 }

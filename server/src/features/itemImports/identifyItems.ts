@@ -17,7 +17,7 @@ export interface IdentifiedItem {
   firstDerivedId: string;
 }
 
-function hashText(text: string): string {
+export function hashText(text: string): string {
   return hash('sha256', text).slice(0, 32);
 }
 

@@ -12,8 +12,10 @@ import {
 } from '../../spreadsheets/cellParsers';
 import type { ColumnDefinition } from '../../spreadsheets/findTable';
 import { factorSchema, vatRateSchema } from '../items/schemas';
+import { hashText } from './identifyItems';
 import { itemFieldsSchema, stockSchema } from './schemas';
 
+const MAX_CODE_LENGTH = 200;
 const VAT_EXEMPT = /^(kct|kkknt|không chịu thuế)$/i;
 const DEFAULT_OPTION = /^(mặc định|default title)$/i;
 
@@ -22,6 +24,12 @@ const parseBarcodes: CellParser<string[]> = cell =>
     .split(',')
     .map(parseBarcode)
     .filter(barcode => barcode !== '');
+
+/** A code only has to equal or differ from the file's other codes, so a hash can replace a long one. */
+const parseItemCode: CellParser<string> = cell => {
+  const code = parseText(cell);
+  return code.length > MAX_CODE_LENGTH ? hashText(code) : code;
+};
 
 /** KiotViet joins a category's levels with ">>". */
 const parseCategory: CellParser<string | undefined> = cell => parseText(cell).split('>>').at(-1)?.trim() || undefined;
@@ -105,8 +113,8 @@ export const itemColumns = {
     headers: ['Thuế GTGT (%)', 'Thuế đầu ra (%)', 'Tỷ lệ tính thuế(%)', 'Thuế suất', 'VAT'],
     parse: parseVatRate,
   },
-  code: { headers: ['Mã hàng', 'Mã SKU', 'Mã hàng hóa', 'Mã sản phẩm', 'SKU', 'Mã', 'Handle'], parse: parseText },
-  baseCode: { headers: ['Mã ĐVT Cơ bản'], parse: parseText },
+  code: { headers: ['Mã hàng', 'Mã SKU', 'Mã hàng hóa', 'Mã sản phẩm', 'SKU', 'Mã', 'Handle'], parse: parseItemCode },
+  baseCode: { headers: ['Mã ĐVT Cơ bản'], parse: parseItemCode },
   factor: { headers: ['Quy đổi'], parse: parseQuantity },
   variantName: { headers: ['Tên phiên bản sản phẩm'], parse: parseText },
   attributes: { headers: ['Thuộc tính'], parse: parseAttributes },

@@ -1,4 +1,5 @@
 import { createBarcodeKey, listBarcodes } from '@tiemloc/domain';
+import { hash } from 'node:crypto';
 import { createValidationError } from '../../http/createValidationError';
 import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import type { StoredItem } from './findStoredItems';
@@ -13,7 +14,16 @@ type ImportPlan = Pick<ImportPreview, 'items' | 'rowErrors'>;
 /** The rows that were accepted so far. */
 interface AcceptedRows {
   rowNumbersById: Map<string, number>;
-  rowNumbersByBarcode: Map<string, number>;
+  rowNumbersByBarcodeHash: Map<string, number>;
+}
+
+export function createAcceptedRows(): AcceptedRows {
+  return { rowNumbersById: new Map(), rowNumbersByBarcodeHash: new Map() };
+}
+
+/** A file can have 600,000 barcodes, and a hash takes a third of the memory of the longest. */
+function hashBarcode(barcode: string): string {
+  return hash('sha1', createBarcodeKey(barcode), 'base64');
 }
 
 function findRepeatedItem({ id, name }: ImportItem, { rowNumbersById }: AcceptedRows): RowRejection | undefined {
@@ -26,9 +36,9 @@ function findRepeatedItem({ id, name }: ImportItem, { rowNumbersById }: Accepted
 function findBarcodeConflict(item: ImportItem, index: ShopItemIndex, accepted: AcceptedRows): RowRejection | undefined {
   const itemKeys = new Set<string>();
   for (const value of listBarcodes(item)) {
-    const key = createBarcodeKey(value);
+    const key = hashBarcode(value);
     const otherItem = index.findByBarcode(value)?.item;
-    const otherRowNumber = accepted.rowNumbersByBarcode.get(key);
+    const otherRowNumber = accepted.rowNumbersByBarcodeHash.get(key);
     if (otherRowNumber !== undefined) {
       return {
         code: 'barcode_repeated',
@@ -55,15 +65,18 @@ function findExceededLimit(item: ImportItem): RowRejection | undefined {
   return error && { code: 'limit_exceeded', message: createValidationError(error).message, value: item.name };
 }
 
-/** Decides for each of the file's items whether it is new, changes a stored item, or is rejected. */
+/**
+ * Decides for each of the file's items whether it is new, changes a stored item, or is rejected. The batches of one
+ * file share `accepted`.
+ */
 export async function planImport(
   identifiedItems: readonly IdentifiedItem[],
   storedItems: readonly StoredItem[],
+  accepted = createAcceptedRows(),
 ): Promise<ImportPlan> {
   const index = new ShopItemIndex();
   const sortedItems = [...storedItems].sort((a, b) => (a.item.id < b.item.id ? -1 : 1));
   await forEachBetweenTicks(sortedItems, stored => index.add(stored));
-  const accepted: AcceptedRows = { rowNumbersById: new Map(), rowNumbersByBarcode: new Map() };
   const plan: ImportPlan = { items: [], rowErrors: [] };
 
   await forEachBetweenTicks(identifiedItems, identifiedItem => {
@@ -83,7 +96,7 @@ export async function planImport(
     }
     plan.items.push(item);
     accepted.rowNumbersById.set(id, rowNumber);
-    listBarcodes(item).forEach(barcode => accepted.rowNumbersByBarcode.set(createBarcodeKey(barcode), rowNumber));
+    listBarcodes(item).forEach(barcode => accepted.rowNumbersByBarcodeHash.set(hashBarcode(barcode), rowNumber));
   });
   return plan;
 }

@@ -5,6 +5,7 @@ import { expectError } from '../../../test/expectError';
 import { previewFile, sendImportFile } from '../../../test/itemImports';
 import { createTestShop } from '../../../test/owners';
 import { renderXlsx } from '../../documents/renderXlsx';
+import type { ImportPreview } from './schemas';
 
 const server = await createTestServer();
 const { client } = await createTestShop(server);
@@ -153,4 +154,53 @@ test.each([
   ['no table', 'Xin chào', 422, 'spreadsheet_column_missing'],
 ])('a file with %s is rejected', async (_name, content, status, code) => {
   expectError(await sendImportFile(client, content), status, code);
+});
+
+describe('a file of several batches', () => {
+  const header = 'Mã hàng,Tên hàng,Giá bán,Mã vạch,Mã ĐVT Cơ bản,Quy đổi,ĐVT';
+  const lines = Array.from({ length: 600 }, (_, index) => `SP${index},Bia ${index},9000,B${index},,,lon`);
+  const previewLines = (...allLines: string[]): Promise<ImportPreview> =>
+    previewFile(client, [header, ...allLines].join('\n'));
+
+  test('lists every item in the order of the rows', async () => {
+    const { items } = await previewLines(...lines);
+
+    expect(items.map(item => item.name)).toEqual(lines.map((_, index) => `Bia ${index}`));
+  });
+
+  test.each([
+    ['item_repeated', 'SP600,Bia 0,9000,,,,lon'],
+    ['barcode_repeated', 'SP600,Muối,9000,B0,,,gói'],
+  ])('reports %s between its first and last row', async (code, lastLine) => {
+    const { rowErrors } = await previewLines(...lines, lastLine);
+
+    expect(rowErrors).toMatchObject([{ rowNumber: 602, code, otherRowNumber: 2 }]);
+  });
+
+  test('attaches a selling unit in its first row to the item in its last', async () => {
+    const { items } = await previewLines('T599,Bia 599,200000,,SP599,24,thùng', ...lines);
+
+    expect(items.at(-1)).toMatchObject({ name: 'Bia 599', sellingUnits: [{ unit: 'thùng', factor: 24 }] });
+  });
+
+  test('rejects an item that has a selling unit in every other row', async () => {
+    const unitLines = lines.map((_, index) => `T${index},Muối,9000,,SP,2,túi ${index}`);
+
+    expect(await previewLines('SP,Muối,5000,,,,gói', ...unitLines)).toMatchObject({
+      items: [],
+      rowErrors: [{ rowNumber: 2, code: 'limit_exceeded' }],
+    });
+  });
+});
+
+test('long codes that differ only at the end name different base rows', async () => {
+  const code = 'a'.repeat(300);
+  const lines = [`${code}1,Bia,9000,,,lon`, `${code}2,Muối,5000,,,gói`, `T,Muối,90000,${code}2,20,bao`];
+
+  const { items } = await previewFile(
+    client,
+    `Mã hàng,Tên hàng,Giá bán,Mã ĐVT Cơ bản,Quy đổi,ĐVT\n${lines.join('\n')}`,
+  );
+
+  expect(items).toMatchObject([{ sellingUnits: [] }, { sellingUnits: [{ unit: 'bao' }] }]);
 });

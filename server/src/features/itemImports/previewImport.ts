@@ -1,25 +1,30 @@
 import { importFields, itemImportLimits, NO_COLUMN, requiredImportFields } from '@tiemloc/domain';
+import { Readable } from 'node:stream';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
+import { spoolToFile } from '../../documents/spoolToFile';
+import type { ParsedRow } from '../../spreadsheets/parseRows';
 import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
 import { takeRows } from '../../spreadsheets/Sheet';
 import { findItemTable, type ItemTable } from './findItemTable';
 import { findRelatedItems } from './findRelatedItems';
-import { groupItemRows } from './groupItemRows';
-import { identifyItems, type IdentifiedItem } from './identifyItems';
-import { planImport } from './planImport';
+import { generatePreviewJson, type FileDescription } from './generatePreviewJson';
+import { groupItemRows, type FileItem } from './groupItemRows';
+import { identifyItems } from './identifyItems';
+import { createAcceptedRows, planImport } from './planImport';
 import { quoteCell, readItemRows } from './readItemRows';
-import type { ImportPreview, ImportRowError, MappingOverrides } from './schemas';
+import { RowErrorList } from './RowErrorList';
+import type { ImportPreview, MappingOverrides } from './schemas';
 
 const SAMPLE_ROW_COUNT = 20;
 
-/** A file of 20,000 rows needs about 90 MB, so an instance reads one file at a time. */
+/** The largest files need about 100 MB, so an instance reads one file at a time. */
 const runInQueue = pLimit(1);
 
 interface ItemFile {
-  description: Omit<ImportPreview, 'items' | 'rowErrors'>;
-  items: IdentifiedItem[];
-  rowErrors: ImportRowError[];
+  description: FileDescription;
+  itemBatches: Iterable<ParsedRow<FileItem>[]>;
+  rowErrors: RowErrorList;
 }
 
 /** Returns the first value of each column, and the number of the first row. */
@@ -33,7 +38,7 @@ async function readSamples(table: ItemTable): Promise<{ samples: string[]; first
   return { samples, firstRowNumber: firstRowNumber ?? 1 };
 }
 
-function describeTable(table: ItemTable, samples: readonly string[]): ItemFile['description'] {
+function describeTable(table: ItemTable, samples: readonly string[]): FileDescription {
   const mapping = Object.fromEntries(importFields.map(field => [field, table.columnIndexByField[field] ?? NO_COLUMN]));
   return {
     columns: table.headers.map((header, index) => ({ header: quoteCell(header), sample: samples[index] ?? '' })),
@@ -45,36 +50,45 @@ function describeTable(table: ItemTable, samples: readonly string[]): ItemFile['
 /** The file's cells can be freed once this returns, before the stored items are loaded. */
 async function readItemFile(content: Buffer, overrides: MappingOverrides): Promise<ItemFile> {
   const table = await findItemTable(await readSpreadsheet(content, itemImportLimits), overrides);
-  const { samples, firstRowNumber: rowNumber } = await readSamples(table);
+  const { samples, firstRowNumber } = await readSamples(table);
   const description = describeTable(table, samples);
+  const rowErrors = new RowErrorList();
   if (description.missingFields.length > 0) {
     const message = `No column was found for ${description.missingFields.join(' and ')}; pass the index in the query`;
-    return { description, items: [], rowErrors: [{ rowNumber, column: null, code: 'column_missing', message }] };
+    rowErrors.add({ rowNumber: firstRowNumber, column: null, code: 'column_missing', message });
+    return { description, itemBatches: [], rowErrors };
   }
-  const parsed = await readItemRows(table);
-  const grouped = await groupItemRows(parsed.rows);
-  const rowErrors = [...parsed.rowErrors, ...grouped.rowErrors];
-  return { description, items: await identifyItems(grouped.fileItems), rowErrors };
+  return { description, itemBatches: await groupItemRows(readItemRows(table, rowErrors), rowErrors), rowErrors };
 }
 
-async function createPreview(
+/** Compares a batch at a time with the shop's items, and adds the rejected rows to the file's errors. */
+async function* planItemBatches(
   { database }: Dependencies,
   shopId: string,
-  content: Buffer,
-  overrides: MappingOverrides,
-): Promise<ImportPreview> {
-  const file = await readItemFile(content, overrides);
-  const plan = await planImport(file.items, await findRelatedItems(database, shopId, file.items));
-  const rowErrors = [...file.rowErrors, ...plan.rowErrors].sort((a, b) => a.rowNumber - b.rowNumber);
-  return { ...file.description, items: plan.items, rowErrors };
+  { itemBatches, rowErrors }: ItemFile,
+): AsyncGenerator<ImportPreview['items']> {
+  const accepted = createAcceptedRows();
+  for (const batch of itemBatches) {
+    const items = await identifyItems(batch);
+    const plan = await planImport(items, await findRelatedItems(database, shopId, items), accepted);
+    plan.rowErrors.forEach(error => rowErrors.add(error));
+    yield plan.items;
+  }
 }
 
-/** Writes nothing. The client sends the returned items to `importItems` once the owner has confirmed them. */
+/**
+ * Returns an `ImportPreview` as JSON, and saves nothing. The client sends its items to `importItems` once the owner
+ * has confirmed them.
+ */
 export function previewImport(
   dependencies: Dependencies,
   shopId: string,
   content: Buffer,
   overrides: MappingOverrides,
-): Promise<ImportPreview> {
-  return runInQueue(() => createPreview(dependencies, shopId, content, overrides));
+): Promise<ReadableStream<Uint8Array>> {
+  return runInQueue(async () => {
+    const file = await readItemFile(content, overrides);
+    const json = generatePreviewJson(file.description, planItemBatches(dependencies, shopId, file), file.rowErrors);
+    return spoolToFile(Readable.from(json, { objectMode: false }));
+  });
 }

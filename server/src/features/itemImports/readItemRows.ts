@@ -2,7 +2,7 @@ import { createRowParser, getCellsByField, type ParsedRow } from '../../spreadsh
 import { isBlank, type Cell } from '../../spreadsheets/Sheet';
 import type { ItemTable } from './findItemTable';
 import { itemColumns, itemRowSchema, type ItemColumn, type ItemRow } from './itemColumns';
-import type { ImportRowError } from './schemas';
+import type { RowErrorList } from './RowErrorList';
 
 type RowCells = Partial<Record<ItemColumn, Cell>>;
 
@@ -42,12 +42,9 @@ function omitUnusedCells(row: RowCells): RowCells {
   return isSellingUnitRow(row) ? { ...row, stock: null, costVnd: null } : { ...row, factor: null };
 }
 
-export async function readItemRows(
-  table: ItemTable,
-): Promise<{ rows: ParsedRow<ItemRow>[]; rowErrors: ImportRowError[] }> {
+/** Yields the valid rows, and adds the errors of the others to `rowErrors`. */
+export async function* readItemRows(table: ItemTable, rowErrors: RowErrorList): AsyncGenerator<ParsedRow<ItemRow>> {
   const parseRow = await createRowParser(table, { columns: itemColumns, schema: itemRowSchema });
-  const rows: ParsedRow<ItemRow>[] = [];
-  const rowErrors: ImportRowError[] = [];
   let productRow: RowCells = {};
 
   for await (const { rowNumber, cells } of table.readRows()) {
@@ -58,12 +55,11 @@ export async function readItemRows(
     productRow = isBlank(row.name) ? productRow : row;
     const result = parseRow(cells, omitUnusedCells(row === productRow ? row : completeVariant(row, productRow)));
     if ('value' in result) {
-      rows.push({ rowNumber, value: result.value });
+      yield { rowNumber, value: result.value };
       continue;
     }
     for (const error of result.errors) {
-      rowErrors.push({ rowNumber, ...error, value: quoteCell(cells[table.headers.indexOf(error.column ?? '')]) });
+      rowErrors.add({ rowNumber, ...error, value: quoteCell(cells[table.headers.indexOf(error.column ?? '')]) });
     }
   }
-  return { rows, rowErrors };
 }

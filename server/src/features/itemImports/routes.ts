@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import type { TypedResponse } from 'hono';
 import type { App } from '../../http/createHttpApp';
 import { describeJsonBody, describeJsonResponses, emptyResponseSchema } from '../../http/routeParts';
 import { shopAccess } from '../auth/authenticate';
@@ -6,7 +7,7 @@ import { consumeQuota } from '../auth/consumeQuota';
 import { importItems } from './importItems';
 import { previewImport } from './previewImport';
 import { previewQuota } from './previewQuota';
-import { importBatchSchema, importPreviewSchema, mappingOverridesSchema } from './schemas';
+import { importBatchSchema, importPreviewSchema, mappingOverridesSchema, type ImportPreview } from './schemas';
 
 const previewImportRoute = createRoute({
   ...shopAccess,
@@ -36,7 +37,9 @@ export function registerItemImportRoutes(app: App): void {
     const { dependencies, shopId } = context.var;
     await consumeQuota(dependencies, previewQuota, shopId);
     const content = Buffer.from(await context.req.arrayBuffer());
-    return context.json(await previewImport(dependencies, shopId, content, context.req.valid('query')), 200);
+    const json = await previewImport(dependencies, shopId, content, context.req.valid('query'));
+    const response = new Response(json, { headers: { 'Content-Type': 'application/json' } });
+    return response as Response & TypedResponse<ImportPreview, 200, 'json'>;
   });
 
   app.openapi(importItemsRoute, async context => {

@@ -9,6 +9,8 @@ const DEFLATE_METHOD = 8;
 
 interface Entry {
   isDeflated: boolean;
+  /** The inflated size that the archive states, or 0. It can be wrong. */
+  declaredBytes: number;
   chunks: Uint8Array[];
 }
 
@@ -38,7 +40,11 @@ export class Archive {
       if (!/\.(xml|rels)$/.test(file.name)) {
         return;
       }
-      const entry: Entry = { isDeflated: file.compression === DEFLATE_METHOD, chunks: [] };
+      const entry: Entry = {
+        isDeflated: file.compression === DEFLATE_METHOD,
+        declaredBytes: file.originalSize ?? 0,
+        chunks: [],
+      };
       entriesByPath.set(file.name, entry);
       file.ondata = (error, chunk) => {
         if (error) {
@@ -60,19 +66,24 @@ export class Archive {
     return this.entriesByPath.has(path);
   }
 
-  /** Yields a part's text in chunks. It counts inflated bytes, because the sizes that an archive declares can be wrong. */
+  /** Yields a part's text in chunks. */
   async *readPart(path: string): AsyncGenerator<string> {
     const entry = this.entriesByPath.get(path);
     if (!entry) {
       throw new Error(`The archive has no part "${path}"`);
     }
+    this.assertSizeLimit(this.inflatedBytes + entry.declaredBytes);
     const decoder = new TextDecoder();
     for await (const chunk of inflateEntry(entry)) {
       this.inflatedBytes += chunk.length;
-      if (this.inflatedBytes > this.maxInflatedBytes) {
-        throw createTooLargeError(`The workbook expands to more than ${this.maxInflatedBytes} bytes`);
-      }
+      this.assertSizeLimit(this.inflatedBytes);
       yield decoder.decode(chunk, { stream: true });
+    }
+  }
+
+  private assertSizeLimit(inflatedBytes: number): void {
+    if (inflatedBytes > this.maxInflatedBytes) {
+      throw createTooLargeError(`The workbook expands to more than ${this.maxInflatedBytes} bytes`);
     }
   }
 }

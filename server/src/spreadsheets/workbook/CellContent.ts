@@ -3,6 +3,8 @@ import type { XmlHandler } from './parseXml';
 
 /** Excel's limit is 32,767. */
 const MAX_CELL_LENGTH = 1024 * 1024;
+/** Phonetic runs and extensions have `t` and `v` elements of their own. */
+const IGNORED_ELEMENT_NAMES = ['rPh', 'extLst'];
 
 /** Decodes "_x000D_", the escape for a character that XML cannot hold, and trims the result. */
 export function decodeString(text: string): string {
@@ -13,20 +15,20 @@ export function decodeString(text: string): string {
 export class CellContent implements XmlHandler {
   /** The text of `v`. */
   value = '';
-  /** The joined text of the `t` elements, without the phonetic runs (`rPh`). */
+  /** The joined text of the `t` elements. */
   text = '';
   private elementName: string | undefined;
-  private isPhonetic = false;
+  private isIgnoring = false;
 
   onOpen(name: string): void {
-    this.elementName = name;
-    this.isPhonetic ||= name === 'rPh';
+    this.isIgnoring ||= IGNORED_ELEMENT_NAMES.includes(name);
+    this.elementName = this.isIgnoring ? undefined : name;
   }
 
   onText(text: string): void {
     if (this.elementName === 'v') {
       this.value += text;
-    } else if (this.elementName === 't' && !this.isPhonetic) {
+    } else if (this.elementName === 't') {
       this.text += text;
     }
     if (this.value.length + this.text.length > MAX_CELL_LENGTH) {
@@ -36,6 +38,6 @@ export class CellContent implements XmlHandler {
 
   onClose(name: string): void {
     this.elementName = undefined;
-    this.isPhonetic &&= name !== 'rPh';
+    this.isIgnoring &&= !IGNORED_ELEMENT_NAMES.includes(name);
   }
 }

@@ -12,7 +12,7 @@ import { WorksheetReader } from './WorksheetReader';
 
 const MAX_EXPANSION_FACTOR = 16;
 /** A shorter sheet can be wider, and several sheets share the cells. */
-const MAX_CELLS_PER_ROW = 100;
+export const MAX_CELLS_PER_ROW = 100;
 
 async function readContext(archive: Archive, manifest: Manifest, store: CellStore): Promise<WorkbookContext> {
   const { sharedStringsPath, stylesPath, uses1904Dates } = manifest;
