@@ -1,4 +1,4 @@
-import { limits } from '@tiemloc/domain';
+import { limits, listBarcodes } from '@tiemloc/domain';
 import { forEachBetweenTicks } from '../../forEachBetweenTicks';
 import type { ParsedRow } from '../../spreadsheets/parseRows';
 import type { SellingUnit } from '../items/schemas';
@@ -7,6 +7,9 @@ import type { ItemRow } from './itemColumns';
 import { isSellingUnitRow } from './readItemRows';
 import type { RowErrorList } from './RowErrorList';
 import type { ImportRowError } from './schemas';
+
+/** A batch's time and memory grow with the number of its items and barcodes, which are the keys of its queries. */
+const KEYS_PER_BATCH = 2000;
 
 /** An item as the file describes it. A field is undefined when its cell is blank. */
 export interface FileItem extends Pick<
@@ -52,16 +55,27 @@ function addSellingUnit(baseItem: ItemUnits | null | undefined, row: ItemRow): R
   return undefined;
 }
 
-function* attachSellingUnits(
+function* generateItemBatches(
   baseItems: CompressedList<ParsedRow<FileItem>>,
   unitsByCode: UnitsByCode,
 ): Generator<ParsedRow<FileItem>[]> {
-  for (const batch of baseItems.readBatches()) {
-    for (const { value: item } of batch) {
+  let batch: ParsedRow<FileItem>[] = [];
+  let keyCount = 0;
+  for (const rows of baseItems.readBatches()) {
+    for (const { rowNumber, value: item } of rows) {
       item.sellingUnits = unitsByCode.get(item.code)?.sellingUnits ?? [];
       // The units are freed with their batch.
       unitsByCode.delete(item.code);
+      batch.push({ rowNumber, value: item });
+      keyCount += 1 + listBarcodes(item).length;
+      if (keyCount >= KEYS_PER_BATCH) {
+        yield batch;
+        batch = [];
+        keyCount = 0;
+      }
     }
+  }
+  if (batch.length > 0) {
     yield batch;
   }
 }
@@ -95,5 +109,5 @@ export async function groupItemRows(
       }
     });
   }
-  return attachSellingUnits(baseItems, unitsByCode);
+  return generateItemBatches(baseItems, unitsByCode);
 }

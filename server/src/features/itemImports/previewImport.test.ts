@@ -158,7 +158,7 @@ test.each([
 
 describe('a file of several batches', () => {
   const header = 'Mã hàng,Tên hàng,Giá bán,Mã vạch,Mã ĐVT Cơ bản,Quy đổi,ĐVT';
-  const lines = Array.from({ length: 600 }, (_, index) => `SP${index},Bia ${index},9000,B${index},,,lon`);
+  const lines = Array.from({ length: 1200 }, (_, index) => `SP${index},Bia ${index},9000,B${index},,,lon`);
   const previewLines = (...allLines: string[]): Promise<ImportPreview> =>
     previewFile(client, [header, ...allLines].join('\n'));
 
@@ -169,18 +169,18 @@ describe('a file of several batches', () => {
   });
 
   test.each([
-    ['item_repeated', 'SP600,Bia 0,9000,,,,lon'],
-    ['barcode_repeated', 'SP600,Muối,9000,B0,,,gói'],
+    ['item_repeated', 'SP1200,Bia 0,9000,,,,lon'],
+    ['barcode_repeated', 'SP1200,Muối,9000,B0,,,gói'],
   ])('reports %s between its first and last row', async (code, lastLine) => {
     const { rowErrors } = await previewLines(...lines, lastLine);
 
-    expect(rowErrors).toMatchObject([{ rowNumber: 602, code, otherRowNumber: 2 }]);
+    expect(rowErrors).toMatchObject([{ rowNumber: 1202, code, otherRowNumber: 2 }]);
   });
 
   test('attaches a selling unit in its first row to the item in its last', async () => {
-    const { items } = await previewLines('T599,Bia 599,200000,,SP599,24,thùng', ...lines);
+    const { items } = await previewLines('T1199,Bia 1199,200000,,SP1199,24,thùng', ...lines);
 
-    expect(items.at(-1)).toMatchObject({ name: 'Bia 599', sellingUnits: [{ unit: 'thùng', factor: 24 }] });
+    expect(items.at(-1)).toMatchObject({ name: 'Bia 1199', sellingUnits: [{ unit: 'thùng', factor: 24 }] });
   });
 
   test('rejects an item that has a selling unit in every other row', async () => {

@@ -5,7 +5,8 @@ import { CellContent } from './CellContent';
 import { convertCell, type WorkbookContext } from './convertCell';
 import type { Attributes, XmlHandler } from './parseXml';
 
-const CELL_ADDRESS = /^([A-Z]+)(\d+)$/;
+const CELL_ADDRESS = /^[A-Z]+\d+$/;
+const CHARACTER_CODE_A = 65;
 
 export interface WorksheetLimits {
   maxRowCount: number;
@@ -14,15 +15,15 @@ export interface WorksheetLimits {
 }
 
 function parseCellAddress(address: string): { rowNumber: number; columnNumber: number } {
-  const [, letters, digits] = CELL_ADDRESS.exec(address) ?? [];
-  if (!letters) {
+  if (!CELL_ADDRESS.test(address)) {
     throw new Error(`The cell address "${address}" is invalid`);
   }
   let columnNumber = 0;
-  for (const letter of letters) {
-    columnNumber = columnNumber * 26 + letter.charCodeAt(0) - 64;
+  let index = 0;
+  for (; address.charCodeAt(index) >= CHARACTER_CODE_A; index++) {
+    columnNumber = columnNumber * 26 + address.charCodeAt(index) - CHARACTER_CODE_A + 1;
   }
-  return { rowNumber: Number(digits), columnNumber };
+  return { rowNumber: Number(address.slice(index)), columnNumber };
 }
 
 /** Adds a worksheet's values to the store. Rows and cells that hold only formatting count toward no limit. */
