@@ -8,7 +8,7 @@ import { CellStore, CellType } from './store/CellStore';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
 /** csv-parse creates an Error for each row whose width differs from the first row's, so short rows are slow. */
-const CHUNK_BYTES = 4096;
+const CHUNK_BYTES = 2048;
 
 const parserOptions: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],

@@ -9,21 +9,25 @@ import { getImportStatus, mergeItem } from './mergeItem';
 import { itemFieldsSchema, type ImportItem, type ImportPreview } from './schemas';
 import { ShopItemIndex } from './ShopItemIndex';
 
+/** Of SHA-1 in Base64. */
+const HASH_LENGTH = 28;
+
 type ImportPlan = Pick<ImportPreview, 'items' | 'rowErrors'>;
 
 /** The rows that were accepted so far. */
 interface AcceptedRows {
   rowNumbersById: Map<string, number>;
-  rowNumbersByBarcodeHash: Map<string, number>;
+  rowNumbersByBarcode: Map<string, number>;
 }
 
 export function createAcceptedRows(): AcceptedRows {
-  return { rowNumbersById: new Map(), rowNumbersByBarcodeHash: new Map() };
+  return { rowNumbersById: new Map(), rowNumbersByBarcode: new Map() };
 }
 
 /** A file can have 600,000 barcodes, and a hash takes a third of the memory of the longest. */
-function hashBarcode(barcode: string): string {
-  return hash('sha1', createBarcodeKey(barcode), 'base64');
+function createShortBarcodeKey(barcode: string): string {
+  const key = createBarcodeKey(barcode);
+  return key.length < HASH_LENGTH ? key : hash('sha1', key, 'base64');
 }
 
 function findRepeatedItem({ id, name }: ImportItem, { rowNumbersById }: AcceptedRows): RowRejection | undefined {
@@ -36,9 +40,9 @@ function findRepeatedItem({ id, name }: ImportItem, { rowNumbersById }: Accepted
 function findBarcodeConflict(item: ImportItem, index: ShopItemIndex, accepted: AcceptedRows): RowRejection | undefined {
   const itemKeys = new Set<string>();
   for (const value of listBarcodes(item)) {
-    const key = hashBarcode(value);
+    const key = createShortBarcodeKey(value);
     const otherItem = index.findByBarcode(value)?.item;
-    const otherRowNumber = accepted.rowNumbersByBarcodeHash.get(key);
+    const otherRowNumber = accepted.rowNumbersByBarcode.get(key);
     if (otherRowNumber !== undefined) {
       return {
         code: 'barcode_repeated',
@@ -96,7 +100,7 @@ export async function planImport(
     }
     plan.items.push(item);
     accepted.rowNumbersById.set(id, rowNumber);
-    listBarcodes(item).forEach(barcode => accepted.rowNumbersByBarcodeHash.set(hashBarcode(barcode), rowNumber));
+    listBarcodes(item).forEach(barcode => accepted.rowNumbersByBarcode.set(createShortBarcodeKey(barcode), rowNumber));
   });
   return plan;
 }
