@@ -22,5 +22,8 @@ Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// React Native provides it, and the preset does not.
+Object.assign(globalThis, { requestIdleCallback: (callback: () => void) => setTimeout(callback, 0) });
+
 // Hermes lacks it, so tests must not depend on it.
 Reflect.deleteProperty(Intl, 'PluralRules');

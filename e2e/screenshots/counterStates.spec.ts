@@ -1,6 +1,6 @@
 import { createItem, createOwner } from '../support/apiClient';
 import { expect, fill, findText, press, signIn, test } from '../support/app';
-import { capture, openFromMore } from './capture';
+import { capture, openDemoShop, openFromMore } from './capture';
 import { withFailingRequests, withoutNetwork, withPendingRequests } from './requestStates';
 
 test("a new shop's first product and first sale", async ({ page }) => {
@@ -42,6 +42,28 @@ test('the first download', async ({ page }) => {
       await press(page, 'Quay lại');
     }
   });
+});
+
+test('screens that wait for an index', async ({ page }) => {
+  // Each step then uses the whole frame budget, and the remaining steps never run.
+  await page.addInitScript(() => {
+    const getNowMs = performance.now.bind(performance);
+    let offsetMs = 0;
+    performance.now = () => getNowMs() + (offsetMs += 5);
+    window.requestIdleCallback = () => 0;
+  });
+  await openDemoShop(page);
+  await openFromMore(page, 'Hàng của tiệm');
+  await capture(page, 'products-loading-index');
+  await press(page, 'Quay lại');
+  await press(page, 'Bán', 'tab');
+  await capture(page, 'sell-loading-index');
+  await press(page, 'Quét mã vạch');
+  await page.waitForFunction(() => window.fakes.barcodeScanner.camera);
+  await page.evaluate(() => window.fakes.barcodeScanner.scan('8930000000035'));
+  await press(page, 'Gắn mã vào hàng đã có');
+  await fill(page, 'Tìm hàng của tiệm', 'mi');
+  await capture(page, 'item-picker-loading-index');
 });
 
 test('a day that only the server has', async ({ page }) => {

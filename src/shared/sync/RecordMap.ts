@@ -28,7 +28,19 @@ export class RecordMap {
   }
 
   listValues(): SyncedRecord[] {
-    return this.clear().advanceTo(this).changes.added;
+    return this.filterValues(() => true);
+  }
+
+  filterValues(predicate: (value: SyncedRecord) => boolean): SyncedRecord[] {
+    const values: SyncedRecord[] = [];
+    for (const chunk of this.chunks) {
+      chunk?.forEach(record => {
+        if (record && predicate(record.value)) {
+          values.push(record.value);
+        }
+      });
+    }
+    return values;
   }
 
   merge(records: readonly ServerRecord[]): RecordMap {
@@ -53,7 +65,7 @@ export class RecordMap {
    * Takes over up to `maxChunkCount` differing chunks of the related `target`, and lists the values that change.
    * `records` is `target` itself once no difference remains.
    */
-  advanceTo(target: RecordMap, maxChunkCount = Infinity): { records: RecordMap; changes: RecordChanges<SyncedRecord> } {
+  advanceTo(target: RecordMap, maxChunkCount: number): { records: RecordMap; changes: RecordChanges<SyncedRecord> } {
     const changes: RecordChanges<SyncedRecord> = { removed: [], added: [] };
     const chunks = this.chunks.slice();
     const totalChunkCount = Math.max(chunks.length, target.chunks.length);

@@ -1,8 +1,8 @@
 import { addDays } from '@tiemloc/domain';
 import { storeSale } from '../../../test/server/handlers/saleHandlers';
+import { selectItems } from '../../../test/selectItems';
 import { createSignedInPhone, type TestPhone } from '../../../test/TestPhone';
 import { createItemRecord } from '../redux/items/createItemRecord';
-import { selectItems } from '../redux/items/itemSelectors';
 import { loadSalesOnDate, pruneArchivedSales } from '../redux/sales/loadSales';
 import { selectSalesOnDate } from '../redux/sales/saleSelectors';
 import { selectUnsyncedEntries } from './syncSelectors';

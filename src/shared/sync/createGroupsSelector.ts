@@ -1,5 +1,9 @@
-import { createIncrementalSelector, type IncrementalSelector } from './createIncrementalSelector';
+import type { SteppedSelector } from '../steps/SteppedSelector';
+import { visitInSteps } from '../steps/Steps';
+import { createIncrementalSelector } from './createIncrementalSelector';
 import type { Collection, RecordOf } from './records';
+
+const RECORDS_PER_STEP = 128;
 
 export interface RecordGroups<Value> {
   /** Has no empty groups. The map is updated in place, so read it at once; a group's array never changes. */
@@ -13,12 +17,12 @@ export interface RecordGroups<Value> {
 export function createGroupsSelector<Name extends Collection>(
   collection: Name,
   listKeys: (record: RecordOf<Name>) => string[],
-): IncrementalSelector<RecordGroups<RecordOf<Name>>> {
+): SteppedSelector<RecordGroups<RecordOf<Name>>> {
   return createIncrementalSelector(
     collection,
     () => ({ byKey: new Map<string, RecordOf<Name>[]>() }),
-    ({ byKey }, { removed, added }) => {
-      for (const record of removed) {
+    function* ({ byKey }, { removed, added }) {
+      function removeRecord(record: RecordOf<Name>): void {
         for (const key of listKeys(record)) {
           const group = byKey.get(key)?.filter(other => other !== record) ?? [];
           if (group.length > 0) {
@@ -28,7 +32,8 @@ export function createGroupsSelector<Name extends Collection>(
           }
         }
       }
-      for (const record of added) {
+
+      function addRecord(record: RecordOf<Name>): void {
         for (const key of listKeys(record)) {
           const group = byKey.get(key);
           // `listKeys` may repeat a key.
@@ -37,6 +42,9 @@ export function createGroupsSelector<Name extends Collection>(
           }
         }
       }
+
+      yield* visitInSteps(removed, RECORDS_PER_STEP, records => records.forEach(removeRecord));
+      yield* visitInSteps(added, RECORDS_PER_STEP, records => records.forEach(addRecord));
       return { byKey };
     },
   );

@@ -5,7 +5,10 @@ import { createIncrementalSelector } from './createIncrementalSelector';
 const selectLastChanges = createIncrementalSelector(
   'customers',
   (): string[] => [],
-  (_result, { removed, added }) => [...removed.map(({ name }) => `-${name}`), ...added.map(({ name }) => `+${name}`)],
+  function* (_result, { removed, added }) {
+    yield;
+    return [...removed.map(({ name }) => `-${name}`), ...added.map(({ name }) => `+${name}`)];
+  },
 );
 
 async function createIndexedPhone(): Promise<TestPhone> {
@@ -33,4 +36,24 @@ test('a pull applies only the records of its page', async () => {
   await phone.sync();
 
   expect(selectLastChanges(phone.state)).toEqual(['+Lan']);
+});
+
+test('a change during an update is applied after it', async () => {
+  const phone = await createIndexedPhone();
+  await phone.dispatch(saveCustomer({ id: 'id-200', name: 'Lan', phone: null }));
+  selectLastChanges.advance(phone.state);
+
+  await phone.dispatch(saveCustomer({ id: 'id-200', name: 'Hoa', phone: null }));
+
+  expect(selectLastChanges(phone.state)).toEqual(['-Lan', '+Hoa']);
+});
+
+test("an unfinished update does not reach another shop's result", async () => {
+  const phone = await createIndexedPhone();
+  await phone.dispatch(saveCustomer({ id: 'id-200', name: 'Lan', phone: null }));
+  selectLastChanges.advance(phone.state);
+
+  const otherPhone = await createSignedInPhone();
+
+  expect(selectLastChanges(otherPhone.state)).toEqual([]);
 });

@@ -1,12 +1,24 @@
 import type { RootState } from '../redux/rootReducer';
+import type { SteppedSelector } from '../steps/SteppedSelector';
+import type { Steps } from '../steps/Steps';
 import { RecordMap, type RecordChanges } from './RecordMap';
-import type { Collection, RecordOf } from './records';
+import type { Collection, RecordOf, SyncedRecord } from './records';
 import { selectVisibleRecords } from './syncSelectors';
 
-export interface IncrementalSelector<Result> {
-  (state: RootState): Result;
-  /** Does a small part of the work that the next call would do. Returns false when none was left. */
-  advance: (state: RootState) => boolean;
+const CHUNKS_PER_STEP = 16;
+
+function* listChanges(source: RecordMap, target: RecordMap): Steps<RecordChanges<SyncedRecord>> {
+  let { records, changes } = source.advanceTo(target, CHUNKS_PER_STEP);
+  while (records !== target) {
+    yield;
+    const step = records.advanceTo(target, CHUNKS_PER_STEP);
+    records = step.records;
+    changes = {
+      removed: changes.removed.concat(step.changes.removed),
+      added: changes.added.concat(step.changes.added),
+    };
+  }
+  return changes;
 }
 
 /**
@@ -16,32 +28,44 @@ export interface IncrementalSelector<Result> {
 export function createIncrementalSelector<Name extends Collection, Result>(
   collection: Name,
   createEmptyResult: () => Result,
-  applyChanges: (result: Result, changes: RecordChanges<RecordOf<Name>>) => Result,
-): IncrementalSelector<Result> {
+  applyChanges: (result: Result, changes: RecordChanges<RecordOf<Name>>) => Steps<Result>,
+): SteppedSelector<Result> {
   let appliedRecords = new RecordMap();
   let result = createEmptyResult();
+  /** Runs to its end before the next one starts, also when the records change meanwhile. */
+  let update: Steps<void> | undefined;
 
-  function applyChunks(state: RootState, maxChunkCount: number): boolean {
-    const targetRecords = selectVisibleRecords(state, collection);
-    if (appliedRecords === targetRecords) {
-      return false;
+  function* applyRecords(targetRecords: RecordMap): Steps<void> {
+    const changes = yield* listChanges(appliedRecords, targetRecords);
+    if (changes.removed.length > 0 || changes.added.length > 0) {
+      result = yield* applyChanges(result, changes);
     }
+    appliedRecords = targetRecords;
+  }
+
+  function advance(state: RootState): boolean {
+    const targetRecords = selectVisibleRecords(state, collection);
     if (!appliedRecords.isRelatedTo(targetRecords)) {
       appliedRecords = targetRecords.clear();
       result = createEmptyResult();
+      update = undefined;
     }
-    const { records, changes } = appliedRecords.advanceTo(targetRecords, maxChunkCount);
-    if (changes.removed.length > 0 || changes.added.length > 0) {
-      result = applyChanges(result, changes);
+    if (!update && appliedRecords === targetRecords) {
+      return false;
     }
-    appliedRecords = records;
+    update ??= applyRecords(targetRecords);
+    if (update.next().done) {
+      update = undefined;
+    }
     return true;
   }
 
   function selectResult(state: RootState): Result {
-    applyChunks(state, Infinity);
+    while (advance(state)) {
+      // The condition does the work.
+    }
     return result;
   }
 
-  return Object.assign(selectResult, { advance: (state: RootState) => applyChunks(state, 1) });
+  return Object.assign(selectResult, { advance });
 }

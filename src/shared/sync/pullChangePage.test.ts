@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HttpError } from '../../../test/server/types';
+import { selectItems } from '../../../test/selectItems';
 import { createSignedInPhone } from '../../../test/TestPhone';
 import { saveItem } from '../redux/items/itemOperations';
-import { selectItem, selectItems, selectStock } from '../redux/items/itemSelectors';
+import { selectItem, selectStock } from '../redux/items/itemSelectors';
 import { loadSalesOnDate } from '../redux/sales/loadSales';
 import { voidSale } from '../redux/sales/saleOperations';
 import { selectDailyTotals, selectSale, selectSalesOnDate } from '../redux/sales/saleSelectors';

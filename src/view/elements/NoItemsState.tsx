@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, illustrations, SkeletonList, StateMessage } from '../../design-system';
+import { Button, illustrations, StateMessage } from '../../design-system';
 import { useIsAwaitingFirstSync } from '../../hooks/useIsAwaitingFirstSync';
-import { ScreenContent } from './ScreenContent';
+import { ItemsSkeleton } from './ItemsSkeleton';
 
 /** For a shop with no items: a skeleton while a new device may still be downloading them, then the empty state. */
 export function NoItemsState({ shape, children }: PropsWithChildren<{ shape: 'row' | 'tile' }>): ReactElement {
@@ -12,11 +12,7 @@ export function NoItemsState({ shape, children }: PropsWithChildren<{ shape: 'ro
   const navigation = useNavigation();
   const isDownloading = useIsAwaitingFirstSync();
   if (isDownloading) {
-    return (
-      <ScreenContent>
-        <SkeletonList shape={shape} />
-      </ScreenContent>
-    );
+    return <ItemsSkeleton shape={shape} />;
   }
   return (
     <StateMessage

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateTotalOwed, compareStrings } from '@tiemloc/domain';
 import type { Customer, DebtEntry } from '../../api/generated';
+import { createSteppedSelector } from '../../steps/SteppedSelector';
 import { createGroupsSelector } from '../../sync/createGroupsSelector';
 import { createSumsSelector } from '../../sync/createSumsSelector';
 import { createCollectionSelector, selectHasLoadedDebtEntries } from '../../sync/syncSelectors';
@@ -17,6 +18,12 @@ export const selectDebtsByCustomer = createSumsSelector(
   'debtEntries',
   entry => entry.customerId,
   entry => (entry.voided ? 0 : entry.amountVnd),
+);
+
+/** Read with `useDeferredSelector`, it turns true when the selectors below have no indexing left to do. */
+export const selectHasIndexedDebts = createSteppedSelector(
+  [selectDebtsByCustomer.advance, selectEntriesByCustomer.advance],
+  selectHasLoadedDebtEntries,
 );
 
 function selectUnsortedEntries(state: RootState, customerId: string): readonly DebtEntry[] | undefined {

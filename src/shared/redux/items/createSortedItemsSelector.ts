@@ -1,25 +1,27 @@
 import type { Item } from '../../api/generated';
 import type { SearchIndex } from '../../search/createSearchIndex';
-import { createIncrementalSelector, type IncrementalSelector } from '../../sync/createIncrementalSelector';
+import { createSortedEntries, sortInSteps, type SortOrder } from '../../steps/sortInSteps';
+import type { SteppedSelector } from '../../steps/SteppedSelector';
+import { visitInSteps, type Steps } from '../../steps/Steps';
+import { createIncrementalSelector } from '../../sync/createIncrementalSelector';
+import type { RecordChanges } from '../../sync/RecordMap';
 import { createItemSearchIndex } from './itemSearch';
 import { omitDeletedItems } from './itemSelectors';
 
-/** Above this many changes, one sort is faster than a binary search for each. */
-const MAX_SEARCH_COUNT = 1000;
+/** When more than this share of the list changes, one sort is faster than a binary search for each change. */
+const MAX_MOVED_SHARE = 0.1;
+const MOVED_ITEMS_PER_STEP = 32;
+const FILTERED_ITEMS_PER_STEP = 4096;
 
-interface ItemOrder {
-  sort: (items: Item[]) => Item[];
-  /** Must agree with `sort`, and be false for a tie. */
-  isBefore: (first: Item, second: Item) => boolean;
-}
+type ItemList = SearchIndex<Item>;
 
-/** Returns the index of the first of the sorted `items` that is not before `item`. */
-function findLowerBound(items: readonly Item[], item: Item, { isBefore }: ItemOrder): number {
+/** Returns the index of the first of the sorted `items` whose key is not below `key`. */
+function findLowerBound<Key>(items: readonly Item[], key: Key, { getKey, compareKeys }: SortOrder<Item, Key>): number {
   let low = 0;
   let high = items.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (isBefore(items[middle] as Item, item)) {
+    if (compareKeys(getKey(items[middle] as Item), key) < 0) {
       low = middle + 1;
     } else {
       high = middle;
@@ -28,31 +30,46 @@ function findLowerBound(items: readonly Item[], item: Item, { isBefore }: ItemOr
   return low;
 }
 
-function removeItems(list: SearchIndex<Item>, items: Item[], order: ItemOrder): SearchIndex<Item> {
-  const indexes = items.map(item => list.values.indexOf(item, findLowerBound(list.values, item, order)));
+function removeItems<Key>(list: ItemList, items: Item[], order: SortOrder<Item, Key>): ItemList {
+  const indexes = items.map(item => list.values.indexOf(item, findLowerBound(list.values, order.getKey(item), order)));
   return list.remove(indexes.sort((a, b) => a - b));
 }
 
-function insertItems(list: SearchIndex<Item>, items: Item[], order: ItemOrder): SearchIndex<Item> {
-  const sortedItems = order.sort(items);
-  const indexes = sortedItems.map(item => findLowerBound(list.values, item, order));
+function insertItems<Key>(list: ItemList, items: Item[], order: SortOrder<Item, Key>): ItemList {
+  const entries = createSortedEntries(items, order);
+  const indexes = entries.map(({ key }) => findLowerBound(list.values, key, order));
+  const sortedItems = entries.map(entry => entry.value);
   return list.insert(indexes, sortedItems);
 }
 
+function* moveItems<Key>(list: ItemList, changes: RecordChanges<Item>, order: SortOrder<Item, Key>): Steps<ItemList> {
+  let nextList = list;
+  yield* visitInSteps(changes.removed, MOVED_ITEMS_PER_STEP, items => {
+    nextList = removeItems(nextList, omitDeletedItems(items), order);
+  });
+  yield* visitInSteps(changes.added, MOVED_ITEMS_PER_STEP, items => {
+    nextList = insertItems(nextList, omitDeletedItems(items), order);
+  });
+  return nextList;
+}
+
+function* sortItems<Key>(list: ItemList, changes: RecordChanges<Item>, order: SortOrder<Item, Key>): Steps<ItemList> {
+  const removedItems = new Set(changes.removed);
+  const keptItems: Item[] = [];
+  yield* visitInSteps(list.values.concat(changes.added), FILTERED_ITEMS_PER_STEP, items =>
+    keptItems.push(...omitDeletedItems(items).filter(item => !removedItems.has(item))),
+  );
+  return createItemSearchIndex(yield* sortInSteps(keptItems, order));
+}
+
 /** Creates a selector of the searchable list of items that are not deleted. A changed item moves to its position. */
-export function createSortedItemsSelector(order: ItemOrder): IncrementalSelector<SearchIndex<Item>> {
+export function createSortedItemsSelector<Key>(order: SortOrder<Item, Key>): SteppedSelector<ItemList> {
   return createIncrementalSelector(
     'items',
     () => createItemSearchIndex([]),
-    (list, { removed, added }) => {
-      const removedItems = omitDeletedItems(removed);
-      const addedItems = omitDeletedItems(added);
-      if (removedItems.length + addedItems.length <= MAX_SEARCH_COUNT) {
-        return insertItems(removeItems(list, removedItems, order), addedItems, order);
-      }
-      const removedItemSet = new Set(removedItems);
-      const keptItems = list.values.filter(item => !removedItemSet.has(item));
-      return createItemSearchIndex(order.sort(keptItems.concat(addedItems)));
-    },
+    (list, changes) =>
+      changes.removed.length + changes.added.length <= list.values.length * MAX_MOVED_SHARE
+        ? moveItems(list, changes, order)
+        : sortItems(list, changes, order),
   );
 }

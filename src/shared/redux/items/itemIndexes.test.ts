@@ -2,7 +2,7 @@ import { sortByName } from '@tiemloc/domain';
 import fc from 'fast-check';
 import { assertForStateHistories } from '../../../../test/assertForStateHistories';
 import type { Item } from '../../api/generated';
-import { runInFrames } from '../../runInFrames';
+import { runInFrames } from '../../steps/runInFrames';
 import { dateChanged } from '../device/deviceSlice';
 import { rootReducer, type RootState } from '../rootReducer';
 import { createItemRecord } from './createItemRecord';

@@ -2,16 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { calculateSum, compareStrings, convertFromThousandths } from '@tiemloc/domain';
 import type { Item, StockLevel } from '../../api/generated';
 import { createSumsSelector } from '../../sync/createSumsSelector';
-import { createCollectionSelector, selectRecord } from '../../sync/syncSelectors';
+import { selectRecord } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 import { createEmptyStockLevel } from './createStockPatch';
 
 export function omitDeletedItems(items: readonly Item[]): Item[] {
   return items.filter(item => !item.deleted);
 }
-
-/** The items that are not deleted. Each item change lists them again, so screens that stay mounted must not use it. */
-export const selectItems = createSelector([createCollectionSelector('items')], omitDeletedItems);
 
 export const selectItemCountsByCategory = createSumsSelector(
   'items',

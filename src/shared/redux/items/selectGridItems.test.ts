@@ -1,5 +1,7 @@
+import { slowDownSteps } from '../../../../test/slowDownSteps';
 import { createSignedInPhone, TestPhone } from '../../../../test/TestPhone';
 import type { Item } from '../../api/generated';
+import { createDeferredSelection } from '../../steps/createDeferredSelection';
 import { dateChanged } from '../device/deviceSlice';
 import { deleteItem, saveItem } from './itemOperations';
 import { selectGridItems } from './selectGridItems';
@@ -11,6 +13,8 @@ async function createShop(): Promise<{ phone: TestPhone; salt: Item; listNames: 
   selectGridItems(phone.state);
   return { phone, salt, listNames: () => selectGridItems(phone.state).values.map(item => item.name) };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a sale and an edit move no item', async () => {
   const { phone, salt, listNames } = await createShop();
@@ -63,4 +67,19 @@ test('the next day ranks the items again', async () => {
   phone.dispatch(dateChanged('2027-01-11'));
 
   expect(listNames()).toEqual(['Salt', 'Milk']);
+});
+
+test("an open grid keeps its order until the next day's ranking is complete", async () => {
+  const { phone, salt } = await createShop();
+  await phone.sell(salt);
+  const { subscribe, getResult } = createDeferredSelection(phone.store, selectGridItems);
+  const firstNames: unknown[] = [];
+  slowDownSteps();
+  subscribe(() => firstNames.push(getResult()?.values[0]?.name));
+
+  phone.dispatch(dateChanged('2027-01-11'));
+  expect(firstNames.at(-1)).toBe('Milk');
+
+  jest.advanceTimersByTime(5000);
+  expect(firstNames.at(-1)).toBe('Salt');
 });

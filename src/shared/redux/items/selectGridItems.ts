@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { compareStrings } from '@tiemloc/domain';
 import type { Item } from '../../api/generated';
 import type { SearchIndex } from '../../search/createSearchIndex';
-import type { IncrementalSelector } from '../../sync/createIncrementalSelector';
+import { createSteppedSelector, type SteppedSelector } from '../../steps/SteppedSelector';
 import { selectHasCompletedFirstSync, selectRecord } from '../../sync/syncSelectors';
 import { selectToday } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
@@ -26,7 +26,7 @@ function compareRanks(first: Rank, second: Rank): number {
 }
 
 /** Orders the items by their sale counts and names in `rankingState`. */
-function createRankedItemsSelector(rankingState: RootState): IncrementalSelector<SearchIndex<Item>> {
+function createRankedItemsSelector(rankingState: RootState): SteppedSelector<SearchIndex<Item>> {
   const ranksById = new Map<string, Rank>();
 
   function createRank(id: string): Rank {
@@ -38,14 +38,9 @@ function createRankedItemsSelector(rankingState: RootState): IncrementalSelector
     return rank;
   }
 
-  const getRank = ({ id }: Item): Rank => ranksById.get(id) ?? createRank(id);
   return createSortedItemsSelector({
-    sort: items =>
-      items
-        .map(item => ({ item, rank: getRank(item) }))
-        .sort((a, b) => compareRanks(a.rank, b.rank))
-        .map(({ item }) => item),
-    isBefore: (first, second) => compareRanks(getRank(first), getRank(second)) < 0,
+    getKey: ({ id }) => ranksById.get(id) ?? createRank(id),
+    compareKeys: compareRanks,
   });
 }
 
@@ -59,7 +54,6 @@ const getRankedItemsSelector = lruMemoize(createRankedItemsSelector, (first: Roo
  * The items in the order of the Sell grid, most often sold first. They are ranked when the shop opens, once a day and
  * after the first sync, so that neither a sale nor an edit moves a tile. Items added since then come last.
  */
-export const selectGridItems: IncrementalSelector<SearchIndex<Item>> = Object.assign(
-  (state: RootState) => getRankedItemsSelector(state)(state),
-  { advance: (state: RootState) => getRankedItemsSelector(state).advance(state) },
+export const selectGridItems = createSteppedSelector([state => getRankedItemsSelector(state).advance(state)], state =>
+  getRankedItemsSelector(state)(state),
 );

@@ -5,7 +5,7 @@ import { selectSyncStatus } from '../../sync/syncSelectors';
 import type { RootState } from '../rootReducer';
 
 export const selectReturnsBySale = createGroupsSelector('saleReturns', ({ saleId }) => [saleId]);
-const selectReturnsByDate = createGroupsSelector('saleReturns', ({ createdAt }) => [getBusinessDate(createdAt)]);
+export const selectReturnsByDate = createGroupsSelector('saleReturns', ({ createdAt }) => [getBusinessDate(createdAt)]);
 
 /** Oldest first. A rejected return changes no figure, so it is omitted. */
 function listEffectiveReturns(state: RootState, returns: readonly SaleReturn[]): SaleReturn[] {

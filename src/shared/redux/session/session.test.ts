@@ -1,7 +1,7 @@
+import { selectItems } from '../../../../test/selectItems';
 import { createSignedInPhone, TEST_PHONE_NUMBER, type TestPhone } from '../../../../test/TestPhone';
 import { api } from '../../api/generated';
 import { selectUnsyncedEntries } from '../../sync/syncSelectors';
-import { selectItems } from '../items/itemSelectors';
 import { signOut } from './signOut';
 
 async function expireSession(phone: TestPhone): Promise<void> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { SearchBar, Sheet, Text } from '../../../design-system';
+import { SearchBar, Sheet, SkeletonList, Text } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -32,19 +32,20 @@ export function ItemPickerSheet({ onClose, ...pickerProps }: ItemPickerProps & {
 
 function ItemPicker({ hint, suggestedIds = [], onSelect }: ItemPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { query, setQuery, matches, prepareSearch } = useItemFilter(useAppSelector(selectGridItems));
+  const { query, setQuery, matches } = useItemFilter(selectGridItems);
+  const matchingItems = matches?.items ?? [];
   const suggestedItems = useAppSelector(
     state => suggestedIds.flatMap(id => selectItem(state, id ?? '') ?? []),
     shallowEqual,
   );
   const visibleItems = [
-    ...new Set([...(query === '' ? suggestedItems : []), ...matches.slice(0, MAX_VISIBLE_ITEM_COUNT)]),
+    ...new Set([...(query === '' ? suggestedItems : []), ...matchingItems.slice(0, MAX_VISIBLE_ITEM_COUNT)]),
   ];
 
   return (
     <>
       <Text color="textSecondary">{hint}</Text>
-      <SearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} placeholder={t('products.pickSearch')} />
+      <SearchBar value={query} onChangeText={setQuery} placeholder={t('products.pickSearch')} />
       <View>
         {visibleItems.flatMap(item =>
           [item, ...item.sellingUnits].map(({ unit }) => (
@@ -52,12 +53,13 @@ function ItemPicker({ hint, suggestedIds = [], onSelect }: ItemPickerProps): Rea
           )),
         )}
       </View>
-      {matches.length > visibleItems.length && (
+      {!matches && <SkeletonList count={3} />}
+      {matchingItems.length > visibleItems.length && (
         <Text color="textSecondary" align="center">
           {t('products.searchForMore')}
         </Text>
       )}
-      {matches.length === 0 && (
+      {matches?.items.length === 0 && (
         <Text variant="label" color="textSecondary" align="center">
           {query === '' ? t('products.emptyTitle') : t('common.noMatches', { query })}
         </Text>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { IconBadge, ListRow, RowGroup, SearchBar, Sheet, SkeletonList, Text } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useHasIndexedDebts } from '../../../hooks/useHasIndexedDebts';
 import { saveCustomer } from '../../../shared/redux/customers/customerOperations';
-import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
+import { useAppDispatch } from '../../../shared/redux/hooks';
 import { ErrorNotice } from '../../elements/ErrorNotice';
 import { CustomerRow } from './CustomerRow';
 import { useCustomerSearch } from './useCustomerSearch';
@@ -24,10 +24,10 @@ export function CustomerPickerSheet({
   onClose,
 }: CustomerPickerProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const hasLoadedDebtEntries = useAppSelector(selectHasLoadedDebtEntries);
+  const hasIndexedDebts = useHasIndexedDebts();
   return (
     <Sheet title={t('debts.pickerTitle')} onClose={onClose}>
-      {hasLoadedDebtEntries ? <CustomerPicker onSelect={onSelect} /> : <SkeletonList count={3} />}
+      {hasIndexedDebts ? <CustomerPicker onSelect={onSelect} /> : <SkeletonList count={3} />}
     </Sheet>
   );
 }

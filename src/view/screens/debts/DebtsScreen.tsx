@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ledgerPicture from '../../../../assets/pictures/ledger.webp';
 import { Button, HeaderButton, SkeletonList, StateMessage } from '../../../design-system';
+import { useHasIndexedDebts } from '../../../hooks/useHasIndexedDebts';
 import { selectCustomerAccounts } from '../../../shared/redux/customers/customerSelectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { selectHasCompletedFirstSync, selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
+import { selectHasCompletedFirstSync } from '../../../shared/sync/syncSelectors';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -15,8 +16,9 @@ import { CustomerSheet } from './CustomerSheet';
 
 export function DebtsScreen(): ReactElement {
   const { t } = useTranslation();
-  const customerCount = useAppSelector(state => selectCustomerAccounts(state).length);
-  const isLoading = useAppSelector(state => !selectHasCompletedFirstSync(state) || !selectHasLoadedDebtEntries(state));
+  const hasIndexedDebts = useHasIndexedDebts();
+  const customerCount = useAppSelector(state => (hasIndexedDebts ? selectCustomerAccounts(state).length : 0));
+  const isLoading = !useAppSelector(selectHasCompletedFirstSync) || !hasIndexedDebts;
   const [isAdding, setIsAdding] = useState(false);
 
   return (

@@ -1,27 +1,12 @@
-import { createSearchKey } from '@tiemloc/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, SearchBar, Text } from '../../../design-system';
+import { Column, ListRow, SearchBar, SkeletonList, Text } from '../../../design-system';
+import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item } from '../../../shared/api/generated';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import { createItemSearchIndex } from '../../../shared/redux/items/itemSearch';
-import { selectItems } from '../../../shared/redux/items/itemSelectors';
+import { createSimilarItemsSelector } from '../../../shared/redux/items/createSimilarItemsSelector';
 import { ItemThumbnail } from '../../elements/ItemThumbnail';
 
 const MAX_CHOICES = 20;
-
-function sortBySharedWords(items: readonly Item[], name: string): Item[] {
-  const words = new Set(createSearchKey(name).split(' '));
-  return items
-    .map(item => ({
-      item,
-      sharedCount: createSearchKey(item.name)
-        .split(' ')
-        .filter(word => words.has(word)).length,
-    }))
-    .sort((a, b) => b.sharedCount - a.sharedCount)
-    .map(({ item }) => item);
-}
 
 /** The shop's items, starting with those whose names resemble `productName`. */
 export function ItemChoices({
@@ -32,17 +17,15 @@ export function ItemChoices({
   onSelect: (item: Item) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const items = useAppSelector(selectItems);
-  const [query, setQuery] = useState('');
-  const index = useMemo(() => createItemSearchIndex(sortBySharedWords(items, productName)), [items, productName]);
-  const matches = index.search(query).slice(0, MAX_CHOICES);
+  const selectSimilarItems = useMemo(() => createSimilarItemsSelector(productName), [productName]);
+  const { query, setQuery, matches } = useItemFilter(selectSimilarItems);
 
   return (
     <>
       <Text color="textSecondary">{t('orders.relinkQuestion', { name: productName })}</Text>
       <SearchBar value={query} onChangeText={setQuery} placeholder={t('orders.searchItems')} />
       <Column>
-        {matches.map(item => (
+        {matches?.items.slice(0, MAX_CHOICES).map(item => (
           <ListRow
             key={item.id}
             leading={<ItemThumbnail itemId={item.id} name={item.name} size={44} />}
@@ -52,9 +35,10 @@ export function ItemChoices({
           />
         ))}
       </Column>
-      {matches.length === 0 && (
+      {!matches && <SkeletonList count={3} />}
+      {matches?.items.length === 0 && (
         <Text variant="label" color="textSecondary" align="center">
-          {items.length === 0 ? t('orders.noItems') : t('common.noMatches', { query })}
+          {matches.hasItems ? t('common.noMatches', { query }) : t('orders.noItems')}
         </Text>
       )}
     </>

@@ -2,7 +2,9 @@ import { calculateCheckoutLineAmount, formatInteger, formatVnd } from '@tiemloc/
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, Column, DetailRow, Divider, Row, Text } from '../../../design-system';
+import { useDeferredSelector } from '../../../hooks/useDeferredSelector';
 import type { OrderLine, PurchaseOrder } from '../../../shared/api/generated';
+import { selectItemsByBarcodeKey } from '../../../shared/redux/items/itemBarcodes';
 import { ProductThumbnail } from '../../elements/ProductThumbnail';
 import { RelinkSheet } from './RelinkSheet';
 import { StockTargetRow } from './StockTargetRow';
@@ -11,7 +13,9 @@ export function OrderLinesCard({ order }: { order: PurchaseOrder }): ReactElemen
   const { t } = useTranslation();
   const [relinkedLine, setRelinkedLine] = useState<OrderLine | null>(null);
   const isCancelled = order.status === 'cancelled';
-  const showsStockTargets = order.status === 'delivered' || order.status === 'received';
+  // A line without a linked item finds its item by barcode.
+  const hasIndexedBarcodes = useDeferredSelector(selectItemsByBarcodeKey) !== undefined;
+  const showsStockTargets = hasIndexedBarcodes && (order.status === 'delivered' || order.status === 'received');
 
   return (
     <Card>

@@ -7,8 +7,10 @@ import { ChipRow, HeaderButton, SearchBar } from '../../../design-system';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectItemCount } from '../../../shared/redux/items/itemSelectors';
 import { selectItemsByName } from '../../../shared/redux/items/selectItemsByName';
 import { CategoryChips } from '../../elements/CategoryChips';
+import { ItemsSkeleton } from '../../elements/ItemsSkeleton';
 import { NoItemsState } from '../../elements/NoItemsState';
 import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
 import { Screen } from '../../elements/Screen';
@@ -21,30 +23,24 @@ import { ScanProductButton } from './ScanProductButton';
 export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const itemIndex = useAppSelector(selectItemsByName);
-  const items = itemIndex.values;
-  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(itemIndex);
-  const listProps = usePagedList(matches, `${category}/${query}`);
+  const itemCount = useAppSelector(selectItemCount);
+  const { query, setQuery, category, setCategory, matches } = useItemFilter(selectItemsByName);
+  const listProps = usePagedList(matches?.items ?? [], `${category}/${query}`);
 
   return (
     <Screen>
       <ScreenHeader
         title={t('products.title')}
-        subtitle={items.length > 0 ? t('products.count', { count: items.length }) : undefined}
+        subtitle={itemCount > 0 ? t('products.count', { count: itemCount }) : undefined}
         actions={
           <HeaderButton label={t('common.add')} icon={Plus} onPress={() => navigation.navigate('ProductForm', {})} />
         }
       />
-      {items.length === 0 ? (
-        <NoItemsState shape="row">
-          <ImportItemsButton />
-        </NoItemsState>
-      ) : (
+      {itemCount > 0 && (
         <ScreenToolbar>
           <SearchBar
             value={query}
             onChangeText={setQuery}
-            onFocus={prepareSearch}
             placeholder={t('products.search')}
             trailing={<ScanProductButton />}
           />
@@ -53,8 +49,14 @@ export function ProductsScreen(): ReactElement {
           </ChipRow>
         </ScreenToolbar>
       )}
-      {items.length > 0 && matches.length === 0 && <NoMatchingItemsState query={query} />}
-      {matches.length > 0 && (
+      {!matches && <ItemsSkeleton shape="row" />}
+      {matches && !matches.hasItems && (
+        <NoItemsState shape="row">
+          <ImportItemsButton />
+        </NoItemsState>
+      )}
+      {matches?.hasItems && matches.items.length === 0 && <NoMatchingItemsState query={query} />}
+      {matches && matches.items.length > 0 && (
         <FlashList
           {...listProps}
           keyExtractor={item => item.id}

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton, Notice, RowGroup, SkeletonList, useToast } from '../../../design-system';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useHasIndexedDebts } from '../../../hooks/useHasIndexedDebts';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Sale } from '../../../shared/api/generated';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { recordReturn } from '../../../shared/redux/returns/returnOperations';
 import { getSaleNumber } from '../../../shared/redux/sales/getSaleNumber';
 import { selectSale } from '../../../shared/redux/sales/saleSelectors';
-import { selectHasLoadedDebtEntries } from '../../../shared/sync/syncSelectors';
 import { FormScreen } from '../../elements/form/FormScreen';
 import { Screen } from '../../elements/Screen';
 import { ScreenContent } from '../../elements/ScreenContent';
@@ -23,9 +23,9 @@ import { useReturnForm } from './useReturnForm';
 export function ReturnScreen({ route }: RootScreenProps<'Return'>): ReactElement | null {
   const { t } = useTranslation();
   const sale = useAppSelector(state => selectSale(state, route.params.saleId));
-  const hasLoadedDebtEntries = useAppSelector(selectHasLoadedDebtEntries);
+  const hasIndexedDebts = useHasIndexedDebts();
   // The refund depends on the customer's debt.
-  if (sale?.customerId && !hasLoadedDebtEntries) {
+  if (sale?.customerId && !hasIndexedDebts) {
     return (
       <Screen>
         <ScreenHeader title={t('returns.title')} />

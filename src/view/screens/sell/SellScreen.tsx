@@ -5,8 +5,10 @@ import { useDependencies } from '../../../hooks/useDependencies';
 import { useItemFilter } from '../../../hooks/useItemFilter';
 import type { Item, SellingUnit } from '../../../shared/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectItemCount } from '../../../shared/redux/items/itemSelectors';
 import { selectGridItems } from '../../../shared/redux/items/selectGridItems';
 import { UnsentInvoiceNotice } from '../../elements/invoices/UnsentInvoiceNotice';
+import { ItemsSkeleton } from '../../elements/ItemsSkeleton';
 import { NoItemsState } from '../../elements/NoItemsState';
 import { NoMatchingItemsState } from '../../elements/NoMatchingItemsState';
 import { Screen } from '../../elements/Screen';
@@ -28,9 +30,8 @@ export function SellScreen(): ReactElement {
   const { t } = useTranslation();
   const addItem = useAddItem();
   const { haptics } = useDependencies();
-  const itemIndex = useAppSelector(selectGridItems);
-  const items = itemIndex.values;
-  const { query, setQuery, category, setCategory, matches, prepareSearch } = useItemFilter(itemIndex);
+  const hasItems = useAppSelector(state => selectItemCount(state) > 0);
+  const { query, setQuery, category, setCategory, matches } = useItemFilter(selectGridItems);
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
   const [unitChoiceItem, setUnitChoiceItem] = useState<Item>();
 
@@ -54,25 +55,26 @@ export function SellScreen(): ReactElement {
         <UnsentInvoiceNotice />
         <Row gap="sm">
           <Column fill>
-            <SellSearchBar value={query} onChangeText={setQuery} onFocus={prepareSearch} />
+            <SellSearchBar value={query} onChangeText={setQuery} />
           </Column>
           <VoiceOrderButton />
         </Row>
         <MicrophoneHint />
         <SellChips
-          hasItems={items.length > 0}
+          hasItems={hasItems}
           category={category}
           onCategoryChange={setCategory}
           onAddFreeText={openFreeText}
         />
       </ScreenToolbar>
-      {items.length === 0 && <NoItemsState shape="tile">{freeTextButton}</NoItemsState>}
-      {items.length > 0 && matches.length === 0 && (
+      {!matches && <ItemsSkeleton shape="tile" />}
+      {matches && !matches.hasItems && <NoItemsState shape="tile">{freeTextButton}</NoItemsState>}
+      {matches?.hasItems && matches.items.length === 0 && (
         <NoMatchingItemsState query={query}>{freeTextButton}</NoMatchingItemsState>
       )}
-      {matches.length > 0 && (
+      {matches && matches.items.length > 0 && (
         <ItemGrid
-          items={matches}
+          items={matches.items}
           filterKey={`${category}/${query}`}
           onSelect={sellItem}
           onChooseUnit={setUnitChoiceItem}

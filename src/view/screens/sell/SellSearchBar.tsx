@@ -15,7 +15,6 @@ import { useAddItem } from './useAddItem';
 interface SellSearchBarProps {
   value: string;
   onChangeText: (text: string) => void;
-  onFocus: () => void;
 }
 
 /** Searches by name, and sells by barcode: from the camera, or from a hardware scanner that types into the field. */
