@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
 import { spoolToFile } from '../../documents/spoolToFile';
+import { ApiError } from '../../http/ApiError';
 import type { ParsedRow } from '../../spreadsheets/parseRows';
 import { readSpreadsheet } from '../../spreadsheets/readSpreadsheet';
 import { takeRows } from '../../spreadsheets/Sheet';
@@ -20,6 +21,8 @@ const SAMPLE_ROW_COUNT = 20;
 
 /** The largest files need about 100 MB, so an instance reads one file at a time. */
 const runInQueue = pLimit(1);
+/** A waiting file is held in memory. */
+const MAX_WAITING_FILE_COUNT = 8;
 
 interface ItemFile {
   description: FileDescription;
@@ -80,12 +83,15 @@ async function* planItemBatches(
  * Returns an `ImportPreview` as JSON, and saves nothing. The client sends its items to `importItems` once the owner
  * has confirmed them.
  */
-export function previewImport(
+export async function previewImport(
   dependencies: Dependencies,
   shopId: string,
   content: Buffer,
   overrides: MappingOverrides,
 ): Promise<ReadableStream<Uint8Array>> {
+  if (runInQueue.pendingCount >= MAX_WAITING_FILE_COUNT) {
+    throw new ApiError(503, 'import_queue_full', `${MAX_WAITING_FILE_COUNT} files are already waiting for a preview`);
+  }
   return runInQueue(async () => {
     const file = await readItemFile(content, overrides);
     const json = generatePreviewJson(file.description, planItemBatches(dependencies, shopId, file), file.rowErrors);
