@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
@@ -19,4 +20,14 @@ test('an error in the source is thrown instead of returning a truncated file', a
   }
 
   await expect(spoolToFile(Readable.from(generateChunks()))).rejects.toThrow('Connection terminated');
+});
+
+test('the file is closed when the stream is cancelled before its first read', async () => {
+  const countOpenFiles = (): number => readdirSync('/dev/fd').length;
+  const initialFileCount = countOpenFiles();
+  const stream = await spoolToFile(Readable.from([Buffer.from('Tiệm Lộc')]));
+
+  await stream.cancel();
+
+  await expect.poll(countOpenFiles).toBe(initialFileCount);
 });
