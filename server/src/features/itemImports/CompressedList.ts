@@ -14,10 +14,10 @@ export class CompressedList<Value extends object> {
   }
 
   /** Yields copies of the values, without their undefined properties. */
-  *readBatches(): Generator<Value[]> {
+  *readValues(): Generator<Value> {
     this.flush();
     for (const batch of this.deflatedBatches) {
-      yield JSON.parse(inflateRawSync(batch).toString()) as Value[];
+      yield* JSON.parse(inflateRawSync(batch).toString()) as Value[];
     }
   }
 

@@ -61,18 +61,16 @@ function* generateItemBatches(
 ): Generator<ParsedRow<FileItem>[]> {
   let batch: ParsedRow<FileItem>[] = [];
   let keyCount = 0;
-  for (const rows of baseItems.readBatches()) {
-    for (const { rowNumber, value: item } of rows) {
-      item.sellingUnits = unitsByCode.get(item.code)?.sellingUnits ?? [];
-      // The units are freed with their batch.
-      unitsByCode.delete(item.code);
-      batch.push({ rowNumber, value: item });
-      keyCount += 1 + listBarcodes(item).length;
-      if (keyCount >= KEYS_PER_BATCH) {
-        yield batch;
-        batch = [];
-        keyCount = 0;
-      }
+  for (const { rowNumber, value: item } of baseItems.readValues()) {
+    item.sellingUnits = unitsByCode.get(item.code)?.sellingUnits ?? [];
+    // The units are freed with their batch.
+    unitsByCode.delete(item.code);
+    batch.push({ rowNumber, value: item });
+    keyCount += 1 + listBarcodes(item).length;
+    if (keyCount >= KEYS_PER_BATCH) {
+      yield batch;
+      batch = [];
+      keyCount = 0;
     }
   }
   if (batch.length > 0) {
@@ -101,13 +99,11 @@ export async function groupItemRows(
     baseItems.push({ rowNumber, value: item });
     unitsByCode.set(item.code, unitsByCode.has(item.code) ? null : { unit: item.unit, sellingUnits: [] });
   }
-  for (const batch of sellingUnitRows.readBatches()) {
-    await forEachBetweenTicks(batch, ({ rowNumber, value }) => {
-      const rejection = addSellingUnit(unitsByCode.get(value.baseCode), value);
-      if (rejection) {
-        rowErrors.add({ rowNumber, column: null, ...rejection });
-      }
-    });
-  }
+  await forEachBetweenTicks(sellingUnitRows.readValues(), ({ rowNumber, value }) => {
+    const rejection = addSellingUnit(unitsByCode.get(value.baseCode), value);
+    if (rejection) {
+      rowErrors.add({ rowNumber, column: null, ...rejection });
+    }
+  });
   return generateItemBatches(baseItems, unitsByCode);
 }
