@@ -6,6 +6,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** The serial number of 1 January 1970 in each date system. */
 const UNIX_EPOCH_SERIAL_1900 = 25_569;
 const UNIX_EPOCH_SERIAL_1904 = 24_107;
+/** 31 December 9999 is Excel's last date. A barcode in a cell with a date format is far beyond it. */
+const YEAR_10000_SERIAL = 2_958_466;
 
 /** What the worksheets of a workbook share. */
 export interface WorkbookContext {
@@ -37,7 +39,7 @@ function convertSharedString(index: number, { store, sharedStringCount }: Workbo
 
 function convertNumber(value: number, styleIndex: number, context: WorkbookContext): StoredCell {
   const epochSerial = context.uses1904Dates ? UNIX_EPOCH_SERIAL_1904 : UNIX_EPOCH_SERIAL_1900;
-  return context.dateStyleIndexes.has(styleIndex)
+  return context.dateStyleIndexes.has(styleIndex) && Math.abs(value) < YEAR_10000_SERIAL
     ? createCell(CellType.Date, Math.floor((value - epochSerial) * DAY_MS))
     : createCell(CellType.Number, value);
 }
