@@ -14,3 +14,7 @@ test.each(['General', '@', '#,##0 d', '#,##0 "đ"', '0\\d', '[Red]0.0', '"a;d"0'
     expect(isDateFormatCode(formatCode)).toBe(false);
   },
 );
+
+test('the letters that pad an accounting format are not date tokens', () => {
+  expect(isDateFormatCode('_-* #,##0\\ _D_M_-;\\-* #,##0\\ _D_M_-;_-* "-"\\ _D_M_-;_-@_-')).toBe(false);
+});

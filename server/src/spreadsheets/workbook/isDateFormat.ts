@@ -7,7 +7,8 @@ const BUILT_IN_DATE_ID_RANGES = [
   [71, 81],
 ] as const;
 
-const ESCAPED_OR_QUOTED_TEXT = /\\.|"[^"]*"/g;
+/** "\" escapes the next character, "_" leaves a space of its width, and "*" repeats it. */
+const LITERAL_TEXT = /[\\_*].|"[^"]*"/g;
 const ELAPSED_TIME = /\[([dhms]{1,2})\]/g;
 const SECOND_FRACTION = /(?<=[dhms])[.,]0{1,3}/g;
 const COLOR_LOCALE_OR_CONDITION = /\[[^[\]]*\]/g;
@@ -22,7 +23,7 @@ export function isBuiltInDateFormat(formatId: number): boolean {
 export function isDateFormatCode(formatCode: string): boolean {
   return formatCode
     .toLowerCase()
-    .replace(ESCAPED_OR_QUOTED_TEXT, ' ')
+    .replace(LITERAL_TEXT, ' ')
     .replace(ELAPSED_TIME, '$1')
     .replace(SECOND_FRACTION, '')
     .replace(COLOR_LOCALE_OR_CONDITION, '')
