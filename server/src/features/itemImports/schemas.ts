@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { importFields, itemImportLimits, limits, NO_COLUMN, type ImportField } from '@tiemloc/domain';
 import { createListSchema, decimalSchema, idSchema, priceSchema } from '../../http/schemas';
+import { MAX_COLUMN_COUNT } from '../../spreadsheets/Sheet';
 import { itemSchema } from '../items/schemas';
-
-const MAX_COLUMN_INDEX = 16_383;
 
 function createFieldShape<Schema>(schema: Schema): Record<ImportField, Schema> {
   return Object.fromEntries(importFields.map(field => [field, schema])) as Record<ImportField, Schema>;
@@ -17,7 +16,7 @@ export const mappingOverridesSchema = z.object(
       .number()
       .int()
       .min(NO_COLUMN)
-      .max(MAX_COLUMN_INDEX)
+      .max(MAX_COLUMN_COUNT - 1)
       .optional()
       .describe(`A zero-based column index that replaces the detected one, or ${NO_COLUMN} for no column`),
   ),

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { TickBudget } from '../../TickBudget';
 import { MAX_COLUMN_COUNT, type Cell, type Row, type Sheet } from '../Sheet';
 import { createTooLargeError } from '../spreadsheetErrors';
 import { NumberList } from './NumberList';
@@ -7,7 +7,6 @@ import { TextList } from './TextList';
 const MAX_ROW_TEXT_BYTES = 1024 * 1024;
 /** Many cells can refer to one text, so the text of all cells can exceed the stored text. */
 const MAX_TEXT_REPETITION_FACTOR = 4;
-const TICK_DURATION_MS = 10;
 
 export enum CellType {
   Blank,
@@ -87,11 +86,10 @@ export class CellStore {
   }
 
   private async *readRows(startRowIndex: number, rowCount: number, minWidth: number): AsyncGenerator<Row> {
-    let tickDeadlineMs = 0;
+    const budget = new TickBudget();
     for (let index = 0; index < rowCount; index++) {
-      if (performance.now() > tickDeadlineMs) {
-        await setImmediate();
-        tickDeadlineMs = performance.now() + TICK_DURATION_MS;
+      if (budget.isSpent) {
+        await budget.waitForNextTick();
       }
       yield { rowNumber: index + 1, cells: this.readCells(startRowIndex + index, minWidth) };
     }

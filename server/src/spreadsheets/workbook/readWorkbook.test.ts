@@ -1,5 +1,7 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
+import { ZipFile } from 'yazl';
 import { buildParts, buildWorkbook, formatRow, zipParts, type WorkbookXml } from '../../../test/workbooks';
 import { createZip } from '../../documents/createZip';
 import type { Cell } from '../Sheet';
@@ -34,6 +36,16 @@ async function readSheets(content: Buffer): Promise<Cell[][][]> {
 
 async function readRows(rowsXml: string, overrides: Partial<WorkbookXml> = {}): Promise<Cell[][] | undefined> {
   return (await readSheets(buildWorkbook({ ...sharedParts, sheets: [rowsXml], ...overrides })))[0];
+}
+
+/** Stores the parts without compression, each followed by its size and checksum. */
+function zipWithDescriptors(parts: Record<string, string>): Promise<Buffer> {
+  const zipFile = new ZipFile();
+  for (const [path, text] of Object.entries(parts)) {
+    zipFile.addReadStream(Readable.from([Buffer.from(text)]), path, { compress: false });
+  }
+  zipFile.end();
+  return buffer(zipFile.outputStream);
 }
 
 test.each<[string, string, Cell]>([
@@ -121,6 +133,11 @@ describe('packaging', async () => {
       'the sheets last': zipParts(Object.fromEntries(entries.toReversed())),
       'no compression': zipParts(parts, 0),
       'data descriptors': await buffer(createZip(entries.map(([name, xml]) => ({ name, chunks: [xml] })))),
+      'text after the archive': Buffer.concat([zipParts(parts), Buffer.from('\r\n</html>')]),
+      'a ZIP signature in a picture': await zipWithDescriptors({
+        'xl/media/image1.png': 'PK\x03\x04'.padEnd(99, 'x'),
+        ...parts,
+      }),
       'namespace prefixes': editParts(xml => xml.replace(/<\/?/g, '$&x:')),
       'absolute targets': editParts(xml => xml.replaceAll('Target="', 'Target="/xl/')),
       'byte-order marks': editParts(xml => `\ufeff<?xml version="1.0"?>${xml}`),
@@ -136,10 +153,25 @@ describe('packaging', async () => {
     expect((await readSheets(content))[0]).toEqual([['&name;']]);
   });
 
-  test('a part of undeclared size is rejected once it expands past the limit', async () => {
+  test('a part with a data descriptor is rejected when it expands past the limit', async () => {
     const content = await buffer(createZip(entries.map(([name, xml]) => ({ name, chunks: [xml, ' '.repeat(4e6)] }))));
 
     await expect(readSheets(content)).rejects.toThrow('expands to more than');
+  });
+
+  test('a part that is larger than it declares is rejected', async () => {
+    const content = zipParts(parts);
+    const uncompressedSizeOffset = content.indexOf('PK\x01\x02') + 24;
+    content.writeUInt32LE(10, uncompressedSizeOffset);
+
+    await expect(readSheets(content)).rejects.toMatchObject({ code: 'spreadsheet_unreadable' });
+  });
+
+  test('a workbook with a corrupt digit is rejected', async () => {
+    const content = zipParts(parts, 0);
+    content.write('<v>7', content.indexOf('<v>2'));
+
+    await expect(readSheets(content)).rejects.toMatchObject({ code: 'spreadsheet_unreadable' });
   });
 
   test('a sheet whose XML ends early is rejected', async () => {
