@@ -27,8 +27,12 @@ export class Lexicon<Value> {
   }
 
   read(tokens: Token[], start: number): Reading<Value>[] {
+    const entries = this.entriesByFirstWord.get(tokens[start]?.plain ?? ' ');
+    if (!entries) {
+      return [];
+    }
     const readings: Reading<Value>[] = [];
-    for (const { phrase, value } of this.entriesByFirstWord.get(tokens[start]?.plain ?? ' ') ?? []) {
+    for (const { phrase, value } of entries) {
       if (phrase.every((phraseToken, offset) => isSameWord(tokens[start + offset], phraseToken))) {
         readings.push({ value, end: start + phrase.length, cost: 0 });
       }

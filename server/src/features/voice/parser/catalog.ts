@@ -1,9 +1,8 @@
-import { createMemoizedFunction } from '../../../createMemoizedFunction';
 import { forEachBetweenTicks } from '../../../forEachBetweenTicks';
 import { appendToGroup, Lexicon } from './Lexicon';
 import { NameIndex } from './NameIndex';
 import { createNumberKey, extractTerms, type Term } from './nameTerms';
-import { getSoundClass, prepareWrittenSound, type WrittenSound } from './soundDistance';
+import { collectWrittenOnsets, getSoundClass, type PhonemeSet } from './soundDistance';
 import { transcribeForeignWord } from './sounds';
 import { TermPool } from './TermPool';
 import { tokenize, type Spelling } from './tokenize';
@@ -44,7 +43,7 @@ export interface Catalog {
   names: NameIndex;
   /** Term keys by their letters without diacritics or spaces, and size keys by their bare number. */
   keysBySpelling: Map<string, string[][]>;
-  soundsByClass: Map<string, { sound: WrittenSound; keys: string[] }[]>;
+  soundsByClass: Map<string, { sound: string; onsets: PhonemeSet; keys: string[] }[]>;
   units: Lexicon<Unit>;
   /** True when the owner types names without diacritics. */
   isToneless: boolean;
@@ -55,17 +54,19 @@ const TONELESS_NAME_SHARE = 0.9;
 /** A smaller bare number after a name is a quantity, not a size. */
 const MIN_BARE_SIZE = 20;
 
-const transcribeTerm = createMemoizedFunction((term: Term) => transcribeForeignWord(term.token.plain));
-
 function indexSpelling(catalog: Catalog, terms: Term[]): void {
   const keys = terms.map(term => term.key);
   appendToGroup(catalog.keysBySpelling, terms.map(term => term.token.plain).join(''), keys);
   if (terms.every(term => term.isForeign || (term.isBrand && term.token.word === term.token.plain))) {
-    const [firstSounds = [], secondSounds = ['']] = terms.map(transcribeTerm);
+    const [firstSounds = [], secondSounds = ['']] = terms.map(term => transcribeForeignWord(term.token.plain));
     for (const firstSound of firstSounds) {
       for (const secondSound of secondSounds) {
         const sound = firstSound + secondSound;
-        appendToGroup(catalog.soundsByClass, getSoundClass(sound), { sound: prepareWrittenSound(sound), keys });
+        appendToGroup(catalog.soundsByClass, getSoundClass(sound), {
+          sound,
+          onsets: collectWrittenOnsets(sound),
+          keys,
+        });
       }
     }
   }
@@ -110,8 +111,11 @@ export async function createCatalog(items: CatalogItem[], aliases: Alias[] = [])
   const termPool = new TermPool();
   const createVariants = (item: CatalogItem): Variant[] =>
     [item, ...item.sellingUnits].map(({ unit: unitName, sellPriceVnd }) => {
-      const unit = unitsByName.get(unitName) ?? parseItemUnit(unitName);
-      unitsByName.set(unitName, unit);
+      let unit = unitsByName.get(unitName);
+      if (!unit) {
+        unit = parseItemUnit(unitName);
+        unitsByName.set(unitName, unit);
+      }
       return { item, unitName, unit, priceVnd: sellPriceVnd };
     });
   const createName = (text: string, item: CatalogItem, isAlias: boolean): CatalogName => {

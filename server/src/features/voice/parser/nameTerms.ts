@@ -54,16 +54,16 @@ export function extractTerms(nameTokens: Token[]): Term[] {
     index > 0 &&
     standardUnits.read(tokens, index).some(({ value }) => value.kind === 'bulk' || value.kind === 'container');
   let nextIndex = 0;
-  for (const [index, token] of tokens.entries()) {
+  tokens.forEach((token, index) => {
     if (index < nextIndex) {
-      continue;
+      return;
     }
     if (token.value === undefined) {
       const term = createTerm(token, isPackagingAt(index) ? 'packaging' : 'word');
 
       term.isProperNoun = hasLowercaseWord && token.isCapitalized;
       terms.push(term);
-      continue;
+      return;
     }
     const sizeUnit = standardUnits
       .read(tokens, index + 1)
@@ -76,6 +76,6 @@ export function extractTerms(nameTokens: Token[]): Term[] {
     } else {
       terms.push(createTerm(token, isPackagingAt(index + 1) ? 'packaging' : 'number', createNumberKey(token.value)));
     }
-  }
+  });
   return markBrands(terms);
 }

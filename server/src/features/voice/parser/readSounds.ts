@@ -1,5 +1,12 @@
 import type { Catalog } from './catalog';
-import { calculateSoundDistance, getSoundClass, prepareSpokenSound } from './soundDistance';
+import {
+  calculateMinDistance,
+  calculateSoundDistance,
+  collectSpokenOnsets,
+  getSoundClass,
+  prepareSpokenSound,
+  prepareWrittenSound,
+} from './soundDistance';
 import { transcribeForeignWord, transcribeSyllable } from './sounds';
 import type { Reading, Token } from './tokenize';
 
@@ -40,10 +47,13 @@ export function readSounds(tokens: Token[], start: number, catalog: Catalog): Re
     const end = start + offset + 1;
     const tolerance = getTolerance(tokens.slice(start, end));
     const preparedSound = prepareSpokenSound(spokenSound);
-    for (const { sound, keys } of catalog.soundsByClass.get(getSoundClass(spokenSound)) ?? []) {
+    const spokenOnsets = collectSpokenOnsets(preparedSound);
+    for (const { sound, onsets, keys } of catalog.soundsByClass.get(getSoundClass(spokenSound)) ?? []) {
       const maxDistance = tolerance * sound.length;
-      if (tonePenalty <= maxDistance && Math.abs(sound.length - spokenSound.length) <= MAX_LENGTH_DIFFERENCE) {
-        const distance = tonePenalty + calculateSoundDistance(preparedSound, sound, maxDistance - tonePenalty);
+      const minDistance = tonePenalty + calculateMinDistance(spokenOnsets, onsets);
+      if (minDistance <= maxDistance && Math.abs(sound.length - spokenSound.length) <= MAX_LENGTH_DIFFERENCE) {
+        const writtenSound = prepareWrittenSound(sound);
+        const distance = tonePenalty + calculateSoundDistance(preparedSound, writtenSound, maxDistance - tonePenalty);
         if (distance <= maxDistance) {
           readings.push({ value: keys, end, cost: SOUND_COST + distance / 2 });
         }

@@ -46,7 +46,7 @@ function getDeletionCost(written: string, isWrittenCoda: boolean): number {
   return VOWELS.includes(written) || isWrittenCoda ? 0.35 : UNRELATED_COST;
 }
 
-// One transcript is compared with thousands of sounds, so both sides look up their costs once.
+// Both sides look up their costs once for a comparison, instead of once for each pair of phonemes.
 export type SpokenSound = { phonemeIndex: number; insertionCost: number }[];
 export type WrittenSound = { substitutionCosts: number[]; deletionCost: number }[];
 
@@ -75,6 +75,44 @@ export function prepareWrittenSound(sound: string): WrittenSound {
     const sharedPhonemes = isWrittenCoda ? writtenCodas : writtenOnsets;
     return sharedPhonemes[PHONEMES.indexOf(phoneme)] ?? createWrittenPhoneme(phoneme, isWrittenCoda);
   });
+}
+
+/** One bit for each phoneme. */
+export type PhonemeSet = number;
+
+/** 0 for a letter of another alphabet. */
+const getPhonemeBit = (phoneme: string): PhonemeSet =>
+  PHONEMES.includes(phoneme) ? 1 << PHONEMES.indexOf(phoneme) : 0;
+
+/** For each spoken phoneme, the written onsets that it can stand for at less than UNRELATED_COST. */
+const onsetsBySpokenIndex = [...PHONEMES].map(spoken =>
+  [...PHONEMES]
+    .filter(written => getSubstitutionCost(spoken, written, false) < UNRELATED_COST)
+    .reduce((onsets, written) => onsets | getPhonemeBit(written), 0),
+);
+
+/** Returns the written onsets that resemble a phoneme of `spoken`. */
+export function collectSpokenOnsets(spoken: SpokenSound): PhonemeSet {
+  return spoken.reduce((onsets, { phonemeIndex }) => onsets | (onsetsBySpokenIndex[phonemeIndex] ?? 0), 0);
+}
+
+/** Returns the consonants that begin a syllable. */
+export function collectWrittenOnsets(sound: string): PhonemeSet {
+  let onsets = 0;
+  for (let index = 0; index < sound.length; index++) {
+    const phoneme = sound.charAt(index);
+    onsets |= VOWELS.includes(phoneme) || isCoda(sound, index) ? 0 : getPhonemeBit(phoneme);
+  }
+  return onsets;
+}
+
+/** A lower bound of the distance: each written onset that nothing spoken resembles costs UNRELATED_COST. */
+export function calculateMinDistance(spokenOnsets: PhonemeSet, writtenOnsets: PhonemeSet): number {
+  let distance = 0;
+  for (let missingOnsets = writtenOnsets & ~spokenOnsets; missingOnsets !== 0; missingOnsets &= missingOnsets - 1) {
+    distance += UNRELATED_COST;
+  }
+  return distance;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Token } from './tokenize';
 
 // A sound is one character per phoneme: vowels a e i o u and the schwa "@"; "c" is ch; "z" covers d, gi, j and z.
@@ -55,6 +56,7 @@ const englishRewrites: Rewrite[] = [
 ];
 
 const MAX_PRONUNCIATION_COUNT = 8;
+const MAX_CACHED_WORD_COUNT = 5000;
 
 function applyRewrites(text: string, rewrites: Rewrite[]): string {
   return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
@@ -64,11 +66,21 @@ export function transcribeSyllable({ word }: Token): string {
   return applyRewrites(word, vietnameseRewrites);
 }
 
-/** Returns the word's pronunciations. The first is a Vietnamese reader's. */
-export function transcribeForeignWord(plain: string): string[] {
+function listPronunciations(plain: string): string[] {
   const sounds = [applyRewrites(plain, foreignRewrites)];
   for (const [pattern, replacement] of englishRewrites) {
     sounds.filter(sound => pattern.test(sound)).forEach(sound => sounds.push(sound.replace(pattern, replacement)));
   }
   return sounds.slice(0, MAX_PRONUNCIATION_COUNT);
+}
+
+/** Shops stock the same brands, so all catalogs share the results. */
+const pronunciationsByWord = new LRUCache<string, string[]>({
+  max: MAX_CACHED_WORD_COUNT,
+  memoMethod: listPronunciations,
+});
+
+/** Returns the word's pronunciations. The first is a Vietnamese reader's. */
+export function transcribeForeignWord(plain: string): readonly string[] {
+  return pronunciationsByWord.memo(plain);
 }
